@@ -1,0 +1,1 @@
+"""Development tools. Production loads none of this package."""

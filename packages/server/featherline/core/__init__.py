@@ -1,0 +1,1 @@
+"""Infrastructure that every feature module uses. It imports no feature module."""

@@ -1,0 +1,60 @@
+import structlog
+from flask import Flask, Response, jsonify, request
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException, NotFound, RequestEntityTooLarge
+
+from featherline.core.errors import (
+    REDIS_ERRORS,
+    ApiError,
+    InternalError,
+    NotFoundError,
+    TooLargeError,
+    UnavailableError,
+)
+from featherline.core.http import MEGABYTE
+
+logger = structlog.get_logger()
+
+
+def init_error_handlers(app: Flask) -> None:
+    app.register_error_handler(Exception, handle_error)
+
+
+def handle_error(error: Exception) -> Response:
+    if isinstance(error, ApiError):
+        return build_error_response(error)
+    if isinstance(error, HTTPException):
+        return handle_http_error(error)
+    if isinstance(error, (OperationalError, PoolTimeoutError, *REDIS_ERRORS)):
+        logger.error("dependency_unavailable", error_type=type(error).__name__)
+        return build_error_response(UnavailableError())
+
+    logger.error("unhandled_error", exc_info=error)
+    return build_error_response(InternalError())
+
+
+def handle_http_error(error: HTTPException) -> Response:
+    if isinstance(error, NotFound):
+        return build_error_response(NotFoundError())
+    if isinstance(error, RequestEntityTooLarge):
+        limit_megabytes = (request.max_content_length or 0) // MEGABYTE
+        return build_error_response(TooLargeError(f"That is too large. The limit is {limit_megabytes} MB."))
+
+    response = jsonify(code=error.name.lower().replace(" ", "_"), message=error.description)
+    response.status_code = error.code or 500
+    response.headers.extend((name, value) for name, value in error.get_headers() if name != "Content-Type")
+    return response
+
+
+def build_error_response(error: ApiError) -> Response:
+    body: dict[str, object] = {"code": error.code, "message": error.message}
+    if error.fields:
+        body["fields"] = error.fields
+    if error.details:
+        body |= error.details.model_dump(mode="json")
+
+    response = jsonify(body)
+    response.status_code = error.status
+    response.headers.update(error.headers)
+    return response

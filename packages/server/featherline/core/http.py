@@ -1,0 +1,32 @@
+"""Request size, CORS, proxy trust and response headers."""
+
+from flask import Flask, Response
+from flask_cors import CORS
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from featherline.config import Settings
+
+MEGABYTE = 1024 * 1024
+
+
+def init_http(app: Flask, settings: Settings) -> None:
+    app.config["MAX_CONTENT_LENGTH"] = MEGABYTE
+    app.after_request(add_security_headers)
+    CORS(
+        app,
+        origins=settings.allowed_origins,
+        expose_headers=["Retry-After", "Content-Disposition"],
+        always_send=False,
+        max_age=3600,
+    )
+
+    if proxy_count := settings.trusted_proxy_count:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+
+def add_security_headers(response: Response) -> Response:
+    response.headers.setdefault("Cache-Control", "no-store")
+    response.headers.setdefault("Content-Security-Policy", "default-src 'none'; frame-ancestors 'none'")
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    response.headers["Referrer-Policy"] = "no-referrer"
+    return response

@@ -1,0 +1,26 @@
+"""Per-application objects that code reaches through the application context."""
+
+from flask import Flask, current_app
+from redis import Redis
+
+from featherline.config import Settings
+
+REDIS_TIMEOUT_SECONDS = 2
+
+
+def init_resources(app: Flask, settings: Settings) -> None:
+    app.secret_key = settings.secret_key.get_secret_value()
+    app.extensions["settings"] = settings
+    app.extensions["redis"] = Redis.from_url(
+        str(settings.redis_url), socket_timeout=REDIS_TIMEOUT_SECONDS, socket_connect_timeout=REDIS_TIMEOUT_SECONDS
+    )
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings
+
+
+def get_redis() -> Redis:
+    redis: Redis = current_app.extensions["redis"]
+    return redis

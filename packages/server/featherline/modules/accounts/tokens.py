@@ -1,0 +1,66 @@
+"""Issues and revokes session tokens, and tracks the sockets that each one has opened."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from flask_jwt_extended import create_access_token
+from sqlalchemy import ColumnElement, bindparam, delete, or_, select
+
+from featherline.core.clock import get_current_time
+from featherline.core.database import db, run_after_commit
+from featherline.core.realtime import socketio
+from featherline.core.resources import get_redis
+from featherline.modules.accounts.models import SessionToken, User
+
+TOKEN_LIFETIME = timedelta(days=90)
+
+SELECT_TOKEN_USER = select(User).join(SessionToken).where(SessionToken.id == bindparam("token_id"))
+
+
+def issue_token(user: User, parent_id: UUID | None = None) -> str:
+    token_id = uuid4()
+    expires_at = get_current_time() + TOKEN_LIFETIME
+    db.session.add(SessionToken(id=token_id, user_id=user.id, parent_id=parent_id, expires_at=expires_at))
+    token: str = create_access_token(
+        user.auth_uid, expires_delta=TOKEN_LIFETIME, additional_claims={"jti": str(token_id)}
+    )
+    return token
+
+
+def find_token_user(token_id: UUID) -> User | None:
+    return db.session.scalar(SELECT_TOKEN_USER, {"token_id": token_id})
+
+
+def revoke_token(token_id: UUID) -> None:
+    revoke_tokens(or_(SessionToken.id == token_id, SessionToken.parent_id == token_id))
+
+
+def revoke_user_tokens(user_id: UUID) -> None:
+    revoke_tokens(SessionToken.user_id == user_id)
+
+
+def revoke_tokens(condition: ColumnElement[bool]) -> None:
+    token_ids = db.session.scalars(delete(SessionToken).where(condition).returning(SessionToken.id)).all()
+    run_after_commit(lambda: disconnect_sockets(token_ids))
+
+
+def build_socket_set_key(token_id: UUID) -> str:
+    return f"token-sockets:{token_id}"
+
+
+def register_socket(token_id: UUID, socket_id: str) -> None:
+    key = build_socket_set_key(token_id)
+    get_redis().sadd(key, socket_id)
+    get_redis().expire(key, TOKEN_LIFETIME)
+
+
+def unregister_socket(token_id: UUID, socket_id: str) -> None:
+    get_redis().srem(build_socket_set_key(token_id), socket_id)
+
+
+def disconnect_sockets(token_ids: Sequence[UUID]) -> None:
+    for key in map(build_socket_set_key, token_ids):
+        for socket_id in get_redis().sscan_iter(key):
+            socketio.server.disconnect(socket_id.decode())  # type: ignore[attr-defined]
+        get_redis().delete(key)

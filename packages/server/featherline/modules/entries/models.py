@@ -1,0 +1,123 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import JsonValue
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from featherline.core.models import Base, Entity
+from featherline.modules.accounts.models import User
+from featherline.modules.events.models import Category
+from featherline.modules.players.models import Player
+
+
+class EntryStatus(StrEnum):
+    PENDING_PARTNER = auto()
+    PENDING_REVIEW = auto()
+    APPROVED = auto()
+    REJECTED = auto()
+    WITHDRAWN = auto()
+
+
+ACTIVE_ENTRY_STATUSES = (EntryStatus.PENDING_PARTNER, EntryStatus.PENDING_REVIEW, EntryStatus.APPROVED)
+
+
+class InviteStatus(StrEnum):
+    SENT = auto()
+    ACCEPTED = auto()
+    DECLINED = auto()
+    EXPIRED = auto()
+
+
+class Entry(Entity):
+    __tablename__ = "entries"
+    __table_args__ = (
+        CheckConstraint("seed >= 1", name="seed_positive"),
+        Index(None, "event_id", "created_at", "id"),
+        Index(None, "category_id", "status"),
+    )
+
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"))
+    category_id: Mapped[UUID] = mapped_column(ForeignKey("categories.id", ondelete="CASCADE"))
+    # Null for an imported BWF entry.
+    submitted_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    status: Mapped[EntryStatus]
+    # The organiser's reason for the last approval, rejection or withdrawal.
+    status_reason: Mapped[str | None]
+    seed: Mapped[int | None]
+    team_name: Mapped[str | None]
+    is_paid: Mapped[bool] = mapped_column(default=False)
+
+    category: Mapped[Category] = relationship()
+    members: Mapped[list["EntryMember"]] = relationship(
+        back_populates="entry", order_by="EntryMember.position", cascade="all, delete-orphan", passive_deletes=True
+    )
+    invites: Mapped[list["Invite"]] = relationship(
+        back_populates="entry", order_by="Invite.created_at", cascade="all, delete-orphan", passive_deletes=True
+    )
+
+    @property
+    def is_active(self) -> bool:
+        return self.status in ACTIVE_ENTRY_STATUSES
+
+    @property
+    def player_ids(self) -> list[UUID]:
+        return [member.player.id for member in self.members]
+
+    @property
+    def user_ids(self) -> list[UUID]:
+        """The accounts to notify: members that have one and have not deleted it."""
+        players = [member.player for member in self.members]
+        return [player.user_id for player in players if player.user_id and not player.anonymised]
+
+    def set_status(self, status: EntryStatus) -> None:
+        self.status = status
+        for member in self.members:
+            member.is_active = self.is_active
+
+    def add_member(self, player: Player, form_data: dict[str, JsonValue] | None = None) -> None:
+        self.members.append(
+            EntryMember(
+                player=player,
+                position=max((member.position for member in self.members), default=0) + 1,
+                category_id=self.category_id,
+                is_active=self.is_active,
+                form_data=form_data or {},
+            )
+        )
+
+
+class EntryMember(Base):
+    __tablename__ = "entry_players"
+    __table_args__ = (
+        Index("uq_entry_players_active", "category_id", "player_id", unique=True, postgresql_where="is_active"),
+    )
+
+    entry_id: Mapped[UUID] = mapped_column(ForeignKey("entries.id", ondelete="CASCADE"), primary_key=True)
+    player_id: Mapped[UUID] = mapped_column(ForeignKey("players.id"), primary_key=True, index=True)
+    position: Mapped[int]
+    # The member's own entry form, with the API's keys: name, gender, birthYear, phone and club.
+    form_data: Mapped[dict[str, JsonValue]] = mapped_column(JSONB, default=dict)
+
+    # Copies of the entry's values, which let the partial unique index enforce one active entry per category.
+    category_id: Mapped[UUID] = mapped_column(ForeignKey("categories.id", ondelete="CASCADE"))
+    is_active: Mapped[bool]
+
+    entry: Mapped[Entry] = relationship(back_populates="members")
+    player: Mapped[Player] = relationship(lazy="joined", innerjoin=True)
+
+
+class Invite(Entity):
+    __tablename__ = "invites"
+
+    entry_id: Mapped[UUID] = mapped_column(ForeignKey("entries.id", ondelete="CASCADE"), index=True)
+    invitee_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # The inviter typed an address, and must not learn whose account it is before the invite is accepted.
+    is_by_email: Mapped[bool] = mapped_column(default=False)
+    status: Mapped[InviteStatus] = mapped_column(default=InviteStatus.SENT)
+    expires_at: Mapped[datetime]
+
+    entry: Mapped[Entry] = relationship(back_populates="invites")
+    invitee: Mapped[User] = relationship(foreign_keys=invitee_user_id)

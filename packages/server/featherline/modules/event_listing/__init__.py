@@ -1,0 +1,1 @@
+"""Public reads of events, with the counts that come from their entries and matches."""

@@ -1,0 +1,41 @@
+"""Serves public event reads from the response cache, keyed by `Event.revision`."""
+
+from collections.abc import Callable
+from functools import wraps
+from uuid import UUID
+
+from flask import Response
+from sqlalchemy import Select, bindparam, select
+
+from featherline.core.api import View
+from featherline.core.database import db
+from featherline.core.errors import NotFoundError
+from featherline.core.response_cache import serve_cached_response
+from featherline.modules.events.models import Category, Event, EventStatus
+from featherline.modules.events.permissions import get_visible_event
+
+SELECT_REVISION = select(Event.id, Event.status, Event.revision)
+BY_EVENT_ID = SELECT_REVISION.where(Event.id == bindparam("event_id"))
+BY_CATEGORY_ID = SELECT_REVISION.join(Category).where(Category.id == bindparam("category_id"))
+
+
+def cache_event_response(revision_statement: Select[UUID, EventStatus, int]) -> Callable[[View], View]:
+    """Check that the event is visible, then serve the view's body from the cache.
+
+    `revision_statement` finds the event from the route's path parameters. The body must be the same for every viewer.
+    """
+
+    def decorate(view: View) -> View:
+        @wraps(view)
+        def serve_response(**path_parameters: UUID) -> Response:
+            event = db.session.execute(revision_statement, path_parameters).first()
+            if event is None:
+                raise NotFoundError
+            if event.status is EventStatus.DRAFT:
+                get_visible_event(event.id)
+                return view(**path_parameters)
+            return serve_cached_response(str(event.id), event.revision, lambda: view(**path_parameters))
+
+        return serve_response
+
+    return decorate

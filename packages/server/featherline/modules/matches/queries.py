@@ -1,0 +1,105 @@
+"""Builds `MatchResponse` lists. Callers select match ids; one further query loads everything that a row shows."""
+
+from collections.abc import Sequence
+from itertools import chain
+from typing import Any
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Text,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    column,
+    exists,
+    func,
+    literal_column,
+    select,
+    table,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
+
+from featherline.core.database import db
+from featherline.core.pagination import PageQuery, paginate_rows
+from featherline.modules.events.models import IS_EVENT_LISTED, Category, Event
+from featherline.modules.matches.models import Match, MatchPlayer
+from featherline.modules.matches.schemas import MatchPage, MatchResponse
+from featherline.modules.players.models import Player
+from featherline.modules.players.schemas import PlayerSummary
+from featherline.modules.scoring.schemas import ScoringResponse
+from featherline.rules.disciplines import Discipline
+from featherline.rules.scoring import MatchStatus, Side
+
+# A match that is played on a court, as opposed to a team tie, which only groups its rubbers.
+IS_COURT_MATCH = Match.discipline != Discipline.TEAM
+
+# May appear in lists, statistics and feeds outside its own event.
+IS_MATCH_LISTED = and_(
+    Match.is_published,
+    IS_COURT_MATCH,
+    ~exists().where(Event.id == Match.event_id, ~IS_EVENT_LISTED).correlate(Match),
+)
+
+IS_MATCH_COUNTED = and_(
+    IS_MATCH_LISTED, Match.status.in_([MatchStatus.FINISHED, MatchStatus.RETIRED]), Match.winner.is_not(None)
+)
+
+# The sessions module depends on this one, so its table is named here without its model.
+play_sessions = table("play_sessions", column("id"), column("title"))
+
+
+def build_json_object(model: type, schema: type[BaseModel]) -> ColumnElement[Any]:
+    """Return a JSON object with the column of `model` for each field of `schema`."""
+    pairs = ((literal_column(f"'{name}'", Text), getattr(model, name)) for name in schema.model_fields)
+    return func.json_build_object(*chain.from_iterable(pairs))
+
+
+def select_side_players(side: Side) -> ColumnElement[Any]:
+    players = func.json_agg(aggregate_order_by(build_json_object(Player, PlayerSummary), MatchPlayer.position))
+    return (
+        select(func.coalesce(players, func.json_build_array()))
+        .join_from(MatchPlayer, Player)
+        .where(MatchPlayer.match_id == Match.id, MatchPlayer.side == side)
+        .scalar_subquery()
+    )
+
+
+SELECT_MATCH_RESPONSES = (
+    select(
+        *(match_column for match_column in Match.__table__.columns if match_column.name in MatchResponse.model_fields),
+        Event.name.label("event_name"),
+        Event.time_zone,
+        Category.name.label("category_name"),
+        play_sessions.c.title.label("session_title"),
+        build_json_object(Match, ScoringResponse).label("scoring"),
+        select_side_players(Side.A).label("side_a"),
+        select_side_players(Side.B).label("side_b"),
+    )
+    .select_from(Match)
+    .outerjoin(Event, Event.id == Match.event_id)
+    .outerjoin(Category, Category.id == Match.category_id)
+    .outerjoin(play_sessions, play_sessions.c.id == Match.session_id)
+    .where(Match.id == any_(bindparam("match_ids", type_=ARRAY(Uuid))))
+)
+
+
+def load_matches(match_ids: Sequence[UUID]) -> list[MatchResponse]:
+    """Return the matches in the order of `match_ids`. The caller has checked that they are visible."""
+    if not match_ids:
+        return []
+    rows = db.session.execute(SELECT_MATCH_RESPONSES, {"match_ids": list(match_ids)})
+    matches_by_id = {row.id: MatchResponse.model_validate(row._asdict()) for row in rows}
+    return [matches_by_id[match_id] for match_id in match_ids if match_id in matches_by_id]
+
+
+def load_match(match_id: UUID) -> MatchResponse:
+    return load_matches([match_id])[0]
+
+
+def paginate_matches(id_statement: Select[UUID], query: PageQuery) -> MatchPage:
+    rows, next_cursor = paginate_rows(id_statement, query)
+    return MatchPage(items=load_matches([row[0] for row in rows]), next_cursor=next_cursor)

@@ -1,0 +1,10 @@
+from featherline.core.schemas import Name, RequestSchema
+from featherline.modules.accounts.fields import BirthYear, PhoneNumber
+from featherline.modules.accounts.models import Gender
+
+
+class UpdateProfileRequest(RequestSchema):
+    display_name: Name | None = None
+    gender: Gender | None = None
+    birth_year: BirthYear | None = None
+    phone: PhoneNumber | None = None

@@ -1,0 +1,1 @@
+"""The columns and schemas for a scoring format, shared by categories, sessions and matches."""

@@ -1,0 +1,1 @@
+"""Badminton rules as pure functions on immutable values. Imports neither Flask nor SQLAlchemy."""
