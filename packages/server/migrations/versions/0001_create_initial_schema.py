@@ -111,6 +111,46 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_categories_event_id"), "categories", ["event_id"], unique=False)
     op.create_table(
+        "schedule_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "ready",
+                "applied",
+                "failed",
+                name="schedulejobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("random_seed", sa.Integer(), nullable=False),
+        sa.Column("earliest_start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("result", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_schedule_jobs_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_jobs")),
+        sa.UniqueConstraint("event_id", name=op.f("uq_schedule_jobs_event_id")),
+    )
+    op.create_table(
+        "schedule_settings",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("court_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("rest_minutes", sa.Integer(), nullable=False),
+        sa.Column("hours_by_date", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_schedule_settings_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_schedule_settings")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_uid", sa.Text(), nullable=False),
@@ -516,6 +556,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_audit_records_match_id"), "audit_records", ["match_id"], unique=False)
     op.create_table(
+        "draft_assignments",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("court", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_draft_assignments_match_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("match_id", name=op.f("pk_draft_assignments")),
+    )
+    op.create_table(
+        "match_pins",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_match_pins_match_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("match_id", name=op.f("pk_match_pins")),
+    )
+    op.create_table(
         "match_players",
         sa.Column("match_id", sa.Uuid(), nullable=False),
         sa.Column("player_id", sa.Uuid(), nullable=False),
@@ -619,6 +675,8 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_match_players_player_id"), table_name="match_players")
     op.drop_table("match_players")
+    op.drop_table("match_pins")
+    op.drop_table("draft_assignments")
     op.drop_index(op.f("ix_audit_records_match_id"), table_name="audit_records")
     op.drop_index(op.f("ix_audit_records_event_id_created_at"), table_name="audit_records")
     op.drop_index(op.f("ix_audit_records_entry_id"), table_name="audit_records")
@@ -670,6 +728,8 @@ def downgrade() -> None:
     op.drop_table("draws")
     op.drop_index(op.f("ix_users_club_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("schedule_settings")
+    op.drop_table("schedule_jobs")
     op.drop_index(op.f("ix_categories_event_id"), table_name="categories")
     op.drop_table("categories")
     op.drop_table("sign_in_codes")
