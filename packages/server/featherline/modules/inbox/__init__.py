@@ -1,0 +1,1 @@
+"""Turns notification rows into text, for the inbox and for email."""
