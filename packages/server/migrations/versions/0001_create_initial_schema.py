@@ -221,6 +221,8 @@ def upgrade() -> None:
         sa.Column("seed", sa.Integer(), nullable=True),
         sa.Column("team_name", sa.Text(), nullable=True),
         sa.Column("is_paid", sa.Boolean(), nullable=False),
+        sa.Column("is_preapproved", sa.Boolean(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("seed >= 1", name=op.f("ck_entries_seed_positive")),
         sa.ForeignKeyConstraint(
@@ -394,6 +396,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("entry_id", sa.Uuid(), nullable=False),
         sa.Column("invitee_user_id", sa.Uuid(), nullable=False),
+        sa.Column("inviter_user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_from_organiser", sa.Boolean(), nullable=False),
         sa.Column("is_by_email", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
@@ -404,10 +408,12 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["entry_id"], ["entries.id"], name=op.f("fk_invites_entry_id"), ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["invitee_user_id"], ["users.id"], name=op.f("fk_invites_invitee_user_id")),
+        sa.ForeignKeyConstraint(["inviter_user_id"], ["users.id"], name=op.f("fk_invites_inviter_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
     )
     op.create_index(op.f("ix_invites_entry_id"), "invites", ["entry_id"], unique=False)
     op.create_index(op.f("ix_invites_invitee_user_id"), "invites", ["invitee_user_id"], unique=False)
+    op.create_index("ix_invites_sent", "invites", ["expires_at"], unique=False, postgresql_where="status = 'sent'")
     op.create_table(
         "matches",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -691,6 +697,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_matches_category_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_activity_at_id"), table_name="matches")
     op.drop_table("matches")
+    op.drop_index("ix_invites_sent", table_name="invites", postgresql_where="status = 'sent'")
     op.drop_index(op.f("ix_invites_invitee_user_id"), table_name="invites")
     op.drop_index(op.f("ix_invites_entry_id"), table_name="invites")
     op.drop_table("invites")

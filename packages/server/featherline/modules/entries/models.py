@@ -7,6 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from featherline.core.clock import get_current_time
 from featherline.core.models import Base, Entity
 from featherline.modules.accounts.models import User
 from featherline.modules.events.models import Category
@@ -49,6 +50,10 @@ class Entry(Entity):
     seed: Mapped[int | None]
     team_name: Mapped[str | None]
     is_paid: Mapped[bool] = mapped_column(default=False)
+    # The organiser chose the players, so the entry skips review once its invites are accepted.
+    is_preapproved: Mapped[bool] = mapped_column(default=False)
+    # Chosen by the client, so that a retried submission finds this entry.
+    idempotency_key: Mapped[str | None]
 
     category: Mapped[Category] = relationship()
     members: Mapped[list["EntryMember"]] = relationship(
@@ -71,6 +76,21 @@ class Entry(Entity):
         """The accounts to notify: members that have one and have not deleted it."""
         players = [member.player for member in self.members]
         return [player.user_id for player in players if player.user_id and not player.anonymised]
+
+    @property
+    def has_enough_members(self) -> bool:
+        return len(self.members) >= self.category.discipline.min_player_count
+
+    @property
+    def unaccepted_invites(self) -> list["Invite"]:
+        return [invite for invite in self.invites if invite.status is not InviteStatus.ACCEPTED]
+
+    @property
+    def open_invites(self) -> list["Invite"]:
+        return [invite for invite in self.invites if invite.is_open]
+
+    def find_member(self, player_id: UUID) -> "EntryMember | None":
+        return next((member for member in self.members if member.player.id == player_id), None)
 
     def set_status(self, status: EntryStatus) -> None:
         self.status = status
@@ -111,9 +131,12 @@ class EntryMember(Base):
 
 class Invite(Entity):
     __tablename__ = "invites"
+    __table_args__ = (Index("ix_invites_sent", "expires_at", postgresql_where="status = 'sent'"),)
 
     entry_id: Mapped[UUID] = mapped_column(ForeignKey("entries.id", ondelete="CASCADE"), index=True)
     invitee_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    inviter_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    is_from_organiser: Mapped[bool] = mapped_column(default=False)
     # The inviter typed an address, and must not learn whose account it is before the invite is accepted.
     is_by_email: Mapped[bool] = mapped_column(default=False)
     status: Mapped[InviteStatus] = mapped_column(default=InviteStatus.SENT)
@@ -121,3 +144,19 @@ class Invite(Entity):
 
     entry: Mapped[Entry] = relationship(back_populates="invites")
     invitee: Mapped[User] = relationship(foreign_keys=invitee_user_id)
+    inviter: Mapped[User] = relationship(foreign_keys=inviter_user_id)
+
+    @property
+    def current_status(self) -> InviteStatus:
+        """`status` by the clock, whether or not the periodic task has expired the invite yet."""
+        is_overdue = self.status is InviteStatus.SENT and self.expires_at <= get_current_time()
+        return InviteStatus.EXPIRED if is_overdue else self.status
+
+    @property
+    def is_open(self) -> bool:
+        return self.current_status is InviteStatus.SENT
+
+    @property
+    def visible_player(self) -> Player | None:
+        """The invitee's player, unless showing it would reveal whose account an address is."""
+        return None if self.is_by_email and self.status is not InviteStatus.ACCEPTED else self.invitee.player
