@@ -1,0 +1,1 @@
+"""An organiser's work on entries: adding, reviewing, editing, seeding and listing them."""

@@ -1,0 +1,1 @@
+"""An organiser's events and their categories."""

@@ -1,0 +1,87 @@
+from functools import cache
+from typing import Annotated, Literal
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, Field
+
+from featherline.core.schemas import CalendarDate, LongText, Name, RequestSchema, Timestamp, collapse_whitespace
+from featherline.modules.entries.forms import BlankAsNone
+from featherline.modules.events.models import CategoryFormat, EventStatus
+from featherline.modules.scoring.schemas import ScoringInput
+from featherline.rules.disciplines import Discipline
+
+MAX_CATEGORY_COUNT = 100
+
+
+@cache
+def list_time_zones() -> set[str]:
+    """Return the IANA names, without the two placeholder files that browsers cannot resolve."""
+    return available_timezones() - {"Factory", "localtime"}
+
+
+def validate_time_zone(time_zone: str) -> str:
+    if time_zone not in list_time_zones():
+        raise ValueError("Choose a time zone, such as Europe/London")
+    return time_zone
+
+
+TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
+Venue = Annotated[str, Field(min_length=1, max_length=200), AfterValidator(collapse_whitespace)]
+MaxEntries = Annotated[int, Field(ge=1, le=512)]
+MatchMinutes = Annotated[int, Field(ge=5, le=240)]
+Rubbers = Annotated[list[Literal["MS", "WS", "MD", "WD", "XD", "3v3"]], Field(max_length=15)]
+
+
+class CreateEventRequest(RequestSchema):
+    name: Name
+    venue: Venue
+    city: Annotated[Name | None, BlankAsNone] = None
+    start_date: CalendarDate
+    end_date: CalendarDate
+    time_zone: TimeZoneName
+    eligibility_text: LongText = ""
+    is_public: bool = True
+    registration_closes_at: Timestamp | None = None
+
+
+class UpdateEventRequest(RequestSchema):
+    name: Name | None = None
+    venue: Venue | None = None
+    city: Annotated[Name | None, BlankAsNone] = None
+    start_date: CalendarDate | None = None
+    end_date: CalendarDate | None = None
+    time_zone: TimeZoneName | None = None
+    eligibility_text: LongText | None = None
+    is_public: bool | None = None
+    registration_closes_at: Timestamp | None = None
+    status: EventStatus | None = None
+
+
+class DuplicateEventRequest(RequestSchema):
+    name: Name
+    start_date: CalendarDate
+
+
+class CreateCategoryRequest(RequestSchema):
+    name: Name
+    discipline: Discipline
+    max_entries: MaxEntries
+    format: CategoryFormat
+    scoring: ScoringInput | None = None
+    rubbers: Rubbers | None = None
+    match_minutes: MatchMinutes = 30
+
+
+class UpdateCategoryRequest(RequestSchema):
+    name: Name | None = None
+    discipline: Discipline | None = None
+    max_entries: MaxEntries | None = None
+    format: CategoryFormat | None = None
+    scoring: ScoringInput | None = None
+    rubbers: Rubbers | None = None
+    match_minutes: MatchMinutes | None = None
+
+
+class ReorderCategoriesRequest(RequestSchema):
+    category_ids: Annotated[list[UUID], Field(max_length=MAX_CATEGORY_COUNT)]
