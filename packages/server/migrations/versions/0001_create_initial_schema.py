@@ -293,6 +293,7 @@ def upgrade() -> None:
         sa.Column("anonymised", sa.Boolean(), nullable=False),
         sa.Column("is_searchable", sa.Boolean(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("popularity", sa.Integer(), server_default="0", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["owner_user_id"], ["users.id"], name=op.f("fk_players_owner_user_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_players_user_id")),
@@ -301,6 +302,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_players_user_id")),
     )
     op.create_index(op.f("ix_players_owner_user_id"), "players", ["owner_user_id"], unique=False)
+    op.create_index(
+        "ix_players_popularity", "players", ["popularity", "id"], unique=False, postgresql_where="is_searchable"
+    )
     op.create_index(
         "ix_players_search_text",
         "players",
@@ -487,9 +491,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["tie_id"], ["matches.id"], name=op.f("fk_matches_tie_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint("activity_at", "id", name=op.f("uq_matches_activity_at_id")),
         sa.UniqueConstraint("external_id", name=op.f("uq_matches_external_id")),
     )
-    op.create_index(op.f("ix_matches_activity_at_id"), "matches", ["activity_at", "id"], unique=False)
     op.create_index(op.f("ix_matches_category_id"), "matches", ["category_id"], unique=False)
     op.create_index(
         op.f("ix_matches_draw_id_round_number_position"),
@@ -499,7 +503,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_matches_entry_a_id"), "matches", ["entry_a_id"], unique=False)
     op.create_index(op.f("ix_matches_entry_b_id"), "matches", ["entry_b_id"], unique=False)
-    op.create_index(op.f("ix_matches_event_id_activity_at"), "matches", ["event_id", "activity_at"], unique=False)
+    op.create_index(
+        op.f("ix_matches_event_id_activity_at_id"), "matches", ["event_id", "activity_at", "id"], unique=False
+    )
     op.create_index("ix_matches_live", "matches", ["event_id"], unique=False, postgresql_where="status = 'live'")
     op.create_index(op.f("ix_matches_session_id"), "matches", ["session_id"], unique=False)
     op.create_index(op.f("ix_matches_tie_id"), "matches", ["tie_id"], unique=False)
@@ -583,13 +589,23 @@ def upgrade() -> None:
         sa.Column("player_id", sa.Uuid(), nullable=False),
         sa.Column("side", sa.Enum("A", "B", name="side", native_enum=False, length=40), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("activity_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
-            ["match_id"], ["matches.id"], name=op.f("fk_match_players_match_id"), ondelete="CASCADE"
+            ["match_id", "activity_at"],
+            ["matches.id", "matches.activity_at"],
+            name=op.f("fk_match_players_match_id_activity_at"),
+            onupdate="CASCADE",
+            ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(["player_id"], ["players.id"], name=op.f("fk_match_players_player_id")),
         sa.PrimaryKeyConstraint("match_id", "player_id", name=op.f("pk_match_players")),
     )
-    op.create_index(op.f("ix_match_players_player_id"), "match_players", ["player_id"], unique=False)
+    op.create_index(
+        op.f("ix_match_players_player_id_activity_at_match_id"),
+        "match_players",
+        ["player_id", "activity_at", "match_id"],
+        unique=False,
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -616,6 +632,7 @@ def upgrade() -> None:
                 "session_cancelled",
                 "session_moved",
                 "session_waitlist_promoted",
+                "session_attendee_removed",
                 "session_match_started",
                 "club_application_received",
                 "club_application_approved",
@@ -679,7 +696,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_entry_id"), table_name="notifications")
     op.drop_index("ix_notifications_email_pending", table_name="notifications", postgresql_where="is_email_pending")
     op.drop_table("notifications")
-    op.drop_index(op.f("ix_match_players_player_id"), table_name="match_players")
+    op.drop_index(op.f("ix_match_players_player_id_activity_at_match_id"), table_name="match_players")
     op.drop_table("match_players")
     op.drop_table("match_pins")
     op.drop_table("draft_assignments")
@@ -690,12 +707,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_matches_tie_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_session_id"), table_name="matches")
     op.drop_index("ix_matches_live", table_name="matches", postgresql_where="status = 'live'")
-    op.drop_index(op.f("ix_matches_event_id_activity_at"), table_name="matches")
+    op.drop_index(op.f("ix_matches_event_id_activity_at_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_entry_b_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_entry_a_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_draw_id_round_number_position"), table_name="matches")
     op.drop_index(op.f("ix_matches_category_id"), table_name="matches")
-    op.drop_index(op.f("ix_matches_activity_at_id"), table_name="matches")
     op.drop_table("matches")
     op.drop_index("ix_invites_sent", table_name="invites", postgresql_where="status = 'sent'")
     op.drop_index(op.f("ix_invites_invitee_user_id"), table_name="invites")
@@ -720,6 +736,7 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.drop_index("ix_players_popularity", table_name="players", postgresql_where="is_searchable")
     op.drop_index(op.f("ix_players_owner_user_id"), table_name="players")
     op.drop_table("players")
     op.drop_index(op.f("ix_play_sessions_host_id"), table_name="play_sessions")

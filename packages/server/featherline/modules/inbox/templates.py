@@ -54,6 +54,9 @@ MESSAGE_TEMPLATES = {
     NotificationKind.SESSION_WAITLIST_PROMOTED: MessageTemplate(
         "You’re off the waitlist", "A place came free at {session}, and it’s yours."
     ),
+    NotificationKind.SESSION_ATTENDEE_REMOVED: MessageTemplate(
+        "Removed from a session", "The host removed you from {session}."
+    ),
     NotificationKind.SESSION_MATCH_STARTED: MessageTemplate("Go to {court}", "Your match at {session} is starting."),
     NotificationKind.CLUB_APPLICATION_RECEIVED: MessageTemplate(
         "New club application", "{actor} would like to join {club}."

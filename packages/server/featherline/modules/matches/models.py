@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -29,9 +29,9 @@ class Match(ScoringColumns, Entity):
     __table_args__ = (
         CheckConstraint("(event_id IS NULL) <> (session_id IS NULL)", name="event_or_session"),
         CheckConstraint("winner IS NULL OR status IN ('finished', 'walkover', 'retired')", name="winner_if_complete"),
-        Index(None, "event_id", "activity_at"),
+        Index(None, "event_id", "activity_at", "id"),
         Index(None, "draw_id", "round_number", "position"),
-        Index(None, "activity_at", "id"),
+        UniqueConstraint("activity_at", "id"),
         Index("ix_matches_live", "event_id", postgresql_where="status = 'live'"),
     )
 
@@ -96,10 +96,18 @@ class Match(ScoringColumns, Entity):
 
 class MatchPlayer(Base):
     __tablename__ = "match_players"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["match_id", "activity_at"], ["matches.id", "matches.activity_at"], onupdate="CASCADE", ondelete="CASCADE"
+        ),
+        Index(None, "player_id", "activity_at", "match_id"),
+    )
 
-    match_id: Mapped[UUID] = mapped_column(ForeignKey("matches.id", ondelete="CASCADE"), primary_key=True)
-    player_id: Mapped[UUID] = mapped_column(ForeignKey("players.id"), primary_key=True, index=True)
+    match_id: Mapped[UUID] = mapped_column(primary_key=True)
+    player_id: Mapped[UUID] = mapped_column(ForeignKey("players.id"), primary_key=True)
     side: Mapped[Side]
     position: Mapped[int]
+    # A copy of the match's value, kept current by the foreign key. Histories and feeds sort on its index alone.
+    activity_at: Mapped[datetime]
 
     player: Mapped[Player] = relationship()

@@ -28,6 +28,7 @@ class NotificationKind(StrEnum):
     SESSION_CANCELLED = auto()
     SESSION_MOVED = auto()
     SESSION_WAITLIST_PROMOTED = auto()
+    SESSION_ATTENDEE_REMOVED = auto()
     SESSION_MATCH_STARTED = auto()
     CLUB_APPLICATION_RECEIVED = auto()
     CLUB_APPLICATION_APPROVED = auto()

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, event
+from sqlalchemy import ForeignKey, Index, event
 from sqlalchemy.orm import Mapped, mapped_column
 
 from featherline.core.models import Entity
@@ -17,7 +17,10 @@ class Player(Entity):
     """The public identity in draws and results: an account's, an imported one, or a name that someone typed."""
 
     __tablename__ = "players"
-    __table_args__ = (build_search_index("players"),)
+    __table_args__ = (
+        build_search_index("players"),
+        Index("ix_players_popularity", "popularity", "id", postgresql_where="is_searchable"),
+    )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), unique=True)
     # The organiser or host who added this player by name. Nobody else may use the player.
@@ -36,6 +39,8 @@ class Player(Entity):
     # False for guests, anonymised players and accounts that have not chosen a name.
     is_searchable: Mapped[bool] = mapped_column(default=False)
     search_text: Mapped[str]
+    # Orders search results and suggestions; see `player_directory/popularity.py`.
+    popularity: Mapped[int] = mapped_column(server_default="0")
 
 
 @event.listens_for(Player, "before_insert")
