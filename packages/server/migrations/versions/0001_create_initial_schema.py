@@ -16,9 +16,22 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column("logo_url", sa.Text(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("win_count", sa.Integer(), nullable=False),
+        sa.Column("win_count_year", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
     )
+    op.create_index(
+        "ix_clubs_search_text",
+        "clubs",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(op.f("ix_clubs_win_count"), "clubs", ["win_count"], unique=False)
+    op.create_index(op.f("ix_clubs_win_count_year"), "clubs", ["win_count_year"], unique=False)
     op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -111,6 +124,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_categories_event_id"), "categories", ["event_id"], unique=False)
     op.create_table(
+        "club_win_count_invalidations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_club_win_count_invalidations_club_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_club_win_count_invalidations")),
+    )
+    op.create_table(
         "schedule_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -171,6 +194,44 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_club_id"), "users", ["club_id"], unique=False)
+    op.create_table(
+        "club_admins",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_club_admins_club_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_club_admins_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("club_id", "user_id", name=op.f("pk_club_admins")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_club_admins_user_id")),
+    )
+    op.create_table(
+        "club_applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "rejected", name="clubapplicationstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_club_applications_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_club_applications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_club_applications")),
+    )
+    op.create_index(op.f("ix_club_applications_user_id"), "club_applications", ["user_id"], unique=False)
+    op.create_index(
+        "uq_club_applications_pending",
+        "club_applications",
+        ["club_id", "user_id"],
+        unique=True,
+        postgresql_where="status = 'pending'",
+    )
     op.create_table(
         "draws",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -750,10 +811,15 @@ def downgrade() -> None:
     op.drop_table("entries")
     op.drop_index(op.f("ix_draws_category_id"), table_name="draws")
     op.drop_table("draws")
+    op.drop_index("uq_club_applications_pending", table_name="club_applications", postgresql_where="status = 'pending'")
+    op.drop_index(op.f("ix_club_applications_user_id"), table_name="club_applications")
+    op.drop_table("club_applications")
+    op.drop_table("club_admins")
     op.drop_index(op.f("ix_users_club_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("schedule_settings")
     op.drop_table("schedule_jobs")
+    op.drop_table("club_win_count_invalidations")
     op.drop_index(op.f("ix_categories_event_id"), table_name="categories")
     op.drop_table("categories")
     op.drop_table("sign_in_codes")
@@ -765,4 +831,12 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_table("events")
+    op.drop_index(op.f("ix_clubs_win_count_year"), table_name="clubs")
+    op.drop_index(op.f("ix_clubs_win_count"), table_name="clubs")
+    op.drop_index(
+        "ix_clubs_search_text",
+        table_name="clubs",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.drop_table("clubs")
