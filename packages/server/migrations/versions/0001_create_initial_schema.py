@@ -390,6 +390,23 @@ def upgrade() -> None:
     op.create_index(op.f("ix_session_tokens_parent_id"), "session_tokens", ["parent_id"], unique=False)
     op.create_index(op.f("ix_session_tokens_user_id"), "session_tokens", ["user_id"], unique=False)
     op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_user_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("reference_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("reference_count >= 0", name=op.f("ck_uploads_reference_count_not_negative")),
+        sa.ForeignKeyConstraint(["owner_user_id"], ["users.id"], name=op.f("fk_uploads_owner_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+        sa.UniqueConstraint("url", name=op.f("uq_uploads_url")),
+    )
+    op.create_index(op.f("ix_uploads_owner_user_id"), "uploads", ["owner_user_id"], unique=False)
+    op.create_index(
+        "ix_uploads_unused", "uploads", ["expires_at"], unique=False, postgresql_where="reference_count = 0"
+    )
+    op.create_table(
         "user_blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -788,6 +805,9 @@ def downgrade() -> None:
     op.drop_table("draw_slots")
     op.drop_index(op.f("ix_user_blocks_blocked_id"), table_name="user_blocks")
     op.drop_table("user_blocks")
+    op.drop_index("ix_uploads_unused", table_name="uploads", postgresql_where="reference_count = 0")
+    op.drop_index(op.f("ix_uploads_owner_user_id"), table_name="uploads")
+    op.drop_table("uploads")
     op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")
     op.drop_index(op.f("ix_session_tokens_parent_id"), table_name="session_tokens")
     op.drop_table("session_tokens")

@@ -1,6 +1,7 @@
 from featherline.core.schemas import Name, RequestSchema
 from featherline.modules.accounts.fields import BirthYear, PhoneNumber
 from featherline.modules.accounts.models import Gender
+from featherline.modules.media.schemas import MediaUrl
 
 
 class UpdateProfileRequest(RequestSchema):
@@ -8,3 +9,4 @@ class UpdateProfileRequest(RequestSchema):
     gender: Gender | None = None
     birth_year: BirthYear | None = None
     phone: PhoneNumber | None = None
+    avatar_url: MediaUrl | None = None

@@ -1,0 +1,46 @@
+"""Validates and re-encodes images."""
+
+from io import BytesIO
+
+from PIL import Image, ImageOps
+
+from featherline.core.errors import InvalidFieldsError, TooLargeError
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_MEGAPIXELS = 50
+JPEG_QUALITY = 85
+TOO_MANY_PIXELS_MESSAGE = f"That photo is too large. The limit is {MAX_MEGAPIXELS} megapixels."
+
+
+def reencode_image(content: bytes, max_side_pixels: int) -> bytes:
+    """Return an upright JPEG without metadata, scaled down to at most `max_side_pixels` on each side."""
+    try:
+        image = decode_image(content, max_side_pixels)
+    except Image.DecompressionBombError:
+        raise TooLargeError(TOO_MANY_PIXELS_MESSAGE) from None
+    except (OSError, SyntaxError, ValueError):
+        raise InvalidFieldsError({"file": "Choose a JPEG, PNG or WebP photo"}) from None
+
+    # A new image has none of the source's `info`, from which Pillow would copy the JPEG comment.
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image if image.mode == "RGBA" else None)
+
+    buffer = BytesIO()
+    canvas.save(buffer, "JPEG", quality=JPEG_QUALITY)
+    return buffer.getvalue()
+
+
+def decode_image(content: bytes, max_side_pixels: int) -> Image.Image:
+    # `Image.open` reads only the header.
+    image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+        raise TooLargeError(TOO_MANY_PIXELS_MESSAGE)
+
+    max_size = (max_side_pixels, max_side_pixels)
+    image.draft("RGB", max_size)
+    target_mode = "RGBA" if image.has_transparency_data else "RGB"
+    if image.mode != target_mode:
+        image = image.convert(target_mode)
+    image.thumbnail(max_size)
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
