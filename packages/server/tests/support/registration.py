@@ -1,6 +1,9 @@
+from sqlalchemy import select
+
 from featherline.core.clock import get_current_time
 from featherline.core.database import db
 from featherline.modules.draws.models import Draw, DrawType
+from featherline.modules.notifications.models import Notification
 from featherline.modules.registration.invite_answers import accept_invite
 from featherline.modules.registration.schemas import SubmitEntryRequest
 from featherline.modules.registration.submission import submit_entry
@@ -16,6 +19,15 @@ def build_entry_body(*invitees, **fields):
 
 def post_entry(client, category, user, *invitees, **fields):
     return client.post(f"/categories/{category.id}/entries", user=user, json=build_entry_body(*invitees, **fields))
+
+
+def post_answer(client, invite, answer, **body):
+    return client.post(f"/invites/{invite.id}/{answer}", user=invite.invitee, json=body or None)
+
+
+def list_notification_kinds(user):
+    statement = select(Notification.kind).where(Notification.user_id == user.id).order_by(Notification.created_at)
+    return db.session.scalars(statement).all()
 
 
 def create_submitted_entry(user, *invitees, category=None, accepted_by=(), **fields):

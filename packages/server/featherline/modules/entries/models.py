@@ -89,6 +89,11 @@ class Entry(Entity):
     def open_invites(self) -> list["Invite"]:
         return [invite for invite in self.invites if invite.is_open]
 
+    @property
+    def failed_invites(self) -> list["Invite"]:
+        """The invites that were declined or have expired."""
+        return [invite for invite in self.unaccepted_invites if not invite.is_open]
+
     def find_member(self, player_id: UUID) -> "EntryMember | None":
         return next((member for member in self.members if member.player.id == player_id), None)
 
@@ -155,6 +160,11 @@ class Invite(Entity):
     @property
     def is_open(self) -> bool:
         return self.current_status is InviteStatus.SENT
+
+    @property
+    def is_past_registration(self) -> bool:
+        """An organiser can add entries while registration is closed, so their invites are exempt."""
+        return not (self.is_from_organiser or self.entry.category.event.is_registration_open)
 
     @property
     def visible_player(self) -> Player | None:

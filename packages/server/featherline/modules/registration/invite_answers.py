@@ -13,7 +13,6 @@ from featherline.modules.events.locking import lock_event
 from featherline.modules.registration.permissions import (
     get_received_invite,
     require_active_entry,
-    require_open_registration,
     require_unpublished_draw,
 )
 from featherline.modules.registration.profile_sync import build_profile_form_data, fill_empty_profile_fields
@@ -33,9 +32,8 @@ def accept_invite(invite_id: UUID, user: User, form: EntryForm | None = None) ->
         return entry
 
     require_open_invite(invite)
-    # An organiser can add entries while registration is closed, so their invites stay valid until the draw.
-    if not invite.is_from_organiser:
-        require_open_registration(entry.category.event)
+    if invite.is_past_registration:
+        raise ConflictError("registration_closed", "Registration is closed, so this invite can’t be accepted")
     require_unpublished_draw(entry.category_id)
     require_not_entered(entry.category, [user.player_id], user)
 

@@ -25,9 +25,8 @@ def invite_players(entry: Entry, user: User, invitee_requests: list[InviteeReque
     if entry.status is EntryStatus.APPROVED:
         raise ConflictError("entry_approved", "This entry has been approved. Ask the organiser to add a player.")
 
-    for invite in entry.unaccepted_invites:
-        if not invite.is_open:
-            remove_invite(invite)
+    for invite in entry.failed_invites:
+        remove_invite(invite)
     send_invites(entry, user, invitee_requests)
     entry.is_preapproved = False
     refresh_entry_status(entry)

@@ -10,7 +10,14 @@ from featherline.core.errors import ConflictError, ForbiddenError, NotFoundError
 from featherline.modules.accounts.models import User
 from featherline.modules.draws.models import Draw
 from featherline.modules.entries.models import Entry, EntryMember, Invite
-from featherline.modules.events.models import Event
+from featherline.modules.events.models import Category, Event
+from featherline.modules.events.permissions import get_visible_event
+
+
+def get_visible_category(category_id: UUID) -> Category:
+    category = get_or_404(Category, category_id)
+    get_visible_event(category.event_id)
+    return category
 
 
 def get_visible_entry(entry_id: UUID, user: User) -> Entry:

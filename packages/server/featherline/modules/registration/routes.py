@@ -5,14 +5,11 @@ import limits
 from flask import Blueprint
 
 from featherline.core.api import api_endpoint
-from featherline.core.database import get_or_404
 from featherline.core.rate_limits import consume_rate_limit
 from featherline.modules.accounts.authentication import get_current_user, require_sign_in
 from featherline.modules.entries.models import Entry
-from featherline.modules.events.models import Category
-from featherline.modules.events.permissions import get_visible_event
 from featherline.modules.registration import invite_answers, invite_management, membership, submission
-from featherline.modules.registration.permissions import get_visible_entry
+from featherline.modules.registration.permissions import get_visible_category, get_visible_entry
 from featherline.modules.registration.responses import build_entry_detail
 from featherline.modules.registration.schemas import (
     AcceptInviteRequest,
@@ -32,8 +29,7 @@ blueprint = Blueprint("registration", __name__)
 @require_sign_in
 @api_endpoint(HTTPStatus.CREATED)
 def submit_entry(category_id: UUID, json: SubmitEntryRequest) -> EntryDetailResponse:
-    category = get_or_404(Category, category_id)
-    get_visible_event(category.event_id)
+    category = get_visible_category(category_id)
     consume_invite_limit(len(json.invitees))
     return build_response(submission.submit_entry(category, get_current_user(), json))
 

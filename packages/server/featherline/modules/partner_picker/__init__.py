@@ -1,0 +1,1 @@
+"""The players that a user can invite to a category."""
