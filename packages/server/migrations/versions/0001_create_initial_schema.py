@@ -607,6 +607,7 @@ def upgrade() -> None:
                 "draw_generated",
                 "draw_adjusted",
                 "draw_published",
+                "draw_unpublished",
                 "draw_deleted",
                 "reserve_promoted",
                 "lineup_set",

@@ -22,6 +22,7 @@ class AuditAction(StrEnum):
     DRAW_GENERATED = auto()
     DRAW_ADJUSTED = auto()
     DRAW_PUBLISHED = auto()
+    DRAW_UNPUBLISHED = auto()
     DRAW_DELETED = auto()
     RESERVE_PROMOTED = auto()
     LINEUP_SET = auto()

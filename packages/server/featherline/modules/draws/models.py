@@ -59,3 +59,8 @@ class DrawSlot(Base):
     source_rank: Mapped[int | None]
 
     entry: Mapped[Entry | None] = relationship()
+    source_draw: Mapped[Draw | None] = relationship(foreign_keys=source_draw_id, viewonly=True)
+
+    @property
+    def is_bye(self) -> bool:
+        return self.entry_id is None and self.source_draw_id is None

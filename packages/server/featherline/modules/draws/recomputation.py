@@ -1,0 +1,90 @@
+"""Makes a draw's rows equal to what the rules compute from its slots and results.
+
+Every change to a slot, a result or an entry's status ends here. The caller holds the event's lock.
+"""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from featherline.core.database import db, get_or_404
+from featherline.core.errors import ConflictError
+from featherline.modules.draws.match_rows import build_key_filter, write_matches
+from featherline.modules.draws.models import Draw, DrawSlot, DrawType
+from featherline.modules.draws.schemas import StartedMatchDetails
+from featherline.modules.draws.state import load_groups, load_stored_draw
+from featherline.modules.matches.models import Match
+from featherline.modules.matches.queries import load_match
+from featherline.rules.advancement import find_blocking_match, plan_group, plan_knockout
+from featherline.rules.knockout import compute_round_count
+from featherline.rules.standings import list_qualified_entry_ids
+
+
+def recompute_draws(draws: Iterable[Draw], *, rewrite_all: bool = False) -> None:
+    """Recompute `draws` and the knockout that they feed; raise a 409 if a started match would change sides.
+
+    `rewrite_all` also writes the matches that look unchanged, which refreshes their players.
+    """
+    knockout_ids = set()
+    for draw in draws:
+        if draw.draw_type is DrawType.GROUP:
+            recompute_matches(draw, rewrite_all=rewrite_all)
+            knockout_ids |= update_qualifier_slots(draw)
+        else:
+            knockout_ids.add(draw.id)
+
+    for knockout_id in knockout_ids:
+        recompute_matches(get_or_404(Draw, knockout_id), rewrite_all=rewrite_all)
+
+
+def recompute_matches(draw: Draw, *, rewrite_all: bool) -> None:
+    state, labels = load_stored_draw(draw)
+    if draw.draw_type is DrawType.GROUP:
+        plan = plan_group(state)
+    else:
+        plan = plan_knockout(state, has_third_place_match=draw.has_third_place_match)
+
+    if blocking_key := find_blocking_match(state, plan):
+        match_id = db.session.scalars(select(Match.id).where(build_key_filter(draw, [blocking_key]))).one()
+        raise build_started_match_error(match_id)
+
+    if obsolete_keys := state.matches.keys() - plan.keys():
+        db.session.execute(delete(Match).where(build_key_filter(draw, obsolete_keys)))
+
+    changes = {
+        key: planned
+        for key, planned in plan.items()
+        if rewrite_all
+        or planned.state != state.matches.get(key)
+        or (planned.side_a.label, planned.side_b.label) != labels[key]
+    }
+    if changes:
+        write_matches(draw, changes, compute_round_count(len(state.slots)))
+
+
+def update_qualifier_slots(group_draw: Draw) -> set[UUID]:
+    """Fill or empty the slots that `group_draw` feeds, and return the ids of the draws that changed."""
+    if not group_draw.qualifier_count:
+        return set()
+    ranked_entry_ids = list_qualified_entry_ids(load_groups([group_draw])[group_draw.id])
+    entry_ids_by_rank: dict[int | None, UUID] = dict(enumerate(ranked_entry_ids, start=1))
+    seeds_by_entry_id = {slot.entry_id: slot.seed for slot in group_draw.slots}
+
+    changed_draw_ids = set()
+    for slot in db.session.scalars(select(DrawSlot).where(DrawSlot.source_draw_id == group_draw.id)):
+        entry_id = entry_ids_by_rank.get(slot.source_rank)
+        if entry_id != slot.entry_id:
+            slot.entry_id, slot.seed = entry_id, seeds_by_entry_id.get(entry_id)
+            changed_draw_ids.add(slot.draw_id)
+    return changed_draw_ids
+
+
+def build_started_match_error(match_id: UUID) -> ConflictError:
+    match = load_match(match_id)
+    name_a, name_b = (
+        " / ".join(player.name for player in players) or label
+        for players, label in ((match.side_a, match.label_a), (match.side_b, match.label_b))
+    )
+    message = f"{name_a} v {name_b} ({match.round}) has already started. Clear its result first."
+    return ConflictError("match_started", message, details=StartedMatchDetails(match=match))
