@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import ColumnElement, bindparam, delete, or_, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from featherline.core.clock import get_current_time
 from featherline.core.database import db, run_after_commit
@@ -33,7 +33,10 @@ def find_token_user(token_id: UUID) -> User | None:
 
 
 def revoke_token(token_id: UUID) -> None:
-    revoke_tokens(or_(SessionToken.id == token_id, SessionToken.parent_id == token_id))
+    """Revoke the token and all that descend from it by handoff. The foreign key's cascade would close no socket."""
+    root = select(SessionToken.id).where(SessionToken.id == token_id).cte(recursive=True)
+    tree = root.union_all(select(SessionToken.id).where(SessionToken.parent_id == root.c.id))
+    revoke_tokens(SessionToken.id.in_(select(tree.c.id)))
 
 
 def revoke_user_tokens(user_id: UUID) -> None:
