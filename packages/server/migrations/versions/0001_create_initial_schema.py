@@ -96,6 +96,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
+        "bwf_tournament_snapshots",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_bwf_tournament_snapshots_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_bwf_tournament_snapshots")),
+    )
+    op.create_table(
         "categories",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -194,6 +203,28 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_club_id"), "users", ["club_id"], unique=False)
+    op.create_table(
+        "bwf_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("event_name", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "running", "finished", "failed", name="bwfimportstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("file_count", sa.Integer(), nullable=False),
+        sa.Column("processed_file_count", sa.Integer(), nullable=False),
+        sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("changed_event_count", sa.Integer(), nullable=False),
+        sa.Column("warnings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("skipped_files", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_bwf_imports_created_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bwf_imports")),
+    )
+    op.create_index(op.f("ix_bwf_imports_created_at_id"), "bwf_imports", ["created_at", "id"], unique=False)
     op.create_table(
         "club_admins",
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -420,6 +451,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_blocks")),
     )
     op.create_index(op.f("ix_user_blocks_blocked_id"), "user_blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "bwf_import_files",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("data", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["import_id"], ["bwf_imports.id"], name=op.f("fk_bwf_import_files_import_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("import_id", "position", name=op.f("pk_bwf_import_files")),
+    )
+    op.create_table(
+        "bwf_player_snapshots",
+        sa.Column("player_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_bwf_player_snapshots_player_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("player_id", name=op.f("pk_bwf_player_snapshots")),
+    )
     op.create_table(
         "draw_slots",
         sa.Column("draw_id", sa.Uuid(), nullable=False),
@@ -804,6 +855,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_draw_slots_source_draw_id"), table_name="draw_slots")
     op.drop_index(op.f("ix_draw_slots_entry_id"), table_name="draw_slots")
     op.drop_table("draw_slots")
+    op.drop_table("bwf_player_snapshots")
+    op.drop_table("bwf_import_files")
     op.drop_index(op.f("ix_user_blocks_blocked_id"), table_name="user_blocks")
     op.drop_table("user_blocks")
     op.drop_index("ix_uploads_unused", table_name="uploads", postgresql_where="reference_count = 0")
@@ -836,6 +889,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_club_applications_user_id"), table_name="club_applications")
     op.drop_table("club_applications")
     op.drop_table("club_admins")
+    op.drop_index(op.f("ix_bwf_imports_created_at_id"), table_name="bwf_imports")
+    op.drop_table("bwf_imports")
     op.drop_index(op.f("ix_users_club_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("schedule_settings")
@@ -843,6 +898,7 @@ def downgrade() -> None:
     op.drop_table("club_win_count_invalidations")
     op.drop_index(op.f("ix_categories_event_id"), table_name="categories")
     op.drop_table("categories")
+    op.drop_table("bwf_tournament_snapshots")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_events_sort_key_id"), table_name="events")
     op.drop_index(

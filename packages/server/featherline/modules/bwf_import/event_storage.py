@@ -1,0 +1,120 @@
+"""Merges a tournament's snapshot into the stored one and rewrites the event's rows."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, delete, func, select
+
+from featherline.core.database import db
+from featherline.core.models import Base
+from featherline.modules.bwf_import.bulk_writes import Row, build_any_id, delete_other_rows, upsert_rows
+from featherline.modules.bwf_import.event_details import build_event_columns, compute_status
+from featherline.modules.bwf_import.event_rows import build_event_rows
+from featherline.modules.bwf_import.match_rows import RowsByModel
+from featherline.modules.bwf_import.models import StoredTournamentSnapshot
+from featherline.modules.bwf_import.snapshots import TournamentSnapshot
+from featherline.modules.draws.models import Draw, DrawSlot
+from featherline.modules.entries.models import Entry, EntryMember
+from featherline.modules.events.locking import lock_event
+from featherline.modules.events.models import Category, Event, EventStatus
+from featherline.modules.matches.models import Match, MatchPlayer
+from featherline.modules.matches.service import emit_match_update
+from featherline.modules.players.models import Source
+
+
+@dataclass
+class ChangeSet:
+    event_ids: set[UUID] = field(default_factory=set)
+    match_ids: list[UUID] = field(default_factory=list)
+
+
+def lock_imports() -> None:
+    """Make writers of BWF data run one after another, until the transaction ends. They share players."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("bwf_import"))))
+
+
+def store_tournament(newer_snapshot: TournamentSnapshot, changes: ChangeSet) -> None:
+    event_id = find_event_id(newer_snapshot) or uuid4()
+    rewrite_event(event_id, newer_snapshot, changes)
+
+
+def find_event_id(snapshot: TournamentSnapshot) -> UUID | None:
+    """An event that an operator named and a tournament of that name are one event, whichever is imported first."""
+    if snapshot.code and (event_id := db.session.scalar(select(Event.id).where(Event.external_code == snapshot.code))):
+        return event_id
+
+    statement = select(Event.id).where(build_name_filter(build_event_columns(snapshot)["name"]))
+    if snapshot.code:
+        statement = statement.where(Event.external_code.is_(None))
+    return db.session.scalar(statement.order_by(Event.start_date.desc()).limit(1))
+
+
+def build_name_filter(name: str) -> ColumnElement[bool]:
+    return (Event.source == Source.BWF) & (func.lower(Event.name) == func.lower(name))
+
+
+def rewrite_event(event_id: UUID, newer_snapshot: TournamentSnapshot, changes: ChangeSet) -> None:
+    stored_content = db.session.scalar(select(StoredTournamentSnapshot.content).filter_by(event_id=event_id))
+    snapshot = TournamentSnapshot.model_validate_json(stored_content or "{}")
+    had_matches = bool(snapshot.draws_by_code or snapshot.day_matches_by_id)
+    snapshot.merge_snapshot(newer_snapshot)
+
+    rows = build_event_rows(event_id, snapshot)
+    deleted_row_count = delete_stale_rows(event_id, rows) if had_matches else 0
+    models: list[type[Base]] = [Event, Category, Entry, EntryMember, Draw, DrawSlot, Match]
+    changed_ids = {model: upsert_rows(model, rows[model]) for model in models}
+    changed_ids[MatchPlayer] = upsert_match_players(event_id, rows[MatchPlayer])
+    upsert_rows(StoredTournamentSnapshot, [{"event_id": event_id, "content": snapshot.serialize_content()}])
+
+    if deleted_row_count or any(changed_ids.values()):
+        changes.event_ids.add(event_id)
+    if had_matches:
+        changes.match_ids += changed_ids[Match]
+
+
+def upsert_match_players(event_id: UUID, rows: list[Row]) -> Sequence[UUID]:
+    """Each row repeats its match's `activity_at`, which PostgreSQL computes."""
+    matches = db.session.execute(select(Match.id, Match.activity_at).where(Match.event_id == event_id))
+    activity_times = {match.id: match.activity_at for match in matches}
+    return upsert_rows(MatchPlayer, [row | {"activity_at": activity_times[row["match_id"]]} for row in rows])
+
+
+def delete_stale_rows(event_id: UUID, rows: RowsByModel) -> int:
+    scopes: dict[type[Base], ColumnElement[bool]] = {
+        Category: Category.event_id == event_id,
+        Entry: Entry.event_id == event_id,
+        EntryMember: EntryMember.entry_id.in_(select(Entry.id).where(Entry.event_id == event_id)),
+        Draw: Draw.event_id == event_id,
+        DrawSlot: DrawSlot.draw_id.in_(select(Draw.id).where(Draw.event_id == event_id)),
+        Match: Match.event_id == event_id,
+        MatchPlayer: MatchPlayer.match_id.in_(select(Match.id).where(Match.event_id == event_id)),
+    }
+    return sum(delete_other_rows(model, scope, rows[model]) for model, scope in scopes.items())
+
+
+def publish_changes(changes: ChangeSet) -> None:
+    """Give each changed event a new revision, and tell its viewers. An unchanged event keeps its cached responses."""
+    for event_id in sorted(changes.event_ids):
+        lock_event(event_id, source=Source.BWF)
+    for match in db.session.scalars(
+        select(Match).where(Match.id == build_any_id(changes.match_ids), Match.version > 1)
+    ):
+        emit_match_update(match)
+
+
+def update_event_statuses() -> None:
+    """Rebuild the events that have started or ended since they were last written."""
+    lock_imports()
+    changes = ChangeSet()
+    is_unfinished = Event.status.in_([EventStatus.REGISTRATION_CLOSED, EventStatus.IN_PROGRESS])
+    for event in db.session.scalars(select(Event).where(Event.source == Source.BWF, is_unfinished)).all():
+        if compute_status([event.start_date, event.end_date]) is not event.status:
+            rewrite_event(event.id, TournamentSnapshot(), changes)
+    publish_changes(changes)
+
+
+def delete_events(name: str) -> int:
+    """Delete the BWF events called `name` with their matches, and return their number. Players stay."""
+    lock_imports()
+    return len(db.session.scalars(delete(Event).where(build_name_filter(name)).returning(Event.id)).all())
