@@ -1,0 +1,1 @@
+"""Who plays next at a social session."""
