@@ -1,7 +1,9 @@
 """Base classes and field types for request and response bodies."""
 
 from datetime import date
+from functools import cache
 from typing import Annotated, TypeVar
+from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, EmailStr, Field, field_validator
 from pydantic.alias_generators import to_camel
@@ -55,9 +57,23 @@ def collapse_whitespace(value: str) -> str:
     return " ".join(value.split())
 
 
+@cache
+def list_time_zones() -> set[str]:
+    """Return the IANA names, without the two placeholder files that browsers cannot resolve."""
+    return available_timezones() - {"Factory", "localtime"}
+
+
+def validate_time_zone(time_zone: str) -> str:
+    if time_zone not in list_time_zones():
+        raise ValueError("Choose a time zone, such as Europe/London")
+    return time_zone
+
+
 Name = Annotated[str, Field(min_length=1, max_length=100), AfterValidator(collapse_whitespace)]
 ShortText = Annotated[str, Field(max_length=200), AfterValidator(collapse_whitespace)]
+Venue = Annotated[str, Field(min_length=1, max_length=200), AfterValidator(collapse_whitespace)]
 LongText = Annotated[str, Field(max_length=4000)]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 CalendarDate = Annotated[date, AfterValidator(validate_year_range)]
+TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year_range)]

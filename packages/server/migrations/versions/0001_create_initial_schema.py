@@ -354,7 +354,9 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=True),
         sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("court_count", sa.Integer(), nullable=True),
         sa.Column("level_note", sa.Text(), nullable=False),
         sa.Column("fee_note", sa.Text(), nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
@@ -362,6 +364,7 @@ def upgrade() -> None:
         sa.Column("point_cap", sa.Integer(), nullable=False),
         sa.Column("best_of", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_play_sessions_complete_coordinates")),
         sa.CheckConstraint("capacity BETWEEN 2 AND 200", name=op.f("ck_play_sessions_capacity_range")),
         sa.CheckConstraint("start_at < end_at", name=op.f("ck_play_sessions_time_order")),
         sa.ForeignKeyConstraint(["host_id"], ["users.id"], name=op.f("fk_play_sessions_host_id")),
@@ -451,6 +454,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_blocks")),
     )
     op.create_index(op.f("ix_user_blocks_blocked_id"), "user_blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "attendances",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("player_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_waitlisted", sa.Boolean(), nullable=False),
+        sa.Column("is_sitting_out", sa.Boolean(), nullable=False),
+        sa.Column("available_since", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["player_id"], ["players.id"], name=op.f("fk_attendances_player_id")),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["play_sessions.id"], name=op.f("fk_attendances_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", "player_id", name=op.f("pk_attendances")),
+    )
+    op.create_index(op.f("ix_attendances_player_id"), "attendances", ["player_id"], unique=False)
     op.create_table(
         "bwf_import_files",
         sa.Column("import_id", sa.Uuid(), nullable=False),
@@ -638,6 +656,24 @@ def upgrade() -> None:
     op.create_index("ix_matches_live", "matches", ["event_id"], unique=False, postgresql_where="status = 'live'")
     op.create_index(op.f("ix_matches_session_id"), "matches", ["session_id"], unique=False)
     op.create_index(op.f("ix_matches_tie_id"), "matches", ["tie_id"], unique=False)
+    op.create_table(
+        "session_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_session_reports_author_id")),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["play_sessions.id"], name=op.f("fk_session_reports_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_reports")),
+    )
+    op.create_index(op.f("ix_session_reports_author_id"), "session_reports", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_session_reports_session_id_created_at"), "session_reports", ["session_id", "created_at"], unique=False
+    )
     op.create_table(
         "audit_records",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -834,6 +870,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_records_event_id_created_at"), table_name="audit_records")
     op.drop_index(op.f("ix_audit_records_entry_id"), table_name="audit_records")
     op.drop_table("audit_records")
+    op.drop_index(op.f("ix_session_reports_session_id_created_at"), table_name="session_reports")
+    op.drop_index(op.f("ix_session_reports_author_id"), table_name="session_reports")
+    op.drop_table("session_reports")
     op.drop_index(op.f("ix_matches_tie_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_session_id"), table_name="matches")
     op.drop_index("ix_matches_live", table_name="matches", postgresql_where="status = 'live'")
@@ -857,6 +896,8 @@ def downgrade() -> None:
     op.drop_table("draw_slots")
     op.drop_table("bwf_player_snapshots")
     op.drop_table("bwf_import_files")
+    op.drop_index(op.f("ix_attendances_player_id"), table_name="attendances")
+    op.drop_table("attendances")
     op.drop_index(op.f("ix_user_blocks_blocked_id"), table_name="user_blocks")
     op.drop_table("user_blocks")
     op.drop_index("ix_uploads_unused", table_name="uploads", postgresql_where="reference_count = 0")

@@ -8,6 +8,7 @@ from pydantic import Field
 from featherline.core.pagination import Page, PageQuery
 from featherline.core.schemas import Name, RequestSchema, ResponseSchema, ShortText
 from featherline.modules.clubs.models import ClubApplicationStatus
+from featherline.modules.media.schemas import MediaUrl
 from featherline.modules.players.schemas import PlayerSummary
 
 
@@ -25,13 +26,13 @@ class ClubListQuery(PageQuery):
 class CreateClubRequest(RequestSchema):
     name: Name
     city: Name
-    logo_url: ShortText | None = None
+    logo_url: MediaUrl | None = None
 
 
 class UpdateClubRequest(RequestSchema):
     name: Name | None = None
     city: Name | None = None
-    logo_url: ShortText | None = None
+    logo_url: MediaUrl | None = None
 
 
 class CreateClubApplicationRequest(RequestSchema):

@@ -9,6 +9,7 @@ from featherline.modules.clubs.membership import lock_membership, move_user, set
 from featherline.modules.clubs.models import Club, ClubApplication
 from featherline.modules.clubs.schemas import CreateClubRequest, UpdateClubRequest
 from featherline.modules.entries.player_events import lock_player_events
+from featherline.modules.media.references import replace_upload
 from featherline.modules.players.models import Player
 
 
@@ -51,6 +52,7 @@ def lock_member_events(club_id: UUID) -> Sequence[Player]:
 
 
 def set_logo(club: Club, user: User, logo_url: str | None) -> None:
+    replace_upload(club.logo_url, logo_url, user, "logoUrl")
     club.logo_url = logo_url
 
 

@@ -16,16 +16,15 @@ from featherline.modules.accounts.models import User
 from featherline.modules.clubs.models import Club, WinCountInvalidation
 from featherline.modules.events.models import Event
 from featherline.modules.matches.models import Match, MatchPlayer
-from featherline.modules.matches.queries import IS_MATCH_COUNTED
 from featherline.modules.matches.records import select_player_record
 from featherline.modules.matches.service import match_status_changed
 from featherline.modules.players.models import Player
 
 
 def build_year_filter(year: int) -> ColumnElement[bool]:
-    """Select the matches that count in the calendar `year` (UTC)."""
+    """Select the matches of the calendar `year` (UTC)."""
     start_at, end_at = datetime(year, 1, 1, tzinfo=UTC), datetime(year + 1, 1, 1, tzinfo=UTC)
-    return IS_MATCH_COUNTED & (Match.activity_at >= start_at) & (Match.activity_at < end_at)
+    return (MatchPlayer.activity_at >= start_at) & (MatchPlayer.activity_at < end_at)
 
 
 def select_participant_club_ids(match_filter: ColumnElement[bool]) -> Select[UUID | None]:

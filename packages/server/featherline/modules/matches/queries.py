@@ -49,7 +49,7 @@ IS_MATCH_COUNTED = and_(
 )
 
 # The sessions module depends on this one, so its table is named here without its model.
-play_sessions = table("play_sessions", column("id"), column("title"))
+play_sessions = table("play_sessions", *map(column, ["id", "title", "time_zone", "end_at", "cancelled_at"]))
 
 
 def build_json_object(model: type, schema: type[BaseModel]) -> ColumnElement[Any]:
@@ -72,9 +72,10 @@ SELECT_MATCH_RESPONSES = (
     select(
         *(match_column for match_column in Match.__table__.columns if match_column.name in MatchResponse.model_fields),
         Event.name.label("event_name"),
-        Event.time_zone,
+        func.coalesce(Event.time_zone, play_sessions.c.time_zone).label("time_zone"),
         Category.name.label("category_name"),
         play_sessions.c.title.label("session_title"),
+        func.least(play_sessions.c.end_at, play_sessions.c.cancelled_at).label("session_end_at"),
         build_json_object(Match, ScoringResponse).label("scoring"),
         select_side_players(Side.A).label("side_a"),
         select_side_players(Side.B).label("side_b"),

@@ -21,6 +21,8 @@ class MatchResponse(ResponseSchema):
     time_zone: str | None
     session_id: UUID | None
     session_title: str | None
+    # When the session ends or was cancelled. After it, a `live` match reads "Not finished".
+    session_end_at: datetime | None
     category_id: UUID | None
     category_name: str | None
     draw_id: UUID | None

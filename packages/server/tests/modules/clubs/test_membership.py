@@ -7,6 +7,7 @@ from featherline.modules.clubs.models import ClubApplication
 from featherline.modules.clubs.service import erase_club_data
 from tests.support.clubs import create_club, create_member
 from tests.support.factories import EntryFactory, UserFactory
+from tests.support.media import create_upload_url
 from tests.support.notifications import list_notification_kinds
 
 
@@ -16,6 +17,21 @@ def test_creator_becomes_member_and_admin(client):
     response = client.post("/clubs", user=user, json={"name": "Eastside", "city": "Bristol"})
 
     assert (response.status_code, response.json["adminIds"], response.json["memberCount"]) == (201, [str(user.id)], 1)
+
+
+def test_replaced_logo_is_deleted(client, club, admin):
+    logo_urls = [create_upload_url(admin), create_upload_url(admin)]
+
+    for logo_url in logo_urls:
+        client.patch(f"/clubs/{club.id}", user=admin, json={"logoUrl": logo_url})
+
+    assert (club.logo_url, client.get(logo_urls[0]).status_code) == (logo_urls[1], 404)
+
+
+def test_logo_must_be_own_upload(client, admin):
+    body = {"name": "Eastside", "city": "Bristol", "logoUrl": create_upload_url(UserFactory())}
+
+    assert list(client.post("/clubs", user=admin, json=body).json["fields"]) == ["logoUrl"]
 
 
 def test_rename_updates_members_club_name(client, club, admin):

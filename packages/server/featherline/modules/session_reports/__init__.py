@@ -1,0 +1,1 @@
+"""The text and photos that a host posts about a session."""
