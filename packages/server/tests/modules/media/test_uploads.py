@@ -2,7 +2,7 @@ import re
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageOps
 
 from featherline.modules.media.service import MAX_PHOTO_BYTES, create_upload
 from featherline.modules.media.storage import get_thumbnail_path
@@ -40,12 +40,26 @@ def test_upload_loses_its_metadata(client):
     assert (content.count(b"MARKER"), client.get(url).data.count(b"MARKER")) == (4, 0)
 
 
-@pytest.mark.parametrize("mode", ["RGB", "L"])
-def test_orientation_is_applied(client, mode):
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_orientation_is_applied(client, orientation):
+    image, exif = Image.new("L", (64, 32)), Image.Exif()
+    image.paste(255, (0, 0, 16, 16))
+    exif[ExifTags.Base.Orientation] = orientation
+    content = encode_image(image, exif=exif)
+    expected_image = ImageOps.exif_transpose(Image.open(BytesIO(content)))
 
-    url = post_file(client, encode_image(Image.new(mode, (60, 40)), exif=exif)).json["url"]
+    stored_image = fetch_image(client, post_file(client, content).json["url"])
+
+    assert (stored_image.size, stored_image.getbbox()) == (expected_image.size, expected_image.getbbox())
+
+
+def test_malformed_exif_tag_is_ignored(client):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Artist: "Text"})
+    # Renumbering the tag puts text where a rational number belongs.
+    malformed_exif = exif.tobytes().replace(ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2))
+
+    url = post_file(client, encode_image(exif=malformed_exif, dpi=(72, 72))).json["url"]
 
     assert fetch_image(client, url).size == (40, 60)
 
