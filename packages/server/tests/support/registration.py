@@ -1,9 +1,6 @@
-from sqlalchemy import select
-
 from featherline.core.clock import get_current_time
 from featherline.core.database import db
 from featherline.modules.draws.models import Draw, DrawType
-from featherline.modules.notifications.models import Notification
 from featherline.modules.registration.invite_answers import accept_invite
 from featherline.modules.registration.schemas import SubmitEntryRequest
 from featherline.modules.registration.submission import submit_entry
@@ -25,11 +22,6 @@ def post_answer(client, invite, answer, **body):
     return client.post(f"/invites/{invite.id}/{answer}", user=invite.invitee, json=body or None)
 
 
-def list_notification_kinds(user):
-    statement = select(Notification.kind).where(Notification.user_id == user.id).order_by(Notification.created_at)
-    return db.session.scalars(statement).all()
-
-
 def create_submitted_entry(user, *invitees, category=None, accepted_by=(), **fields):
     """Submit an entry through the service layer, by default in a new category that fits the number of invitees."""
     discipline = {0: Discipline.WS, 1: Discipline.XD}.get(len(invitees), Discipline.TEAM)
@@ -44,7 +36,7 @@ def find_invite(entry, invitee):
     return next(invite for invite in entry.invites if invite.invitee is invitee)
 
 
-def create_published_draw(category):
+def publish_empty_draw(category):
     draw = Draw(event_id=category.event_id, category=category, name="Main", draw_type=DrawType.KNOCKOUT, position=1)
     draw.published_at = get_current_time()
     db.session.add(draw)

@@ -18,29 +18,30 @@ RECENT_PARTNER_COUNT = 5
 
 def list_partner_candidates(category_id: UUID, user: User, query: PartnerCandidatesQuery) -> PartnerCandidatePage:
     """List recent partners and then clubmates or, given `query.query`, every matching account holder."""
-    partners = select_recent_partners(user.player_id)
+    partners = select_recent_partners(user)
     is_entered = exists().where(
         EntryMember.category_id == category_id, EntryMember.player_id == Player.id, EntryMember.is_active
     )
     is_candidate = (
         build_search_filter(Player.search_text, query.query) if query.query else build_suggestion_filter(user, partners)
     )
+    sort_rank = func.coalesce(partners.c.recency_rank, RECENT_PARTNER_COUNT + 1)
     statement = (
-        select(Player, func.coalesce(partners.c.match_count, 0), is_entered)
+        select(Player, sort_rank, func.coalesce(partners.c.match_count, 0), is_entered)
         .outerjoin(partners, partners.c.player_id == Player.id)
         .where(is_candidate, build_invitable_filter(user))
-        .order_by(func.coalesce(partners.c.recency_rank, RECENT_PARTNER_COUNT + 1), Player.search_text, Player.id)
+        .order_by(sort_rank, Player.search_text, Player.id)
     )
 
     rows, next_cursor = paginate_rows(statement, query)
     items = [
         PartnerCandidate(player=PlayerSummary.model_validate(player), match_count=match_count, is_entered=has_entry)
-        for player, match_count, has_entry in rows
+        for player, _, match_count, has_entry in rows
     ]
     return PartnerCandidatePage(items=items, next_cursor=next_cursor)
 
 
-def select_recent_partners(player_id: UUID) -> CTE:
+def select_recent_partners(user: User) -> CTE:
     partner = aliased(MatchPlayer)
     recency_rank = func.row_number().over(order_by=(func.max(Match.activity_at).desc(), partner.player_id))
     return (
@@ -48,7 +49,7 @@ def select_recent_partners(player_id: UUID) -> CTE:
         .join_from(MatchPlayer, Match)
         .join(partner, and_(partner.match_id == Match.id, partner.side == MatchPlayer.side))
         .join(Player, Player.id == partner.player_id)
-        .where(MatchPlayer.player_id == player_id, Player.id != player_id, Player.is_searchable, IS_MATCH_COUNTED)
+        .where(MatchPlayer.player_id == user.player_id, build_invitable_filter(user), IS_MATCH_COUNTED)
         .group_by(partner.player_id)
         .order_by("recency_rank")
         .limit(RECENT_PARTNER_COUNT)

@@ -49,7 +49,8 @@ def list_own_entries(user: User, query: OwnEntriesQuery) -> OwnEntryPage:
     if query.event_id:
         statement = statement.where(Entry.event_id == query.event_id)
 
-    rows, next_cursor = paginate_rows(statement.order_by(ENTRY_SORT_RANK, Entry.created_at.desc(), Entry.id), query)
+    page_statement = statement.add_columns(ENTRY_SORT_RANK).order_by(ENTRY_SORT_RANK, Entry.created_at.desc(), Entry.id)
+    rows, next_cursor = paginate_rows(page_statement, query)
     return OwnEntryPage(
         items=[build_entry_response(row[0], user) for row in rows],
         next_cursor=next_cursor,

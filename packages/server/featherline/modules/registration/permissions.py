@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import exists, select
 
 from featherline.core.database import db, get_or_404
 from featherline.core.errors import ConflictError, ForbiddenError, NotFoundError
@@ -57,12 +56,9 @@ def require_open_registration(event: Event) -> None:
         raise ConflictError("registration_closed", "Registration is closed")
 
 
-def has_published_draw(category_id: UUID | InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
-    return exists().where(Draw.category_id == category_id, Draw.published_at.is_not(None))
-
-
 def is_draw_published(category_id: UUID) -> bool:
-    return db.session.scalars(select(has_published_draw(category_id))).one()
+    statement = select(exists().where(Draw.category_id == category_id, Draw.published_at.is_not(None)))
+    return db.session.scalars(statement).one()
 
 
 def require_unpublished_draw(category_id: UUID) -> None:

@@ -9,13 +9,8 @@ from featherline.modules.entries.models import Entry, EntryStatus, InviteStatus
 from featherline.modules.events.models import EventStatus
 from featherline.modules.registration.tasks import expire_invites
 from tests.support.factories import CategoryFactory, UserFactory, create_staff_user
-from tests.support.registration import (
-    FORM_DATA,
-    create_submitted_entry,
-    list_notification_kinds,
-    post_answer,
-    post_entry,
-)
+from tests.support.notifications import list_notification_kinds
+from tests.support.registration import FORM_DATA, create_submitted_entry, post_answer, post_entry
 
 
 @pytest.fixture

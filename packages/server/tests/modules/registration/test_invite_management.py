@@ -3,7 +3,8 @@ import pytest
 from featherline.modules.entries.models import EntryStatus
 from featherline.modules.events.models import EventStatus
 from tests.support.factories import UserFactory
-from tests.support.registration import create_submitted_entry, list_notification_kinds, post_answer
+from tests.support.notifications import list_notification_kinds
+from tests.support.registration import create_submitted_entry, post_answer
 
 
 @pytest.fixture

@@ -2,13 +2,8 @@ import pytest
 
 from featherline.modules.entries.models import EntryStatus
 from tests.support.factories import UserFactory
-from tests.support.registration import (
-    FORM_DATA,
-    create_published_draw,
-    create_submitted_entry,
-    list_notification_kinds,
-    post_entry,
-)
+from tests.support.notifications import list_notification_kinds
+from tests.support.registration import FORM_DATA, create_submitted_entry, post_entry, publish_empty_draw
 
 
 @pytest.fixture
@@ -41,7 +36,7 @@ def test_detail_lists_each_members_actions(client, entry, submitter, partner):
 
 
 def test_detail_allows_only_editing_after_the_draw(client, entry, submitter):
-    create_published_draw(entry.category)
+    publish_empty_draw(entry.category)
 
     assert list_allowed_actions(client, entry, submitter) == {"canEdit"}
 
@@ -96,7 +91,7 @@ def test_only_an_entry_left_short_returns_to_pending_partner(client, submitter, 
 
 
 def test_published_draw_prevents_withdrawing_and_leaving(client, entry, submitter, partner):
-    create_published_draw(entry.category)
+    publish_empty_draw(entry.category)
 
     assert client.post(f"/entries/{entry.id}/withdraw", user=submitter).json["code"] == "draw_published"
     assert client.post(f"/entries/{entry.id}/leave", user=partner).json["code"] == "draw_published"

@@ -12,7 +12,7 @@ from featherline.modules.events.models import EventStatus
 from featherline.modules.players.models import Source
 from featherline.rules.disciplines import Discipline
 from tests.support.factories import CategoryFactory, EntryFactory, PlayerFactory, UserFactory
-from tests.support.registration import FORM_DATA, create_published_draw, post_entry
+from tests.support.registration import FORM_DATA, post_entry, publish_empty_draw
 
 
 def count_entries():
@@ -118,7 +118,7 @@ def test_registration_requires_an_open_platform_event(client, event_fields, expe
 
 def test_reopened_registration_excludes_categories_with_a_published_draw(client):
     category = CategoryFactory()
-    create_published_draw(category)
+    publish_empty_draw(category)
 
     assert post_entry(client, category, UserFactory()).json["code"] == "draw_published"
 
