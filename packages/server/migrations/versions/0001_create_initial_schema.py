@@ -549,6 +549,7 @@ def upgrade() -> None:
         sa.Column("invitee_user_id", sa.Uuid(), nullable=False),
         sa.Column("inviter_user_id", sa.Uuid(), nullable=False),
         sa.Column("is_from_organiser", sa.Boolean(), nullable=False),
+        sa.Column("replaced_player_id", sa.Uuid(), nullable=True),
         sa.Column("is_by_email", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
@@ -560,6 +561,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["entry_id"], ["entries.id"], name=op.f("fk_invites_entry_id"), ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["invitee_user_id"], ["users.id"], name=op.f("fk_invites_invitee_user_id")),
         sa.ForeignKeyConstraint(["inviter_user_id"], ["users.id"], name=op.f("fk_invites_inviter_user_id")),
+        sa.ForeignKeyConstraint(["replaced_player_id"], ["players.id"], name=op.f("fk_invites_replaced_player_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
     )
     op.create_index(op.f("ix_invites_entry_id"), "invites", ["entry_id"], unique=False)

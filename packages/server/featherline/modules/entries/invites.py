@@ -61,9 +61,10 @@ def resolve_invite(invite: Invite, status: InviteStatus) -> None:
     invite.status = status
     emit_invite_update(invite)
 
+    member_ids = [] if invite.replaced_player_id else entry.user_ids
     organiser_ids = [invite.inviter.id] if invite.is_from_organiser and not invite.inviter.deleted_at else []
     notify_users(
-        {*entry.user_ids, *organiser_ids} - {invite.invitee.id},
+        {*member_ids, *organiser_ids} - {invite.invitee.id},
         NOTIFICATION_KINDS[status],
         by_email=True,
         actor_player_id=invite.visible_player.id if invite.visible_player else None,

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from featherline.core.clock import get_current_time
 from featherline.core.models import Base, Entity
 from featherline.modules.accounts.models import User
-from featherline.modules.events.models import Category
+from featherline.modules.events.models import Category, EventStatus
 from featherline.modules.players.models import Player
 
 
@@ -83,7 +83,12 @@ class Entry(Entity):
 
     @property
     def unaccepted_invites(self) -> list["Invite"]:
-        return [invite for invite in self.invites if invite.status is not InviteStatus.ACCEPTED]
+        """The invites that keep the entry incomplete. One that replaces a member does not."""
+        return [
+            invite
+            for invite in self.invites
+            if invite.status is not InviteStatus.ACCEPTED and not invite.replaced_player_id
+        ]
 
     @property
     def open_invites(self) -> list["Invite"]:
@@ -142,6 +147,8 @@ class Invite(Entity):
     invitee_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     inviter_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     is_from_organiser: Mapped[bool] = mapped_column(default=False)
+    # The member of a drawn entry whom the invitee replaces on accepting.
+    replaced_player_id: Mapped[UUID | None] = mapped_column(ForeignKey("players.id"))
     # The inviter typed an address, and must not learn whose account it is before the invite is accepted.
     is_by_email: Mapped[bool] = mapped_column(default=False)
     status: Mapped[InviteStatus] = mapped_column(default=InviteStatus.SENT)
@@ -163,8 +170,9 @@ class Invite(Entity):
 
     @property
     def is_past_registration(self) -> bool:
-        """An organiser can add entries while registration is closed, so their invites are exempt."""
-        return not (self.is_from_organiser or self.entry.category.event.is_registration_open)
+        """An organiser can add entries while registration is closed, so their invites last until the event ends."""
+        event = self.entry.category.event
+        return event.status is EventStatus.FINISHED if self.is_from_organiser else not event.is_registration_open
 
     @property
     def visible_player(self) -> Player | None:

@@ -1,7 +1,7 @@
 """Changes to an entry's status and members. The caller holds the event's lock."""
 
 from featherline.modules.entries.invites import remove_invite
-from featherline.modules.entries.models import Entry, EntryMember, EntryStatus
+from featherline.modules.entries.models import Entry, EntryMember, EntryStatus, InviteStatus
 
 
 def refresh_entry_status(entry: Entry) -> None:
@@ -30,7 +30,11 @@ def deactivate_entry(entry: Entry, status: EntryStatus, reason: str | None = Non
 
 
 def remove_member(entry: Entry, member: EntryMember) -> None:
-    """Remove `member` and the invite that they accepted. The caller then calls `refresh_entry_status`."""
-    for invite in [invite for invite in entry.invites if invite.invitee.id == member.player.user_id]:
-        remove_invite(invite)
+    """Remove `member` and the invites that added or would replace them. The caller then refreshes the status."""
+    for invite in list(entry.invites):
+        would_replace_member = (
+            invite.replaced_player_id == member.player.id and invite.status is not InviteStatus.ACCEPTED
+        )
+        if would_replace_member or invite.invitee.id == member.player.user_id:
+            remove_invite(invite)
     entry.members.remove(member)

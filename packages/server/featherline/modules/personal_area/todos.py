@@ -63,8 +63,9 @@ def generate_entry_todos(entry: Entry, user: User) -> Iterator[Todo]:
     if list_missing_fields(get_own_member(entry, user)):
         yield Todo(TodoKind.MISSING_FIELDS, entry, needs_action=True)
 
-    for invite in entry.open_invites:
-        yield Todo(TodoKind.INVITE_SENT, entry, invite)
+    for invite in entry.unaccepted_invites:
+        if invite.is_open:
+            yield Todo(TodoKind.INVITE_SENT, entry, invite)
 
     if entry.status is EntryStatus.PENDING_REVIEW:
         yield Todo(TodoKind.AWAITING_REVIEW, entry)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from featherline.core.errors import ConflictError
 from featherline.modules.accounts.models import User
+from featherline.modules.draws.member_replacement import complete_member_replacement
 from featherline.modules.entries.checks import require_not_entered
 from featherline.modules.entries.forms import EntryForm
 from featherline.modules.entries.invites import resolve_invite
@@ -31,15 +32,13 @@ def accept_invite(invite_id: UUID, user: User, form: EntryForm | None = None) ->
     if invite.status is InviteStatus.ACCEPTED:
         return entry
 
-    require_open_invite(invite)
-    if invite.is_past_registration:
-        raise ConflictError("registration_closed", "Registration is closed, so this invite can’t be accepted")
-    require_unpublished_draw(entry.category_id)
-    require_not_entered(entry.category, [user.player_id], user)
+    require_acceptable_invite(invite)
 
     form = form or EntryForm()
     entry.add_member(user.player, build_profile_form_data(user) | form.model_dump(mode="json", exclude_unset=True))
     resolve_invite(invite, InviteStatus.ACCEPTED)
+    if invite.replaced_player_id:
+        complete_member_replacement(entry, invite.replaced_player_id, user.player_id, invite.inviter)
     refresh_entry_status(entry)
     fill_empty_profile_fields(user, form)
     return entry
@@ -58,6 +57,15 @@ def lock_received_invite(invite_id: UUID, user: User) -> Invite:
     lock_event(get_received_invite(invite_id, user).entry.event_id)
     # The transaction that held the lock before may have deleted the invite.
     return get_received_invite(invite_id, user)
+
+
+def require_acceptable_invite(invite: Invite) -> None:
+    require_open_invite(invite)
+    if invite.is_past_registration:
+        raise ConflictError("registration_closed", "Registration is closed, so this invite can’t be accepted")
+    if not invite.is_from_organiser:
+        require_unpublished_draw(invite.entry.category_id)
+    require_not_entered(invite.entry.category, [invite.invitee.player_id], invite.invitee)
 
 
 def require_open_invite(invite: Invite) -> None:
