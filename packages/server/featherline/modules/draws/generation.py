@@ -18,7 +18,7 @@ from featherline.modules.audit.service import record_audit
 from featherline.modules.draws.models import Draw, DrawSlot, DrawType
 from featherline.modules.draws.recomputation import recompute_draws
 from featherline.modules.draws.schemas import MAX_INTEGER, GenerateDrawsRequest
-from featherline.modules.draws.state import list_draws
+from featherline.modules.draws.state import is_category_published, list_draws
 from featherline.modules.entries.models import Entry, EntryStatus
 from featherline.modules.events.locking import lock_event
 from featherline.modules.events.models import Category, CategoryFormat
@@ -64,7 +64,7 @@ def delete_draws(category: Category, actor: User) -> None:
 
 
 def delete_draft_rows(category: Category) -> None:
-    if any(draw.published_at for draw in list_draws(category.id)):
+    if is_category_published(category.id):
         raise ConflictError("draw_published", "This draw is published. Unpublish it first.")
     db.session.execute(delete(Draw).where(Draw.category_id == category.id))
 

@@ -37,7 +37,7 @@ def write_matches(draw: Draw, changes: Mapping[MatchKey, PlannedMatch], round_co
     for key, planned in changes.items():
         match = matches_by_key.get(key) or create_match(draw, key, round_count)
         write_sides(match, planned)
-        match.set_player_ids(*(player_ids.get(entry_id, []) for entry_id in planned.state.entry_ids))
+        write_players(match, planned, player_ids)
         plans_by_match[match] = planned
     db.session.flush()
 
@@ -94,6 +94,14 @@ def write_sides(match: Match, planned: PlannedMatch) -> None:
     match.seed_a, match.seed_b = planned.side_a.seed, planned.side_b.seed
     match.label_a, match.label_b = planned.side_a.label, planned.side_b.label
     match.version += 1
+
+
+def write_players(match: Match, planned: PlannedMatch, player_ids: Mapping[UUID | None, list[UUID]]) -> None:
+    """A player of a withdrawn entry may have joined its opponent, and then appears on the winning side only."""
+    sides = {side: player_ids.get(planned.state.get_entry_id(side), []) for side in Side}
+    winner = planned.state.winner or Side.A
+    sides[winner.opponent] = [player_id for player_id in sides[winner.opponent] if player_id not in sides[winner]]
+    match.set_player_ids(sides[Side.A], sides[Side.B])
 
 
 def write_rubber_sides(plans_by_tie_id: Mapping[UUID | None, PlannedMatch]) -> None:

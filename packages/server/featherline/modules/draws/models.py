@@ -38,6 +38,7 @@ class Draw(Entity):
 
     category: Mapped[Category] = relationship()
     slots: Mapped[list["DrawSlot"]] = relationship(
+        back_populates="draw",
         foreign_keys="DrawSlot.draw_id",
         order_by="DrawSlot.position",
         cascade="all, delete-orphan",
@@ -58,6 +59,7 @@ class DrawSlot(Base):
     source_draw_id: Mapped[UUID | None] = mapped_column(ForeignKey("draws.id", ondelete="CASCADE"), index=True)
     source_rank: Mapped[int | None]
 
+    draw: Mapped[Draw] = relationship(back_populates="slots", foreign_keys=draw_id)
     entry: Mapped[Entry | None] = relationship()
     source_draw: Mapped[Draw | None] = relationship(foreign_keys=source_draw_id, viewonly=True)
 

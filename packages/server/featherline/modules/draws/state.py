@@ -39,6 +39,10 @@ def list_draws(category_id: UUID) -> Sequence[Draw]:
     return db.session.scalars(select(Draw).where(Draw.category_id == category_id).order_by(Draw.position)).all()
 
 
+def is_category_published(category_id: UUID) -> bool:
+    return any(draw.published_at for draw in list_draws(category_id))
+
+
 def load_withdrawn_entry_ids(category_id: UUID | None) -> set[UUID]:
     statement = select(Entry.id).where(Entry.category_id == category_id, Entry.status == EntryStatus.WITHDRAWN)
     return set(db.session.scalars(statement))

@@ -1,0 +1,1 @@
+"""Builds a sample tournament, from its entries to its results."""
