@@ -161,7 +161,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("random_seed", sa.Integer(), nullable=False),
-        sa.Column("earliest_start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("earliest_start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("progress_percent", sa.Integer(), nullable=False),
         sa.Column("result", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

@@ -56,6 +56,6 @@ class ScheduleJob(Entity):
     event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id", ondelete="CASCADE"), unique=True)
     status: Mapped[ScheduleJobStatus] = mapped_column(default=ScheduleJobStatus.QUEUED)
     random_seed: Mapped[int]
-    earliest_start_at: Mapped[datetime | None]
+    earliest_start_at: Mapped[datetime]
     progress_percent: Mapped[int] = mapped_column(default=0)
     result: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB)

@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 from featherline.core.database import db
 from featherline.modules.events.models import Event
 from featherline.modules.scheduling.models import SavedScheduleSettings
+from featherline.modules.scheduling.schemas import PlayingDayResponse, ScheduleSettingsResponse
 
 DEFAULT_COURT_NAMES = ("Court 1", "Court 2", "Court 3", "Court 4")
 DEFAULT_REST_MINUTES = 20
@@ -30,6 +31,12 @@ class ScheduleSettings:
     rest_minutes: int
     time_zone: ZoneInfo
     days: tuple[PlayingDay, ...]
+
+    def find_court_index(self, court: str | None) -> int | None:
+        return self.court_names.index(court) if court in self.court_names else None
+
+    def get_local_date(self, moment: datetime) -> date:
+        return moment.astimezone(self.time_zone).date()
 
 
 def get_schedule_settings(event: Event) -> ScheduleSettings:
@@ -64,4 +71,23 @@ def build_playing_day(day: date, start_time: time, end_time: time, time_zone: Zo
         end_time=end_time,
         start_at=datetime.combine(day, start_time, time_zone).astimezone(UTC),
         end_at=datetime.combine(end_date, end_time, time_zone).astimezone(UTC),
+    )
+
+
+def build_settings_response(settings: ScheduleSettings) -> ScheduleSettingsResponse:
+    days = [
+        PlayingDayResponse(
+            date=day.date,
+            start_time=f"{day.start_time:%H:%M}",
+            end_time=f"{day.end_time:%H:%M}",
+            start_at=day.start_at,
+            end_at=day.end_at,
+        )
+        for day in settings.days
+    ]
+    return ScheduleSettingsResponse(
+        court_names=settings.court_names,
+        rest_minutes=settings.rest_minutes,
+        time_zone=settings.time_zone.key,
+        days=days,
     )

@@ -7,7 +7,7 @@ from random import Random
 
 from featherline.rules.scheduling.list_scheduling import Solution
 from featherline.rules.scheduling.search_model import CONFLICT_COST
-from featherline.rules.scheduling.search_state import FIELD_BITS, FIELD_MASK, SearchState
+from featherline.rules.scheduling.search_state import FIELD_BITS, FIELD_MASK, SearchState, estimate_table_bytes
 
 ProgressCallback = Callable[[float], None]
 
@@ -19,10 +19,14 @@ STAGE_COUNT = 50
 SWEEPS_PER_STAGE = 14
 MIN_PROPOSALS_PER_STAGE = 1_400
 MAX_PROPOSALS_PER_STAGE = 40_000
+MAX_TABLE_BYTES = 100_000_000
 
 
 def minimise_conflicts(solution: Solution, random: Random, report_progress: ProgressCallback) -> list[int]:
     """Return improved start ticks for the tasks of `solution`."""
+    if estimate_table_bytes(solution) > MAX_TABLE_BYTES:
+        return solution.starts
+
     state = SearchState(solution)
     task_count = len(state.tasks)
     proposal_count = min(max(SWEEPS_PER_STAGE * task_count, MIN_PROPOSALS_PER_STAGE), MAX_PROPOSALS_PER_STAGE)

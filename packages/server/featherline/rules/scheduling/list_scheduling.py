@@ -4,8 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from random import Random
 
-from featherline.rules.scheduling.search_model import CERTAIN_CONFLICT_COST, SearchModel, Task
-from featherline.rules.scheduling.time_grid import build_range_mask
+from featherline.rules.scheduling.search_model import CERTAIN_CONFLICT_COST, SearchModel
+from featherline.rules.scheduling.time_grid import build_range_mask, expand_to_start_mask, find_first_free_court
 
 # Tasks that all randomised attempts of one search may assign together.
 ATTEMPT_TASK_BUDGET = 12_000
@@ -82,7 +82,7 @@ def assign_tasks(
             if cost >= forbidden_cost:
                 blocked_starts |= mask
 
-        start, court_index = find_first_free_court(task, busy_masks, blocked_starts)
+        start, court_index = find_first_free_court(busy_masks, task.duration, blocked_starts)
         starts[task.index], court_indexes[task.index] = start, court_index
         busy_masks[court_index] |= build_range_mask(start, start + task.duration)
         rest_mask = build_range_mask(start - model.rest_ticks, start + task.duration + model.rest_ticks)
@@ -90,18 +90,3 @@ def assign_tasks(
             if cost >= forbidden_cost:
                 blocked_masks[neighbour] |= rest_mask
     return Solution(model, starts, court_indexes)
-
-
-def find_first_free_court(task: Task, busy_masks: Sequence[int], blocked_starts: int) -> tuple[int, int]:
-    """Return the earliest start tick, and the lowest index of a court that is free then."""
-    masks = [expand_to_start_mask(busy_mask, task.duration) | blocked_starts for busy_mask in busy_masks]
-    lowest_clear_bits = [~mask & (mask + 1) for mask in masks]
-    earliest_bit = min(lowest_clear_bits)
-    return earliest_bit.bit_length() - 1, lowest_clear_bits.index(earliest_bit)
-
-
-def expand_to_start_mask(mask: int, duration: int) -> int:
-    """Return the start ticks at which a task of `duration` ticks would cover a tick of `mask`."""
-    for _ in range(duration - 1):
-        mask |= mask >> 1
-    return mask

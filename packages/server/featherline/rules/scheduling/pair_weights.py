@@ -29,11 +29,11 @@ def compute_pair_weights(matches: Sequence[MatchSpec]) -> PairWeights:
     certain_pairs = set()
     for appearances in appearances_by_player.values():
         for (first, first_probability), (second, second_probability) in combinations(appearances, 2):
-            if can_conflict(matches[first], matches[second]):
-                probability = first_probability * second_probability
+            probability = first_probability * second_probability
+            if probability >= 1:
+                certain_pairs.add((first, second))
+            if probability >= 1 or can_conflict(matches[first], matches[second]):
                 weight_by_pair[first, second] += probability
-                if probability >= 1:
-                    certain_pairs.add((first, second))
     return PairWeights(dict(weight_by_pair), certain_pairs)
 
 

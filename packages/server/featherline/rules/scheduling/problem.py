@@ -2,12 +2,7 @@
 
 from collections.abc import Hashable, Mapping
 from dataclasses import dataclass
-
-
-@dataclass(frozen=True)
-class TimeWindow:
-    start_minute: int
-    end_minute: int
+from functools import cached_property
 
 
 @dataclass(frozen=True)
@@ -16,6 +11,15 @@ class Assignment:
     end_minute: int
     # None for a match that has a time but none of the problem's courts.
     court_index: int | None
+
+
+@dataclass(frozen=True)
+class TimeWindow:
+    start_minute: int
+    end_minute: int
+
+    def contains_assignment(self, assignment: Assignment) -> bool:
+        return self.start_minute <= assignment.start_minute and assignment.end_minute <= self.end_minute
 
 
 @dataclass(frozen=True)
@@ -34,9 +38,12 @@ class MatchSpec:
     fixed_assignment: Assignment | None = None
     has_started: bool = False
 
-    @property
-    def known_players(self) -> list[Hashable]:
-        return [player for player, probability in self.probability_by_player.items() if probability >= 1]
+    @cached_property
+    def known_players(self) -> frozenset[Hashable]:
+        return frozenset(player for player, probability in self.probability_by_player.items() if probability >= 1)
+
+    def shares_known_player(self, other: "MatchSpec") -> bool:
+        return not self.known_players.isdisjoint(other.known_players)
 
 
 @dataclass(frozen=True)

@@ -1,6 +1,5 @@
 """Auto-schedule: meets the hard constraints, then minimises expected conflicts, then the finishing time."""
 
-from math import ceil, gcd
 from random import Random
 
 from featherline.rules.scheduling.annealing import ProgressCallback, minimise_conflicts
@@ -14,35 +13,36 @@ from featherline.rules.scheduling.list_scheduling import (
 from featherline.rules.scheduling.pair_weights import PairWeights, compute_pair_weights, count_expected_conflicts
 from featherline.rules.scheduling.problem import Assignment, Problem, Schedule
 from featherline.rules.scheduling.search_model import CERTAIN_CONFLICT_COST, SearchModel, build_search_model
+from featherline.rules.scheduling.time_grid import MIN_TICK_MINUTES, compute_tick_minutes
 
-MIN_TICK_MINUTES = 5
 MIN_CONFLICT_COST = 1
 
 
 def compute_schedule(problem: Problem, seed: int = 0, report_progress: ProgressCallback = lambda _: None) -> Schedule:
     """Return the same schedule for the same `problem` and `seed`. `report_progress` receives fractions up to 1."""
+    report_progress(0)
     random = Random(seed)
     weights = compute_pair_weights(problem.matches)
     models = [build_search_model(problem, weights, tick_minutes) for tick_minutes in list_tick_lengths(problem)]
 
-    if solution := find_conflict_free_solution(models, random):
-        report_progress(1)
-        return build_schedule(problem, weights, solution)
+    if conflict_free := find_conflict_free_solution(models, random):
+        solutions = [conflict_free]
+    else:
+        initial = find_initial_solution(models, random)
+        starts = minimise_conflicts(initial, random, report_progress)
+        # The search only counts free courts. Choosing them around fixed matches can delay a task, so keep both.
+        solutions = [initial, assign_tasks(initial.model, starts, CERTAIN_CONFLICT_COST, min_starts=starts)]
 
-    initial = find_initial_solution(models, random)
-    starts = minimise_conflicts(initial, random, report_progress)
-    # The search only counts free courts. Choosing them around fixed matches can delay a task, so compare both.
-    improved = assign_tasks(initial.model, starts, CERTAIN_CONFLICT_COST, min_starts=starts)
-    return min((build_schedule(problem, weights, solution) for solution in (initial, improved)), key=rank_schedule)
+    report_progress(1)
+    return min((build_schedule(problem, weights, solution) for solution in solutions), key=rank_schedule)
 
 
 def list_tick_lengths(problem: Problem) -> list[int]:
     """Return the longest tick that divides every duration and, if it wastes time, a shorter one."""
-    movable = [match for match in problem.matches if match.fixed_assignment is None]
-    coarse = gcd(*(ceil(match.duration_minutes / MIN_TICK_MINUTES) for match in movable)) or 1
-    has_unaligned_times = len(movable) < len(problem.matches) or problem.earliest_start_minute is not None
-    fine = 1 if has_unaligned_times else gcd(coarse, ceil(problem.rest_minutes / MIN_TICK_MINUTES))
-    return [multiple * MIN_TICK_MINUTES for multiple in sorted({coarse, fine}, reverse=True)]
+    durations = [match.duration_minutes for match in problem.matches if match.fixed_assignment is None]
+    has_unaligned_times = len(durations) < len(problem.matches) or problem.earliest_start_minute is not None
+    fine_tick = MIN_TICK_MINUTES if has_unaligned_times else compute_tick_minutes([*durations, problem.rest_minutes])
+    return sorted({compute_tick_minutes(durations), fine_tick}, reverse=True)
 
 
 def find_conflict_free_solution(models: list[SearchModel], random: Random) -> Solution | None:

@@ -13,14 +13,22 @@ LATE_TICK_COST = 8 * CONFLICT_COST
 MAX_PRICED_LATE_TICKS = 32
 
 
+def count_search_ticks(solution: Solution) -> int:
+    return max(max(task.latest_start, solution.starts[task.index]) + task.duration for task in solution.model.tasks)
+
+
+def estimate_table_bytes(solution: Solution) -> int:
+    tick_count = count_search_ticks(solution)
+    return (len(solution.starts) + tick_count // 2) * tick_count * FIELD_BITS // 8
+
+
 class SearchState:
     def __init__(self, solution: Solution) -> None:
         model = solution.model
         self.tasks = model.tasks
         self.rest_ticks = model.rest_ticks
         self.starts = list(solution.starts)
-        self.end_minute = max(solution.end_minute, model.grid.end_minute)
-        self.tick_count = model.grid.find_first_tick(self.end_minute)
+        self.tick_count = count_search_ticks(solution)
         self.durations = [task.duration for task in self.tasks]
         ticks = range(self.tick_count)
 

@@ -5,10 +5,16 @@ is unbounded, so that a schedule that does not fit can still be built and its ov
 """
 
 from bisect import bisect_left
+from collections.abc import Iterable
 from dataclasses import dataclass
 from itertools import pairwise
+from math import ceil, gcd
 
 from featherline.rules.scheduling.problem import Problem
+
+MIN_TICK_MINUTES = 5
+# Later times map to the same tick, which bounds the masks when a match is pinned far past the last window.
+MAX_MINUTES_PAST_END = 2 * 24 * 60
 
 
 @dataclass(frozen=True)
@@ -30,6 +36,7 @@ class TimeGrid:
         """Return the first tick that starts at or after `min_minute`."""
         if min_minute <= self.start_minutes[-1]:
             return bisect_left(self.start_minutes, min_minute)
+        min_minute = min(min_minute, self.end_minute + MAX_MINUTES_PAST_END)
         return len(self.start_minutes) - 1 + self.count_ticks(min_minute - self.start_minutes[-1])
 
     def find_last_tick(self, max_minute: int) -> int:
@@ -46,6 +53,26 @@ def build_range_mask(start_bit: int, stop_bit: int) -> int:
     """Return the bits of `range(start_bit, stop_bit)` that are not negative."""
     start_bit = max(start_bit, 0)
     return (1 << stop_bit) - (1 << start_bit) if stop_bit > start_bit else 0
+
+
+def expand_to_start_mask(mask: int, duration: int) -> int:
+    """Return the start ticks at which a match of `duration` ticks would cover a tick of `mask`."""
+    for _ in range(duration - 1):
+        mask |= mask >> 1
+    return mask
+
+
+def find_first_free_court(busy_masks: Iterable[int], duration: int, blocked_starts: int) -> tuple[int, int]:
+    """Return the earliest start tick outside `blocked_starts`, and the lowest index of a court that is free then."""
+    masks = [expand_to_start_mask(busy_mask, duration) | blocked_starts for busy_mask in busy_masks]
+    lowest_clear_bits = [~mask & (mask + 1) for mask in masks]
+    earliest_bit = min(lowest_clear_bits)
+    return earliest_bit.bit_length() - 1, lowest_clear_bits.index(earliest_bit)
+
+
+def compute_tick_minutes(durations: Iterable[int]) -> int:
+    """Return the longest tick that divides all `durations`, each rounded up to a multiple of `MIN_TICK_MINUTES`."""
+    return (gcd(*(ceil(minutes / MIN_TICK_MINUTES) for minutes in durations)) or 1) * MIN_TICK_MINUTES
 
 
 def build_time_grid(problem: Problem, tick_minutes: int) -> TimeGrid:
