@@ -1,0 +1,1 @@
+"""Estimated start times that follow the progress on the courts."""
