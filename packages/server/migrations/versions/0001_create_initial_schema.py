@@ -736,6 +736,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_audit_records_match_id"), "audit_records", ["match_id"], unique=False)
     op.create_table(
+        "court_calls",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("match_version", sa.Integer(), nullable=False),
+        sa.Column("court", sa.Text(), nullable=False),
+        sa.Column("scheduled_court", sa.Text(), nullable=True),
+        sa.Column("called_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_court_calls_match_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("match_id", name=op.f("pk_court_calls")),
+    )
+    op.create_table(
         "draft_assignments",
         sa.Column("match_id", sa.Uuid(), nullable=False),
         sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
@@ -855,9 +865,22 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_notifications_user_id_created_at"), "notifications", ["user_id", "created_at"], unique=False
     )
+    op.create_table(
+        "rally_logs",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("match_version", sa.Integer(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("games", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("serving_side", sa.Enum("A", "B", name="side", native_enum=False, length=40), nullable=True),
+        sa.Column("server_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_rally_logs_match_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("match_id", name=op.f("pk_rally_logs")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("rally_logs")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_match_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_event_id"), table_name="notifications")
@@ -868,6 +891,7 @@ def downgrade() -> None:
     op.drop_table("match_players")
     op.drop_table("match_pins")
     op.drop_table("draft_assignments")
+    op.drop_table("court_calls")
     op.drop_index(op.f("ix_audit_records_match_id"), table_name="audit_records")
     op.drop_index(op.f("ix_audit_records_event_id_created_at"), table_name="audit_records")
     op.drop_index(op.f("ix_audit_records_entry_id"), table_name="audit_records")

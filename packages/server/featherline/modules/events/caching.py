@@ -19,10 +19,14 @@ BY_EVENT_ID = SELECT_REVISION.where(Event.id == bindparam("event_id"))
 BY_CATEGORY_ID = SELECT_REVISION.join(Category).where(Category.id == bindparam("category_id"))
 
 
-def cache_event_response(revision_statement: Select[UUID, EventStatus, int]) -> Callable[[View], View]:
+def cache_event_response(
+    revision_statement: Select[UUID, EventStatus, int],
+    compute_version: Callable[[int], int] = lambda revision: revision,
+) -> Callable[[View], View]:
     """Check that the event is visible, then serve the view's body from the cache.
 
     `revision_statement` finds the event from the route's path parameters. The body must be the same for every viewer.
+    `compute_version` maps the event's revision to the body's version, for a body that depends on the clock.
     """
 
     def decorate(view: View) -> View:
@@ -34,7 +38,8 @@ def cache_event_response(revision_statement: Select[UUID, EventStatus, int]) -> 
             if event.status is EventStatus.DRAFT:
                 get_visible_event(event.id)
                 return view(**path_parameters)
-            return serve_cached_response(str(event.id), event.revision, lambda: view(**path_parameters))
+            version = compute_version(event.revision)
+            return serve_cached_response(str(event.id), version, lambda: view(**path_parameters))
 
         return serve_response
 

@@ -1,0 +1,1 @@
+"""Estimated start times for an event's schedule, and each player's next match."""

@@ -1,0 +1,1 @@
+"""Rally-by-rally scoring from the umpire pad."""

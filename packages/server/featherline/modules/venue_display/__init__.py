@@ -1,0 +1,1 @@
+"""The public page of current and next matches."""
