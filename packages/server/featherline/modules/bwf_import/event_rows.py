@@ -1,18 +1,16 @@
-"""Builds all the rows of an event from its snapshot.
+"""Builds the rows of an event's categories, draws, entries and matches from its snapshot.
 
 Ids are derived from the event's id and BWF's own keys, so that a rebuilt row keeps its id.
 """
 
 from collections import defaultdict
 from dataclasses import asdict
-from datetime import date
 from operator import itemgetter
 from statistics import mode
 from uuid import UUID, uuid5
 
 from featherline.core.clock import get_current_time
 from featherline.modules.bwf_import.bulk_writes import Row
-from featherline.modules.bwf_import.event_details import build_event_columns
 from featherline.modules.bwf_import.layout import build_layout
 from featherline.modules.bwf_import.match_rows import CategoryRowBuilder, RowsByModel
 from featherline.modules.bwf_import.parsing import MAX_DRAW_SIZE, InvalidFileError
@@ -21,7 +19,7 @@ from featherline.modules.bwf_import.results import list_scoring_formats
 from featherline.modules.bwf_import.rounds import get_draw_name, get_draw_type, is_third_place_match
 from featherline.modules.bwf_import.snapshots import TournamentSnapshot
 from featherline.modules.draws.models import Draw, DrawSlot, DrawType
-from featherline.modules.events.models import Category, CategoryFormat, Event, EventStatus
+from featherline.modules.events.models import Category, CategoryFormat
 from featherline.modules.matches.models import Match
 from featherline.rules.disciplines import Discipline
 
@@ -31,16 +29,13 @@ CATEGORY_NAMES = {
 
 
 def build_event_rows(event_id: UUID, snapshot: TournamentSnapshot) -> RowsByModel:
-    event_row = {"id": event_id, **build_event_columns(snapshot)}
-    is_in_progress = event_row["status"] is EventStatus.IN_PROGRESS
-    rows: RowsByModel = defaultdict(list, {Event: [event_row]})
-
+    rows: RowsByModel = defaultdict(list)
     for position, ((discipline, name), records) in enumerate(group_by_category(snapshot), start=1):
-        builder = CategoryRowBuilder(rows, event_id, uuid5(event_id, f"category:{discipline}:{name}"), is_in_progress)
+        builder = CategoryRowBuilder(rows, event_id, uuid5(event_id, f"category:{discipline}:{name}"))
         add_matches(builder, records, snapshot)
         add_category(builder, records, position)
 
-    fill_missing_dates(rows[Match], event_row["start_date"])
+    fill_missing_dates(rows[Match])
     return rows
 
 
@@ -56,13 +51,13 @@ def group_by_category(snapshot: TournamentSnapshot) -> list[tuple[tuple[Discipli
     return sorted(records_by_category.items(), key=lambda item: (list(Discipline).index(item[0][0]), item[0]))
 
 
-def fill_missing_dates(match_rows: list[Row], start_date: date) -> None:
+def fill_missing_dates(match_rows: list[Row]) -> None:
     """A result without a time, usually a walkover, takes its round's first day, or it would sort as the newest."""
     timed_rows = sorted(filter(itemgetter("scheduled_at"), match_rows), key=itemgetter("scheduled_at"), reverse=True)
     first_dates = {row["round"]: row["scheduled_at"].date() for row in timed_rows}
     for row in match_rows:
         if row["status"].is_complete and not (row["scheduled_at"] or row["scheduled_date"]):
-            row["scheduled_date"] = first_dates.get(row["round"], start_date)
+            row["scheduled_date"] = first_dates.get(row["round"], min(first_dates.values(), default=None))
 
 
 def list_rubber_ids(records: list[MatchRecord]) -> set[str]:

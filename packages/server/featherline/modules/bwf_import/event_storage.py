@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, delete, func, select
 from featherline.core.database import db
 from featherline.core.models import Base
 from featherline.modules.bwf_import.bulk_writes import Row, build_any_id, delete_other_rows, upsert_rows
-from featherline.modules.bwf_import.event_details import build_event_columns, compute_status
+from featherline.modules.bwf_import.event_details import build_event_columns
 from featherline.modules.bwf_import.event_rows import build_event_rows
 from featherline.modules.bwf_import.match_rows import RowsByModel
 from featherline.modules.bwf_import.models import StoredTournamentSnapshot
@@ -21,6 +21,7 @@ from featherline.modules.events.models import Category, Event, EventStatus
 from featherline.modules.matches.models import Match, MatchPlayer
 from featherline.modules.matches.service import emit_match_update
 from featherline.modules.players.models import Source
+from featherline.rules.scoring import MatchStatus
 
 
 @dataclass
@@ -36,7 +37,19 @@ def lock_imports() -> None:
 
 def store_tournament(newer_snapshot: TournamentSnapshot, changes: ChangeSet) -> None:
     event_id = find_event_id(newer_snapshot) or uuid4()
-    rewrite_event(event_id, newer_snapshot, changes)
+    snapshot = load_snapshot(event_id)
+    had_matches = snapshot.has_matches
+    snapshot.merge_snapshot(newer_snapshot)
+
+    write_event(event_id, snapshot, changes)
+    db.session.merge(StoredTournamentSnapshot(event_id=event_id, content=snapshot.serialize_content()))
+    if newer_snapshot.has_matches:
+        write_event_rows(event_id, snapshot, changes, had_matches=had_matches)
+
+
+def load_snapshot(event_id: UUID) -> TournamentSnapshot:
+    content = db.session.scalar(select(StoredTournamentSnapshot.content).filter_by(event_id=event_id))
+    return TournamentSnapshot.model_validate_json(content or "{}")
 
 
 def find_event_id(snapshot: TournamentSnapshot) -> UUID | None:
@@ -54,18 +67,16 @@ def build_name_filter(name: str) -> ColumnElement[bool]:
     return (Event.source == Source.BWF) & (func.lower(Event.name) == func.lower(name))
 
 
-def rewrite_event(event_id: UUID, newer_snapshot: TournamentSnapshot, changes: ChangeSet) -> None:
-    stored_content = db.session.scalar(select(StoredTournamentSnapshot.content).filter_by(event_id=event_id))
-    snapshot = TournamentSnapshot.model_validate_json(stored_content or "{}")
-    had_matches = bool(snapshot.draws_by_code or snapshot.day_matches_by_id)
-    snapshot.merge_snapshot(newer_snapshot)
+def write_event(event_id: UUID, snapshot: TournamentSnapshot, changes: ChangeSet) -> None:
+    changes.event_ids.update(upsert_rows(Event, [{"id": event_id, **build_event_columns(snapshot)}]))
 
+
+def write_event_rows(event_id: UUID, snapshot: TournamentSnapshot, changes: ChangeSet, *, had_matches: bool) -> None:
     rows = build_event_rows(event_id, snapshot)
     deleted_row_count = delete_stale_rows(event_id, rows) if had_matches else 0
     models: list[type[Base]] = [Event, Category, Entry, EntryMember, Draw, DrawSlot, Match]
     changed_ids = {model: upsert_rows(model, rows[model]) for model in models}
     changed_ids[MatchPlayer] = upsert_match_players(event_id, rows[MatchPlayer])
-    upsert_rows(StoredTournamentSnapshot, [{"event_id": event_id, "content": snapshot.serialize_content()}])
 
     if deleted_row_count or any(changed_ids.values()):
         changes.event_ids.add(event_id)
@@ -104,13 +115,17 @@ def publish_changes(changes: ChangeSet) -> None:
 
 
 def update_event_statuses() -> None:
-    """Rebuild the events that have started or ended since they were last written."""
+    """Apply the passing of time: events start and end, and live scores become outdated."""
     lock_imports()
     changes = ChangeSet()
-    is_unfinished = Event.status.in_([EventStatus.REGISTRATION_CLOSED, EventStatus.IN_PROGRESS])
-    for event in db.session.scalars(select(Event).where(Event.source == Source.BWF, is_unfinished)).all():
-        if compute_status([event.start_date, event.end_date]) is not event.status:
-            rewrite_event(event.id, TournamentSnapshot(), changes)
+    select_event_ids = select(Event.id).where(Event.source == Source.BWF)
+
+    for event_id in db.session.scalars(select_event_ids.where(Event.status != EventStatus.FINISHED)).all():
+        write_event(event_id, load_snapshot(event_id), changes)
+
+    has_live_match = Event.id.in_(select(Match.event_id).where(Match.status == MatchStatus.LIVE))
+    for event_id in db.session.scalars(select_event_ids.where(has_live_match)).all():
+        write_event_rows(event_id, load_snapshot(event_id), changes, had_matches=True)
     publish_changes(changes)
 
 

@@ -1,6 +1,8 @@
 """Imports BWF files in batches. The command line, uploads and the seed all call `import_files`."""
 
+import gc
 from collections.abc import Callable, Iterable, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from pathlib import Path
 from uuid import UUID
@@ -17,7 +19,7 @@ MAX_FILE_BYTES = 20 * MEGABYTE
 FILE_TOO_LARGE_MESSAGE = f"A BWF file can be at most {MAX_FILE_BYTES // MEGABYTE} MB"
 CONFLICT_MESSAGE = "It has a match, draw or tournament id that already belongs to another event or category"
 # Bounds memory, and lets the files of one tournament share one rewrite of its rows.
-BATCH_BYTES = 8 * MEGABYTE
+BATCH_BYTES = 16 * MEGABYTE
 
 
 @dataclass(frozen=True)
@@ -47,8 +49,13 @@ def list_source_files(paths: Iterable[Path]) -> list[SourceFile]:
     """A directory stands for the `.json` files anywhere below it."""
     file_paths: list[Path] = []
     for path in paths:
-        file_paths += sorted(filter(Path.is_file, path.rglob("*.[jJ][sS][oO][nN]"))) if path.is_dir() else [path]
+        file_paths += list_json_files(path) if path.is_dir() else [path]
     return [SourceFile(str(path), path.stat().st_size, path.read_bytes) for path in dict.fromkeys(file_paths)]
+
+
+def list_json_files(directory: Path) -> list[Path]:
+    """The files of one directory stay together, so that a tournament usually falls into one batch."""
+    return sorted(filter(Path.is_file, directory.rglob("*.[jJ][sS][oO][nN]")), key=lambda path: (path.parent, path))
 
 
 def import_files(
@@ -62,15 +69,7 @@ def import_files(
     """
     report = ImportReport()
     for batch in split_into_batches(files):
-        contents = []
-        for file in batch:
-            try:
-                contents.append((file.name, read_file(file, event_name)))
-            except InvalidFileError as error:
-                report.skipped_files.append(FileMessage(file.name, str(error)))
-
-        store_batch(contents, report)
-        report.processed_file_count += len(batch)
+        import_batch(batch, event_name, report)
         if on_batch_stored:
             on_batch_stored(report)
     return report
@@ -86,6 +85,29 @@ def split_into_batches(files: Iterable[SourceFile]) -> Iterator[list[SourceFile]
             batch, byte_count = [], 0
     if batch:
         yield batch
+
+
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """A batch allocates many objects without cycles. Scanning them would take a fifth of its time."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
+@pause_garbage_collection()
+def import_batch(files: list[SourceFile], event_name: str | None, report: ImportReport) -> None:
+    contents = []
+    for file in files:
+        try:
+            contents.append((file.name, read_file(file, event_name)))
+        except InvalidFileError as error:
+            report.skipped_files.append(FileMessage(file.name, str(error)))
+
+    store_batch(contents, report)
+    report.processed_file_count += len(files)
 
 
 def read_file(file: SourceFile, event_name: str | None) -> FileContent:

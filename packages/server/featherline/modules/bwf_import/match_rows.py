@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 from uuid import UUID, uuid5
 
+from featherline.core.clock import get_current_time
 from featherline.modules.bwf_import.bulk_writes import Row
 from featherline.modules.bwf_import.player_storage import derive_player_id
 from featherline.modules.bwf_import.records import MatchRecord, SideRecord
@@ -17,13 +18,14 @@ from featherline.rules.scoring import MatchStatus, ScoringFormat, Side
 
 RowsByModel = dict[type, list[Row]]
 
+MAX_LIVE_DURATION = timedelta(hours=3)
+
 
 @dataclass
 class CategoryRowBuilder:
     rows: RowsByModel
     event_id: UUID
     category_id: UUID
-    is_event_in_progress: bool
     entries_by_key: dict[str, Row] = field(default_factory=dict)
     members_by_player_id: dict[str, list[Row]] = field(default_factory=lambda: defaultdict(list))
     player_ids_by_entry_id: dict[UUID, set[str]] = field(default_factory=lambda: defaultdict(set))
@@ -103,8 +105,7 @@ class CategoryRowBuilder:
         match_id = uuid5(self.event_id, f"match:{record.id}")
         result = read_result(record)
         self.scorings.append(result.scoring)
-        # A file that was saved during a match must not keep it live after the event.
-        is_outdated = result.status is MatchStatus.LIVE and not self.is_event_in_progress
+        is_outdated = result.status is MatchStatus.LIVE and is_live_score_outdated(record)
 
         self.rows[Match].append(
             {
@@ -118,7 +119,7 @@ class CategoryRowBuilder:
                 "label_a": get_side_label(record.team_a),
                 "label_b": get_side_label(record.team_b),
                 "status": MatchStatus.SCHEDULED if is_outdated else result.status,
-                "games": [] if is_outdated else result.games,
+                "games": [] if is_outdated else [vars(game) for game in result.games],
                 "winner": result.winner,
                 "court": format_court_name(record.court_name),
                 **vars(result.scoring),
@@ -132,6 +133,11 @@ class CategoryRowBuilder:
             for position, player in enumerate(side_record.players, start=1)
         )
         return match_id
+
+
+def is_live_score_outdated(record: MatchRecord) -> bool:
+    """A file that was saved during a match must not keep it live for ever."""
+    return not record.match_time_utc or record.match_time_utc + MAX_LIVE_DURATION < get_current_time()
 
 
 def get_side_label(side: SideRecord) -> str | None:

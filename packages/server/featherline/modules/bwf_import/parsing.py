@@ -19,6 +19,8 @@ MAX_DRAW_SIZE = 512
 GRID_KEY_PATTERN = re.compile(r"(\d)-(\d{1,3})")
 UNKNOWN_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 UNKNOWN_FORMAT_MESSAGE = "This is not a BWF calendar, tournament, draw list, draw, match list or player summary"
+NO_CODE_MESSAGE = "Its matches have no tournamentCode. Name their event (--event on the command line) and try again"
+NO_DATES_MESSAGE = "Its matches have no dates. Their event is shown only if another file gives its dates"
 
 
 class InvalidFileError(ValueError):
@@ -137,12 +139,13 @@ def parse_draw(draw_file: DrawFile, event_name: str | None) -> FileContent:
 
 def summarize_matches(records: list[MatchRecord], event_name: str | None, *, is_draw_file: bool) -> FileContent:
     """Collect the players, the warnings and an empty snapshot for each tournament of `records`."""
-    content = FileContent(warnings=[] if records else ["This file holds no matches"])
+    content = FileContent()
+    if not any(record.approximate_time for record in records):
+        content.warnings.append(NO_DATES_MESSAGE if records else "This file holds no matches")
+
     for code in {record.tournament_code or None for record in records}:
         if not (code or event_name):
-            raise InvalidFileError(
-                "Its matches have no tournamentCode. Name their event (--event on the command line) and import it again"
-            )
+            raise InvalidFileError(NO_CODE_MESSAGE)
         content.tournaments[code] = TournamentSnapshot(code=code, operator_name=None if code else event_name)
 
     for record in (*records, *(rubber for tie in records for rubber in tie.rubbers)):

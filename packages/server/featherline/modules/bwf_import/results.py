@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from enum import IntEnum
+from functools import lru_cache
 
 from featherline.modules.bwf_import.records import MatchRecord
 from featherline.rules.scoring import GameScore, InvalidResultError, MatchStatus, ScoringFormat, Side, validate_result
@@ -28,7 +29,7 @@ class ScoreStatus(IntEnum):
 @dataclass(frozen=True)
 class ImportedResult:
     status: MatchStatus
-    games: list[GameScore]
+    games: tuple[GameScore, ...]
     winner: Side | None
     scoring: ScoringFormat
     # Completes the sentence "Match 123 …".
@@ -57,14 +58,14 @@ def read_result(record: MatchRecord) -> ImportedResult:
     """BWF's `winner` is trusted. A score that contradicts it or the rules is kept, with a warning."""
     status = get_match_status(record)
     winner = SIDES_BY_WINNER_CODE.get(record.winner or 0)
-    games = [GameScore(game.home or 0, game.away or 0) for game in record.score if game.home or game.away]
+    games = tuple(GameScore(game.home or 0, game.away or 0) for game in record.score if game.home or game.away)
     scorings = list_scoring_formats(record)
 
     if record.is_team_match:
         return ImportedResult(status, games, winner, scorings[0])
     if record.is_bye or status in (MatchStatus.SCHEDULED, MatchStatus.WALKOVER):
         warning = f"is not a played match, so its score ({format_games(games)}) was left out" if games else None
-        return ImportedResult(status, [], winner, scorings[0], warning)
+        return ImportedResult(status, (), winner, scorings[0], warning)
 
     for scoring in scorings:
         if is_valid_result(status, games, winner, scoring):
@@ -81,12 +82,16 @@ def list_scoring_formats(record: MatchRecord) -> tuple[ScoringFormat, ScoringFor
     return SCORING_TO_21, SCORING_TO_15
 
 
-def is_valid_result(status: MatchStatus, games: list[GameScore], winner: Side | None, scoring: ScoringFormat) -> bool:
+# A result is checked when its file is read and again when it is stored, and the same scores recur.
+@lru_cache(maxsize=10_000)
+def is_valid_result(
+    status: MatchStatus, games: tuple[GameScore, ...], winner: Side | None, scoring: ScoringFormat
+) -> bool:
     try:
         return validate_result(status, games, winner, scoring) is winner
     except InvalidResultError:
         return False
 
 
-def format_games(games: list[GameScore]) -> str:
+def format_games(games: tuple[GameScore, ...]) -> str:
     return ", ".join(f"{game.a}–{game.b}" for game in games)

@@ -57,6 +57,10 @@ class TournamentSnapshot(Snapshot):
     draws_by_code: dict[str, DrawSnapshot] = Field(default_factory=dict)
     day_matches_by_id: dict[str, MatchRecord] = Field(default_factory=dict)
 
+    @property
+    def has_matches(self) -> bool:
+        return bool(self.draws_by_code or self.day_matches_by_id)
+
     def merge_snapshot(self, newer: Self) -> None:
         for field_name in ("code", "operator_name", "external_id", "calendar_entry", "detail"):
             setattr(self, field_name, getattr(newer, field_name) or getattr(self, field_name))
