@@ -25,7 +25,7 @@ def save_rally_log(match: Match, actor: User, request: SaveRallyLogRequest) -> R
     if log and is_already_saved(match, log, request):
         return log
     require_write_access(match, log, request)
-    require_valid_server(match, request)
+    require_match_players(match, request)
     if match.status is MatchStatus.SCHEDULED:
         emit_event_update(event)
 
@@ -72,11 +72,14 @@ def build_conflict_error(match: Match, code: str, message: str) -> ConflictError
     return ConflictError(code, message, details=load_umpire_pad(match))
 
 
-def require_valid_server(match: Match, request: SaveRallyLogRequest) -> None:
-    if request.server_id is None:
-        return
-    if request.serving_side is None or request.server_id not in match.get_player_ids(request.serving_side):
+def require_match_players(match: Match, request: SaveRallyLogRequest) -> None:
+    sides_by_player_id = {participant.player_id: participant.side for participant in match.participants}
+    if request.server_id and (request.server_id, request.serving_side) not in sides_by_player_id.items():
         raise InvalidFieldsError({"serverId": "Choose a player of the serving side"})
+
+    for game_index, game in enumerate(request.games):
+        if not {game.first_server_id, game.first_receiver_id} <= {None, *sides_by_player_id}:
+            raise InvalidFieldsError({f"games.{game_index}": "Choose a server and a receiver from this match"})
 
 
 def derive_result(game_logs: list[GameLog], scoring: ScoringFormat) -> MatchResult:

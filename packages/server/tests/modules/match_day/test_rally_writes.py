@@ -157,6 +157,21 @@ def test_server_outside_serving_side_returns_422(match_day, pad):
     assert list(response.json["fields"]) == ["serverId"]
 
 
+def test_first_server_outside_match_returns_422(match_day, pad):
+    response = pad.save_log(games=[{"rallyWinners": [], "firstServerId": match_day.scorer.player_id}])
+
+    assert list(response.json["fields"]) == ["games.0"]
+
+
+def test_concurrent_devices_admit_one(client, match_day):
+    body = {"version": match_day.match.version, "sequenceNumber": 1, "games": [{"rallyWinners": []}]}
+    path = f"/organiser/matches/{match_day.match.id}/rally-log"
+
+    responses = client.send_concurrently([("PUT", path, match_day.scorer, body | {"deviceId": name}) for name in "xyz"])
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409]
+
+
 def test_player_cannot_score_own_match(match_day, pad):
     match_day.scorer = match_day.player
 
