@@ -3,8 +3,11 @@
 from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import update
+
 from dev.seed.people import ORGANISER_NAME, get_sample_user
 from featherline.core.clock import get_current_time
+from featherline.core.database import db
 from featherline.modules.entries.forms import EntryForm
 from featherline.modules.entries.models import Entry
 from featherline.modules.entry_management.review import approve_entry, reject_entry
@@ -12,6 +15,7 @@ from featherline.modules.event_management.categories import create_category
 from featherline.modules.event_management.schemas import CreateCategoryRequest, CreateEventRequest, UpdateEventRequest
 from featherline.modules.event_management.service import create_event, update_event
 from featherline.modules.events.models import Category, CategoryFormat, Event, EventStatus
+from featherline.modules.notifications.models import Notification
 from featherline.modules.registration.invite_answers import accept_invite, decline_invite
 from featherline.modules.registration.membership import update_own_form, withdraw_own_entry
 from featherline.modules.registration.profile_sync import build_profile_form_data
@@ -26,7 +30,13 @@ def create_sample_data() -> None:
     cup = create_doubles_cup()
     create_doubles_entries(cup)
     create_singles_entries(cup)
-    create_league_entries(create_team_league())
+
+    league = create_team_league()
+    create_league_entries(league)
+
+    # Dozens of emails would hide the first sign-in code in the mail catcher.
+    statement = update(Notification).where(Notification.event_id.in_([cup.id, league.id]))
+    db.session.execute(statement.values(is_email_pending=False))
 
 
 def create_doubles_cup() -> Event:

@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from featherline.core.database import db, get_or_404
 from featherline.core.errors import ConflictError, ForbiddenError, NotFoundError
 from featherline.modules.accounts.models import User
-from featherline.modules.draws.models import Draw
+from featherline.modules.draws.state import is_category_published
 from featherline.modules.entries.models import Entry, EntryMember, Invite
 from featherline.modules.events.models import Category, Event
 from featherline.modules.events.permissions import get_visible_event
@@ -56,11 +56,6 @@ def require_open_registration(event: Event) -> None:
         raise ConflictError("registration_closed", "Registration is closed")
 
 
-def is_draw_published(category_id: UUID) -> bool:
-    statement = select(exists().where(Draw.category_id == category_id, Draw.published_at.is_not(None)))
-    return db.session.scalars(statement).one()
-
-
 def require_unpublished_draw(category_id: UUID) -> None:
-    if is_draw_published(category_id):
+    if is_category_published(category_id):
         raise ConflictError("draw_published", "The draw has been published. Ask the organiser to make this change.")

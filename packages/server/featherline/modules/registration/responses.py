@@ -1,13 +1,14 @@
 from featherline.modules.accounts.models import User
+from featherline.modules.draws.state import is_category_published
 from featherline.modules.entries.models import Entry, EntryStatus
 from featherline.modules.entries.responses import build_entry_response
 from featherline.modules.registration.invitees import count_allowed_invitees
-from featherline.modules.registration.permissions import is_captain, is_draw_published
+from featherline.modules.registration.permissions import is_captain
 from featherline.modules.registration.schemas import EntryDetailResponse
 
 
 def build_entry_detail(entry: Entry, viewer: User) -> EntryDetailResponse:
-    is_published = is_draw_published(entry.category_id)
+    is_published = is_category_published(entry.category_id)
     can_edit = entry.is_active and entry.find_member(viewer.player_id) is not None
     can_change_players = can_edit and not is_published
     can_manage_invites = can_change_players and is_captain(entry, viewer) and entry.status is not EntryStatus.APPROVED

@@ -3,12 +3,11 @@ from datetime import timedelta
 import pytest
 
 from featherline.core.clock import get_current_time
-from featherline.core.database import db
 from featherline.modules.events.models import EventStatus
-from featherline.modules.play_sessions.models import PlaySession
 from featherline.rules.disciplines import Discipline
 from featherline.rules.scoring import MatchStatus
 from tests.support.factories import EntryFactory, MatchFactory, PlayerFactory, UserFactory
+from tests.support.play_sessions import create_session
 
 
 @pytest.fixture
@@ -53,20 +52,13 @@ def test_only_visible_matches_still_to_be_played_are_upcoming(client, user, fiel
     assert len(list_match_ids(client, user)) == expected_count
 
 
-@pytest.mark.parametrize(("hours_until_end", "expected_count"), [(1, 1), (-1, 0)])
-def test_session_match_is_upcoming_until_the_session_ends(client, user, hours_until_end, expected_count):
-    end_at = get_current_time() + timedelta(hours=hours_until_end)
-    play_session = PlaySession(
-        host_id=user.id,
-        title="Club night",
-        venue="Hall",
-        start_at=end_at - timedelta(hours=2),
-        end_at=end_at,
-        capacity=4,
-    )
-    db.session.add(play_session)
-    db.session.flush()
+@pytest.mark.parametrize(("minutes_after_end", "expected_count"), [(-1, 1), (1, 0)])
+def test_session_match_is_upcoming_until_the_session_ends(
+    client, user, time_machine, minutes_after_end, expected_count
+):
+    play_session = create_session(user)
     create_own_match(user, session_id=play_session.id, event=None, category=None, discipline=Discipline.MS)
+    time_machine.move_to(play_session.end_at + timedelta(minutes=minutes_after_end))
 
     assert len(list_match_ids(client, user)) == expected_count
 
