@@ -1,6 +1,6 @@
 """The result of a team tie, from its rubbers."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from featherline.rules.score_totals import ScoreTotals, compute_game_totals
@@ -14,12 +14,16 @@ class MatchResult:
     winner: Side | None = None
 
 
+def count_rubbers_won(rubbers: Iterable[MatchResult]) -> GameScore:
+    winners = [rubber.winner for rubber in rubbers]
+    return GameScore(winners.count(Side.A), winners.count(Side.B))
+
+
 def compute_tie_totals(rubbers: Sequence[MatchResult], scoring: ScoringFormat) -> ScoreTotals:
     """Return side A's totals. The unfinished game of a retired or live rubber is left out."""
     finished_games = [game for rubber in rubbers for game in rubber.games if get_game_winner(game, scoring)]
-    winners = [rubber.winner for rubber in rubbers]
-    totals = compute_game_totals(finished_games)
-    return totals._replace(rubbers_won=winners.count(Side.A), rubbers_lost=winners.count(Side.B))
+    rubber_score = count_rubbers_won(rubbers)
+    return compute_game_totals(finished_games)._replace(rubbers_won=rubber_score.a, rubbers_lost=rubber_score.b)
 
 
 def compute_tie_result(
@@ -30,7 +34,7 @@ def compute_tie_result(
         return MatchResult()
 
     totals = compute_tie_totals(rubbers, scoring)
-    games = (GameScore(totals.rubbers_won, totals.rubbers_lost),)
+    games = (count_rubbers_won(rubbers),)
     remaining_count = sum(not rubber.status.is_complete for rubber in rubbers)
     is_decided = abs(totals.rubbers_won - totals.rubbers_lost) > remaining_count
     if remaining_count and not (stops_when_decided and is_decided):

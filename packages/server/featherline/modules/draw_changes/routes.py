@@ -10,9 +10,11 @@ from featherline.core.pagination import PageQuery
 from featherline.modules.accounts.authentication import get_current_user, require_sign_in
 from featherline.modules.draw_changes import reserves
 from featherline.modules.draw_changes.preview import preview_change
+from featherline.modules.draw_changes.replacement import replace_player
 from featherline.modules.draw_changes.schemas import (
     DrawChangePreview,
     PromoteReserveRequest,
+    ReplacePlayerRequest,
     SwapSlotsRequest,
 )
 from featherline.modules.draw_changes.slots import swap_slots
@@ -92,3 +94,19 @@ def promote_reserve(entry_id: UUID, json: PromoteReserveRequest) -> EntryRespons
 def preview_reserve_promotion(entry_id: UUID, json: PromoteReserveRequest) -> DrawChangePreview:
     category = get_managed_entry(entry_id).category
     return preview_change(category, lambda: reserves.promote_reserve(entry_id, get_current_user(), json.slot))
+
+
+@blueprint.post("/entries/<uuid:entry_id>/replace-player")
+@require_sign_in
+@api_endpoint()
+def replace_entry_player(entry_id: UUID, json: ReplacePlayerRequest) -> EntryResponse:
+    get_managed_entry(entry_id)
+    return build_response(replace_player(entry_id, get_current_user(), json))
+
+
+@blueprint.post("/entries/<uuid:entry_id>/replace-player/preview")
+@require_sign_in
+@api_endpoint()
+def preview_player_replacement(entry_id: UUID, json: ReplacePlayerRequest) -> DrawChangePreview:
+    category = get_managed_entry(entry_id).category
+    return preview_change(category, lambda: replace_player(entry_id, get_current_user(), json))

@@ -11,7 +11,7 @@ from featherline.modules.matches.models import Match
 from featherline.modules.matches.service import apply_score
 from featherline.rules.disciplines import Discipline
 from featherline.rules.scoring import MatchStatus
-from featherline.rules.team_ties import MatchResult, compute_tie_result
+from featherline.rules.team_ties import MatchResult, compute_tie_result, count_rubbers_won
 
 
 def list_tie_rubbers(tie: Match) -> Sequence[Match]:
@@ -28,13 +28,17 @@ def is_cancelled_rubber(match: Match) -> bool:
 
 def store_result(match: Match, result: MatchResult) -> None:
     """Store `result`. For a tie, also cancel or restore its unplayed rubbers."""
-    apply_score(match, result.status, result.games, result.winner)
-    if match.discipline is Discipline.TEAM:
-        for rubber in list_tie_rubbers(match):
-            update_rubber_status(rubber, match)
+    rubbers = list_tie_rubbers(match) if match.discipline is Discipline.TEAM else []
+    for rubber in rubbers:
+        update_rubber_status(rubber, result)
+
+    # A team that retires also concedes the rubbers in play.
+    is_retired_tie = rubbers and result.status is MatchStatus.RETIRED
+    games = (count_rubbers_won(map(get_match_result, rubbers)),) if is_retired_tie else result.games
+    apply_score(match, result.status, games, result.winner)
 
 
-def update_rubber_status(rubber: Match, tie: Match) -> None:
+def update_rubber_status(rubber: Match, tie: MatchResult) -> None:
     if tie.status is MatchStatus.RETIRED and rubber.status is MatchStatus.LIVE:
         apply_score(rubber, MatchStatus.RETIRED, rubber.game_scores, tie.winner)
     elif tie.status.is_complete and rubber.status is MatchStatus.SCHEDULED:
