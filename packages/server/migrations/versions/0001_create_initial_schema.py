@@ -329,6 +329,18 @@ def upgrade() -> None:
         op.f("ix_entries_event_id_created_at_id"), "entries", ["event_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "event_follows",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["target_id"], ["events.id"], name=op.f("fk_event_follows_target_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_event_follows_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "target_id", name=op.f("pk_event_follows")),
+    )
+    op.create_index(op.f("ix_event_follows_target_id"), "event_follows", ["target_id"], unique=False)
+    op.create_table(
         "event_staff",
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -659,6 +671,18 @@ def upgrade() -> None:
     op.create_index(op.f("ix_matches_session_id"), "matches", ["session_id"], unique=False)
     op.create_index(op.f("ix_matches_tie_id"), "matches", ["tie_id"], unique=False)
     op.create_table(
+        "player_follows",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["target_id"], ["players.id"], name=op.f("fk_player_follows_target_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_player_follows_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "target_id", name=op.f("pk_player_follows")),
+    )
+    op.create_index(op.f("ix_player_follows_target_id"), "player_follows", ["target_id"], unique=False)
+    op.create_table(
         "session_reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -899,6 +923,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_session_reports_session_id_created_at"), table_name="session_reports")
     op.drop_index(op.f("ix_session_reports_author_id"), table_name="session_reports")
     op.drop_table("session_reports")
+    op.drop_index(op.f("ix_player_follows_target_id"), table_name="player_follows")
+    op.drop_table("player_follows")
     op.drop_index(op.f("ix_matches_tie_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_session_id"), table_name="matches")
     op.drop_index("ix_matches_live", table_name="matches", postgresql_where="status = 'live'")
@@ -947,6 +973,8 @@ def downgrade() -> None:
     op.drop_index("uq_event_staff_owner", table_name="event_staff", postgresql_where="role = 'owner'")
     op.drop_index(op.f("ix_event_staff_user_id"), table_name="event_staff")
     op.drop_table("event_staff")
+    op.drop_index(op.f("ix_event_follows_target_id"), table_name="event_follows")
+    op.drop_table("event_follows")
     op.drop_index(op.f("ix_entries_event_id_created_at_id"), table_name="entries")
     op.drop_index(op.f("ix_entries_category_id_status"), table_name="entries")
     op.drop_table("entries")

@@ -1,0 +1,1 @@
+"""Public reads of players: search, suggestions, profile and match history."""

@@ -1,0 +1,1 @@
+"""Career statistics and head-to-head records, computed from the matches at each read."""
