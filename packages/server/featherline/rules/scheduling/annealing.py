@@ -1,6 +1,6 @@
 """Simulated annealing on start ticks. Every move keeps the hard constraints."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from itertools import starmap
 from math import ceil, log, sqrt
 from random import Random
@@ -16,7 +16,7 @@ ProgressCallback = Callable[[float], None]
 START_TEMPERATURE_FACTOR = 0.5
 END_TEMPERATURE_FACTOR = 0.09
 STAGE_COUNT = 50
-SWEEPS_PER_STAGE = 14
+SWEEPS_PER_STAGE = 12
 MIN_PROPOSALS_PER_STAGE = 1_400
 MAX_PROPOSALS_PER_STAGE = 40_000
 MAX_TABLE_BYTES = 100_000_000
@@ -61,26 +61,27 @@ def run_sweep(state: SearchState, temperature: float, get_random: Callable[[], f
         if margin >= 0 and state.has_free_court(index, target):
             state.move_task(index, target)
         elif (partner := find_swap_partner(state, index, target, margin)) is not None:
-            state.move_task(index, target)
-            state.move_task(partner, start)
+            state.swap_tasks(index, partner)
 
 
 def find_swap_partner(state: SearchState, index: int, target: int, max_increase: float) -> int | None:
     """Return an equally long task at `target` that can take the start of task `index` within `max_increase`."""
     task, start = state.tasks[index], state.starts[index]
-    cost_by_neighbour = task.cost_by_neighbour
-    for partner in state.tasks_by_duration_and_start[task.duration][target]:
+    are_apart = abs(target - start) >= task.duration + state.rest_ticks
+    partners: Iterable[int] = state.tasks_by_duration_and_start[task.duration][target]
+    if max_increase < 0:
         # A swap that only the partner gains from is found when the partner proposes it.
-        if max_increase < 0 and partner not in cost_by_neighbour:
-            continue
-        if not state.min_starts[partner] <= start <= state.max_starts[partner]:
-            continue
+        partners = filter(task.cost_by_neighbour.get, partners) if are_apart else ()
 
+    min_starts, max_starts = state.min_starts, state.max_starts
+    for partner in partners:
+        if not min_starts[partner] <= start <= max_starts[partner]:
+            continue
         row = state.cost_rows[partner]
         increase = (row >> start * FIELD_BITS & FIELD_MASK) - (row >> target * FIELD_BITS & FIELD_MASK)
-        if abs(target - start) >= task.duration + state.rest_ticks:
+        if are_apart and partner in task.cost_by_neighbour:
             # Both rows count a conflict with the other task at the start that it leaves.
-            increase -= 2 * cost_by_neighbour.get(partner, 0)
+            increase -= 2 * task.cost_by_neighbour[partner]
         if increase <= max_increase and partner not in task.lag_by_successor and partner not in task.lag_by_predecessor:
             return partner
     return None

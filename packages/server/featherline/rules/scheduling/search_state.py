@@ -64,13 +64,22 @@ class SearchState:
         return not self.full_mask & span << start & ~(span << self.starts[index])
 
     def move_task(self, index: int, start: int) -> None:
+        self.add_free_courts(index, self.starts[index], 1)
+        self.add_free_courts(index, start, -1)
+        self.set_start(index, start)
+
+    def swap_tasks(self, first: int, second: int) -> None:
+        """The two tasks must be equally long, so that the free courts stay the same."""
+        first_start = self.starts[first]
+        self.set_start(first, self.starts[second])
+        self.set_start(second, first_start)
+
+    def set_start(self, index: int, start: int) -> None:
         old_start = self.starts[index]
         self.starts[index] = start
         tasks_by_start = self.tasks_by_duration_and_start[self.durations[index]]
         tasks_by_start[old_start].remove(index)
         tasks_by_start[start].append(index)
-        self.add_free_courts(index, old_start, 1)
-        self.add_free_courts(index, start, -1)
 
         for duration, groups in self.neighbour_groups[index]:
             row = self.build_conflict_row(index, start, duration) - self.build_conflict_row(index, old_start, duration)

@@ -2,6 +2,7 @@ from datetime import date
 from unittest.mock import Mock
 
 import pytest
+from celery.exceptions import Ignore
 
 from featherline.core.database import commit_transaction
 from featherline.modules.events.models import CategoryFormat
@@ -159,6 +160,19 @@ def test_deleted_job_is_not_computed(drawn, queued_job, monkeypatch):
     run_schedule_job(queued_job["id"])
 
     compute_schedule.assert_not_called()
+
+
+def test_job_that_is_deleted_while_running_stops_at_its_next_report(drawn, queued_job, monkeypatch):
+    event_id = drawn.category.event_id
+
+    def delete_job_and_report(_problem, _seed, report_progress):
+        auto_schedule.delete_schedule_job(event_id)
+        report_progress(0.5)
+
+    monkeypatch.setattr(auto_schedule, "compute_schedule", delete_job_and_report)
+
+    with pytest.raises(Ignore):
+        run_schedule_job(queued_job["id"])
 
 
 def test_job_is_hidden_from_other_users(schedule, queued_job):
