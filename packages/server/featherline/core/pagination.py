@@ -30,13 +30,15 @@ class Page(ResponseSchema, Generic[ItemT]):
 
 
 def paginate_rows(
-    statement: Select[*tuple[Any, ...]], query: PageQuery
+    statement: Select[*tuple[Any, ...]], query: PageQuery, *, sort_name: str = ""
 ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
     """Return one page of rows and the next cursor.
 
     The ORDER BY of `statement` must be unique and free of nulls. A cursor shows its sort keys to the client.
+    An endpoint with several sort orders passes `sort_name`, so that one order refuses the cursor of another.
     """
-    serializer = URLSafeSerializer(get_settings().secret_key.get_secret_value(), salt=f"cursor:{request.endpoint}")
+    salt = f"cursor:{request.endpoint}:{sort_name}"
+    serializer = URLSafeSerializer(get_settings().secret_key.get_secret_value(), salt=salt)
     try:
         bookmark = serializer.loads(query.cursor) if query.cursor else None
         page = select_page(db.session(), statement, per_page=query.limit, page=bookmark)

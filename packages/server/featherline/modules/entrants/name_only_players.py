@@ -23,6 +23,10 @@ class EventPlayer:
     form_data: dict[str, JsonValue]
 
     @property
+    def has_account(self) -> bool:
+        return self.player.user_id is not None
+
+    @property
     def identity(self) -> PersonIdentity:
         form = EntryFormResponse.model_validate(self.form_data)
         return PersonIdentity.from_details(self.player.name, form.birth_year, form.club or self.player.club_name)

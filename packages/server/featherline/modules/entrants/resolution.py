@@ -20,7 +20,9 @@ def resolve_entrants(event: Event, actor: User, entrants: list[EntrantInput]) ->
     resolved: list[EventPlayer] = []
     for index, entrant in enumerate(entrants):
         event_player = resolve_entrant(event, actor, entrant, f"players.{index}")
-        if any(other.player is event_player.player for other in resolved):
+        is_matched_by_name = not entrant.player_id and not entrant.is_new_player
+        is_repeated_name = is_matched_by_name and any(other.identity == event_player.identity for other in resolved)
+        if is_repeated_name or any(other.player is event_player.player for other in resolved):
             raise InvalidFieldsError({f"players.{index}": "This player is already in the entry"})
         resolved.append(event_player)
     return resolved

@@ -7,7 +7,9 @@ from featherline.core.schemas import Name, RequestSchema
 from featherline.modules.entries.forms import BlankAsNone, EntryForm
 from featherline.rules.disciplines import Discipline
 
-Seed = Annotated[int, Field(ge=1, le=512)]
+MAX_SEED = 512
+
+Seed = Annotated[int, Field(ge=1, le=MAX_SEED)]
 
 
 class EntrantInput(EntryForm):

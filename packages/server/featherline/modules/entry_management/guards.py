@@ -1,5 +1,6 @@
 """Locks, and the checks that keep a change to entries from contradicting a published draw."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -10,10 +11,18 @@ from featherline.modules.draws.models import Draw, DrawSlot
 from featherline.modules.entries.models import Entry
 from featherline.modules.events.locking import lock_event
 from featherline.modules.events.models import Category
+from featherline.modules.registration.permissions import is_draw_published
 
 IS_IN_PUBLISHED_DRAW = exists().where(
     DrawSlot.entry_id == Entry.id, Draw.id == DrawSlot.draw_id, Draw.published_at.is_not(None)
 )
+
+
+class EntryInPublishedDrawError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__(
+            "draw_published", "This entry is in a published draw. Withdraw it or replace a player instead."
+        )
 
 
 def lock_category(category_id: UUID) -> Category:
@@ -28,11 +37,15 @@ def lock_entry(entry_id: UUID) -> Entry:
 
 
 def require_unpublished_draw(category: Category) -> None:
-    if db.session.scalar(select(exists().where(Draw.category_id == category.id, Draw.published_at.is_not(None)))):
+    if is_draw_published(category.id):
         raise ConflictError("draw_published", f"The draw for {category.name} is already published")
 
 
 def require_outside_published_draw(entry: Entry) -> None:
-    if db.session.scalar(select(Entry.id).where(Entry.id == entry.id, IS_IN_PUBLISHED_DRAW)):
-        message = "This entry is in a published draw. Withdraw it or replace a player instead."
-        raise ConflictError("draw_published", message)
+    if find_published_entry_ids([entry.id]):
+        raise EntryInPublishedDrawError
+
+
+def find_published_entry_ids(entry_ids: Collection[UUID]) -> set[UUID]:
+    """Return those of `entry_ids` that have a slot in a published draw."""
+    return set(db.session.scalars(select(Entry.id).where(Entry.id.in_(entry_ids), IS_IN_PUBLISHED_DRAW)))

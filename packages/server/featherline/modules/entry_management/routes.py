@@ -1,3 +1,5 @@
+"""Routes for one entry."""
+
 from http import HTTPStatus
 from uuid import UUID
 
@@ -8,10 +10,15 @@ from featherline.modules.accounts.authentication import get_current_user, requir
 from featherline.modules.entrants.permissions import get_managed_entry
 from featherline.modules.entrants.schemas import AddEntryRequest
 from featherline.modules.entries.models import Entry
-from featherline.modules.entries.responses import build_entry_response
-from featherline.modules.entries.schemas import EntryResponse
-from featherline.modules.entry_management import review, service
-from featherline.modules.entry_management.schemas import ReviewEntryRequest
+from featherline.modules.entry_management import editing, entrant_details, moving, review, service
+from featherline.modules.entry_management.responses import load_managed_entries
+from featherline.modules.entry_management.schemas import (
+    EditEntrantRequest,
+    EditEntryRequest,
+    ManagedEntryResponse,
+    MoveEntryRequest,
+    ReviewEntryRequest,
+)
 from featherline.modules.events.permissions import get_managed_category
 
 blueprint = Blueprint("entry_management", __name__, url_prefix="/organiser")
@@ -20,15 +27,38 @@ blueprint = Blueprint("entry_management", __name__, url_prefix="/organiser")
 @blueprint.post("/categories/<uuid:category_id>/entries")
 @require_sign_in
 @api_endpoint(HTTPStatus.CREATED)
-def add_entry(category_id: UUID, json: AddEntryRequest) -> EntryResponse:
+def add_entry(category_id: UUID, json: AddEntryRequest) -> ManagedEntryResponse:
     get_managed_category(category_id)
     return build_response(service.add_entry(category_id, get_current_user(), json))
+
+
+@blueprint.get("/entries/<uuid:entry_id>")
+@require_sign_in
+@api_endpoint()
+def get_organiser_entry(entry_id: UUID) -> ManagedEntryResponse:
+    return build_response(get_managed_entry(entry_id))
+
+
+@blueprint.patch("/entries/<uuid:entry_id>")
+@require_sign_in
+@api_endpoint()
+def edit_entry(entry_id: UUID, json: EditEntryRequest) -> ManagedEntryResponse:
+    get_managed_entry(entry_id)
+    return build_response(editing.edit_entry(entry_id, get_current_user(), json))
+
+
+@blueprint.patch("/entries/<uuid:entry_id>/members/<uuid:player_id>")
+@require_sign_in
+@api_endpoint()
+def edit_entrant(entry_id: UUID, player_id: UUID, json: EditEntrantRequest) -> ManagedEntryResponse:
+    get_managed_entry(entry_id)
+    return build_response(entrant_details.edit_entrant(entry_id, player_id, get_current_user(), json))
 
 
 @blueprint.post("/entries/<uuid:entry_id>/approve")
 @require_sign_in
 @api_endpoint()
-def approve_entry(entry_id: UUID, json: ReviewEntryRequest) -> EntryResponse:
+def approve_entry(entry_id: UUID, json: ReviewEntryRequest) -> ManagedEntryResponse:
     get_managed_entry(entry_id)
     return build_response(review.approve_entry(entry_id, get_current_user(), json.reason))
 
@@ -36,10 +66,18 @@ def approve_entry(entry_id: UUID, json: ReviewEntryRequest) -> EntryResponse:
 @blueprint.post("/entries/<uuid:entry_id>/reject")
 @require_sign_in
 @api_endpoint()
-def reject_entry(entry_id: UUID, json: ReviewEntryRequest) -> EntryResponse:
+def reject_entry(entry_id: UUID, json: ReviewEntryRequest) -> ManagedEntryResponse:
     get_managed_entry(entry_id)
     return build_response(review.reject_entry(entry_id, get_current_user(), json.reason))
 
 
-def build_response(entry: Entry) -> EntryResponse:
-    return build_entry_response(entry, get_current_user(), is_organiser=True)
+@blueprint.post("/entries/<uuid:entry_id>/move")
+@require_sign_in
+@api_endpoint()
+def move_entry(entry_id: UUID, json: MoveEntryRequest) -> ManagedEntryResponse:
+    get_managed_entry(entry_id)
+    return build_response(moving.move_entry(entry_id, get_current_user(), json.category_id))
+
+
+def build_response(entry: Entry) -> ManagedEntryResponse:
+    return load_managed_entries([entry.id], get_current_user())[0]

@@ -5,9 +5,11 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
+from featherline.core.pagination import Page
 from featherline.core.schemas import CalendarDate, LongText, Name, RequestSchema, Timestamp, collapse_whitespace
 from featherline.modules.entries.forms import BlankAsNone
-from featherline.modules.events.models import CategoryFormat, EventStatus
+from featherline.modules.event_listing.schemas import EventResponse, EventSummary
+from featherline.modules.events.models import CategoryFormat, EventStatus, StaffRole
 from featherline.modules.scoring.schemas import ScoringInput
 from featherline.rules.disciplines import Discipline
 
@@ -85,3 +87,15 @@ class UpdateCategoryRequest(RequestSchema):
 
 class ReorderCategoriesRequest(RequestSchema):
     category_ids: Annotated[list[UUID], Field(max_length=MAX_CATEGORY_COUNT)]
+
+
+class ManagedEventSummary(EventSummary):
+    role: StaffRole
+
+
+class ManagedEventResponse(EventResponse):
+    role: StaffRole
+
+
+class ManagedEventPage(Page[ManagedEventSummary]):
+    pass

@@ -1,0 +1,1 @@
+"""The workspace's first page: an event's next step, its counts and what needs attention."""

@@ -1,0 +1,1 @@
+"""An event's co-organisers and scorers."""
