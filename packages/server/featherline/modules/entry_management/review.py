@@ -11,7 +11,6 @@ from featherline.modules.entries.status import deactivate_entry
 from featherline.modules.entry_management.guards import lock_entry, require_outside_published_draw
 from featherline.modules.entry_management.service import notify_members, record_entry_audit
 from featherline.modules.notifications.models import NotificationKind
-from featherline.modules.registration.permissions import require_active_entry
 
 
 def approve_entry(entry_id: UUID, actor: User, reason: str | None = None) -> Entry:
@@ -41,7 +40,7 @@ def apply_approval(entry: Entry, actor: User, reason: str | None) -> None:
 def apply_rejection(entry: Entry, actor: User, reason: str | None) -> None:
     if entry.status is EntryStatus.REJECTED:
         return
-    require_active_entry(entry)
+    require_not_withdrawn(entry)
 
     deactivate_entry(entry, EntryStatus.REJECTED, reason)
     entry.seed = None
@@ -51,10 +50,14 @@ def apply_rejection(entry: Entry, actor: User, reason: str | None) -> None:
 
 def require_approvable(entry: Entry, actor: User) -> None:
     """A rejection can be reversed. A withdrawal cannot, because it may have been the players' own decision."""
+    require_not_withdrawn(entry)
     if entry.status is EntryStatus.REJECTED:
         require_capacity(entry.category)
         require_not_entered(entry.category, entry.player_ids, actor)
-    else:
-        require_active_entry(entry)
     if entry.status is EntryStatus.PENDING_PARTNER or not entry.has_enough_members:
         raise ConflictError("entry_incomplete", "This entry is still waiting for a player")
+
+
+def require_not_withdrawn(entry: Entry) -> None:
+    if entry.status is EntryStatus.WITHDRAWN:
+        raise ConflictError("entry_withdrawn", "This entry has been withdrawn")

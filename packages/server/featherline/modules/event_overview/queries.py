@@ -10,7 +10,6 @@ from featherline.modules.event_overview.schemas import CategoryOverview, EventOv
 from featherline.modules.events.models import Category, Event
 from featherline.modules.matches.models import Match
 from featherline.modules.matches.queries import IS_COURT_MATCH
-from featherline.modules.registration.permissions import has_published_draw
 from featherline.rules.scoring import MatchStatus
 
 IS_APPROVED = Entry.status == EntryStatus.APPROVED
@@ -32,7 +31,7 @@ SELECT_CATEGORY_OVERVIEWS = select(
     Category.discipline,
     Category.max_entries,
     exists().where(Draw.category_id == Category.id).label("has_draw"),
-    has_published_draw(Category.id).label("has_published_draw"),
+    exists().where(Draw.category_id == Category.id, Draw.published_at.is_not(None)).label("has_published_draw"),
     select_entry_count().label("entry_count"),
     select_entry_count(IS_APPROVED).label("approved_count"),
     select_entry_count(Entry.status == EntryStatus.PENDING_REVIEW).label("pending_review_count"),

@@ -79,7 +79,7 @@ def test_scorer_who_is_removed_or_leaves_loses_access(organiser, client, is_remo
 
 def test_scorer_reads_no_personal_details(organiser):
     entry = EntryFactory(category=organiser.create_category())
-    resources = ("entries", "entrants", "staff", "audit-log")
+    resources = ("entries", "entries/export", "entrants", "staff", "audit-log")
     paths = [f"/entries/{entry.id}", *(f"{organiser.event_path}/{resource}" for resource in resources)]
     organiser.user = create_staff_user(organiser.event, StaffRole.SCORER)
 

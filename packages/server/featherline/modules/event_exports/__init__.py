@@ -1,0 +1,1 @@
+"""An event's entries and results as CSV and XLSX files."""
