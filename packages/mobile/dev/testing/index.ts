@@ -1,0 +1,5 @@
+export * from './builders';
+export * from './fakeServices';
+export * from './fakeSocket';
+export * from './memoryServer';
+export * from './renderApp';

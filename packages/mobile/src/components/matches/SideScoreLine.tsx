@@ -1,0 +1,65 @@
+import {
+  getGameWinner,
+  getMatchSide,
+  getOpponent,
+  getPoints,
+  type MatchResponse,
+  type Side,
+} from '@featherline/shared';
+
+import { Column, Icon, Row } from '@/components/ui';
+
+import { GamePoints } from './GamePoints';
+import { SideAvatars } from './SideAvatars';
+import { SideName } from './SideName';
+
+interface SideScoreLineProps {
+  match: MatchResponse;
+  side: Side;
+  /** One short name a line, each opening its player, as in a bracket. */
+  hasPlayerLinks?: boolean;
+}
+
+/** One side of a match: avatars, names, the winner's tick and the points of each game. */
+export function SideScoreLine({ match, side, hasPlayerLinks }: SideScoreLineProps) {
+  const matchSide = getMatchSide(match, side);
+  const isWinner = match.winner === side;
+
+  return (
+    <Row style={{ gap: 6 }}>
+      <SideAvatars side={matchSide} />
+      <Column fill>
+        <SideName
+          side={matchSide}
+          isWinner={isWinner}
+          isLoser={match.winner === getOpponent(side)}
+          hasPlayerLinks={hasPlayerLinks}
+        />
+      </Column>
+      {isWinner && <Icon name="check" size={14} color="primary" />}
+      <Row style={{ gap: 1 }}>
+        {match.games.map((game, gameIndex) => (
+          <GamePoints
+            key={`${match.id}-${gameIndex}`}
+            points={getPoints(game, side)}
+            isWon={hasWonGame(match, gameIndex, side)}
+            isInPlay={isGameInPlay(match, gameIndex)}
+          />
+        ))}
+      </Row>
+    </Row>
+  );
+}
+
+export function isGameInPlay({ status, games, scoring }: MatchResponse, gameIndex: number): boolean {
+  const game = games[gameIndex];
+  return status === 'live' && gameIndex === games.length - 1 && game !== undefined && !getGameWinner(game, scoring);
+}
+
+function hasWonGame({ status, games, scoring }: MatchResponse, gameIndex: number, side: Side): boolean {
+  const game = games[gameIndex];
+  if (!game) return false;
+  // A tie's rubber count, or an irregular imported score, is no valid game but still has a leader.
+  if (status === 'finished') return getPoints(game, side) > getPoints(game, getOpponent(side));
+  return getGameWinner(game, scoring) === side;
+}

@@ -1,0 +1,40 @@
+import { usePathname } from 'expo-router';
+
+import { Icon, ScalePressable, Text } from '@/components/ui';
+import type { TabDefinition } from '@/constants/tabs';
+import { createStyles, radii, sizes, spacing } from '@/constants/theme';
+import { openTab } from '@/utils/navigation';
+
+interface NavigationItemProps {
+  tab: TabDefinition;
+  variant: 'bar' | 'rail' | 'sidebar';
+}
+
+export function NavigationItem({ tab, variant }: NavigationItemProps) {
+  const styles = useStyles();
+  const isSelected = `/${usePathname().split('/')[1]}` === tab.href;
+  const color = isSelected ? 'primary' : 'textMuted';
+
+  return (
+    <ScalePressable
+      role="tab"
+      aria-label={tab.label}
+      aria-selected={isSelected}
+      onPress={() => openTab(tab.href)}
+      style={[styles.item, styles[variant], isSelected && variant !== 'bar' && styles.selected]}
+    >
+      <Icon name={tab.icon} size={24} color={color} />
+      <Text variant={variant === 'sidebar' ? 'row' : 'tag'} weight="600" color={color} maxFontSizeMultiplier={1.2}>
+        {tab.label}
+      </Text>
+    </ScalePressable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  item: { alignItems: 'center', gap: 2, minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
+  bar: { flex: 1 },
+  rail: { borderRadius: radii.card },
+  sidebar: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md, borderRadius: radii.tile },
+  selected: { backgroundColor: colors.primaryContainer },
+}));

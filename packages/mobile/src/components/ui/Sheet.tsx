@@ -1,0 +1,97 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, radii, spacing } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const MAX_SHEET_WIDTH = 560;
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Rendered at the app's root, outside the contexts of the screen that owns the sheet. */
+  children: ReactNode;
+}
+
+export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const horizontalMargin = Math.max(0, (useWindowDimensions().width - MAX_SHEET_WIDTH) / 2);
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    if (!isOpen || !sheet) return;
+
+    Keyboard.dismiss();
+    sheet.present();
+    isPresented.current = true;
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheet.dismiss();
+      return true;
+    });
+
+    return () => {
+      backSubscription.remove();
+      // Dismissing a sheet that a gesture has already dismissed would stop it from opening again.
+      if (isPresented.current) sheet.dismiss();
+    };
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    isPresented.current = false;
+    if (isOpen) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      topInset={insets.top}
+      keyboardBlurBehavior="restore"
+      backdropComponent={SheetBackdrop}
+      style={{ marginHorizontal: horizontalMargin }}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        <Row justify="space-between" style={styles.titleRow}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <IconButton icon="close" accessibilityLabel={`Close ${title}`} onPress={onClose} />
+        </Row>
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  background: { borderRadius: radii.sheet, backgroundColor: colors.surface },
+  handle: { backgroundColor: colors.borderStrong },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  titleRow: { marginRight: -spacing.sm, marginBottom: -spacing.sm },
+}));

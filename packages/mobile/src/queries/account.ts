@@ -1,0 +1,41 @@
+import { api, type UserResponse } from '@featherline/shared';
+
+import { endSession, startSession, useIsSignedIn } from '@/store/auth';
+
+import { queryClient } from './queryClient';
+
+const PROFILE_STALE_TIME_MS = 60_000;
+
+function cacheProfile(user: UserResponse): void {
+  queryClient.setQueryData(api.queryOptions('get', '/me').queryKey, user);
+}
+
+export function useProfileQuery() {
+  return api.useQuery('get', '/me', undefined, { enabled: useIsSignedIn(), staleTime: PROFILE_STALE_TIME_MS });
+}
+
+export function useUpdateProfileMutation() {
+  return api.useMutation('patch', '/me', { meta: { hasInlineError: true }, onSuccess: cacheProfile });
+}
+
+export function useRequestCodeMutation() {
+  return api.useMutation('post', '/auth/code', { meta: { hasInlineError: true, skipInvalidation: true } });
+}
+
+export function useVerifyCodeMutation() {
+  return api.useMutation('post', '/auth/verify', {
+    meta: { hasInlineError: true, skipInvalidation: true },
+    onSuccess({ token, user }) {
+      cacheProfile(user);
+      startSession(token);
+    },
+  });
+}
+
+export function useSignOutMutation() {
+  return api.useMutation('post', '/auth/sign-out', { meta: { skipInvalidation: true }, onSuccess: endSession });
+}
+
+export function useHandoffMutation() {
+  return api.useMutation('post', '/auth/handoff', { meta: { hasInlineError: true, skipInvalidation: true } });
+}

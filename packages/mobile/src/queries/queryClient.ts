@@ -1,0 +1,61 @@
+import { createQueryClient, RealtimeConnection } from '@featherline/shared';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { AppState } from 'react-native';
+
+import { showToast } from '@/store/toast';
+
+const CACHE_TIME_MS = 7 * 24 * 60 * 60 * 1000;
+const PERSIST_INTERVAL_MS = 3000;
+
+// Android cannot read back an AsyncStorage value of more than about 2 MB.
+export const MAX_PERSISTED_LENGTH = 1_500_000;
+
+export const queryClient = createQueryClient((message) => showToast(message, 'danger'), CACHE_TIME_MS);
+export const realtimeConnection = new RealtimeConnection(queryClient);
+
+/** Keeps the most recently updated queries that fit in `MAX_PERSISTED_LENGTH`. */
+export function serializeCache(client: PersistedClient): string {
+  const newestFirst = [...client.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  let remainingLength = MAX_PERSISTED_LENGTH;
+  const queries = newestFirst.filter((query) => {
+    if (remainingLength > 0) remainingLength -= JSON.stringify(query).length;
+    return remainingLength > 0;
+  });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    throttleTime: PERSIST_INTERVAL_MS,
+    serialize: serializeCache,
+  }),
+  maxAge: CACHE_TIME_MS,
+  buster: Constants.expoConfig?.version,
+  dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.skipPersistence },
+};
+
+export function clearCachedData(): void {
+  void queryClient.resetQueries();
+  void persistOptions.persister.removeClient();
+}
+
+export function watchNetworkState(): void {
+  // Only `isConnected` is used; the reachability probe would contact a third party.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
+  );
+}
+
+export function watchAppState(): void {
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    return () => subscription.remove();
+  });
+}

@@ -1,0 +1,56 @@
+import { buildEvent, buildPage, failRoute, renderApp, serveRoute, setNetworkConnected } from '@testing';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+test('events are grouped by status', async () => {
+  serveRoute(
+    'get',
+    '/events',
+    buildPage(buildEvent({ status: 'in_progress' }), buildEvent({ id: 'event-2', status: 'finished' })),
+  );
+
+  await renderApp('/events');
+
+  expect(await screen.findAllByRole('heading', { name: /On now|Finished/ })).toHaveLength(2);
+});
+
+test.each([
+  ['BWF', { source: 'bwf' }],
+  ['Open for entries', { status: 'registration_open' }],
+])('the %s chip requests %j', async (label, expectedQuery) => {
+  const requests = serveRoute('get', '/events', buildPage());
+  await renderApp('/events');
+
+  fireEvent.press(screen.getAllByRole('checkbox', { name: label })[0]);
+
+  await waitFor(() => expect(requests.at(-1).query).toEqual(expectedQuery));
+});
+
+test('search text is sent as the query', async () => {
+  const requests = serveRoute('get', '/events', buildPage());
+  await renderApp('/events');
+
+  fireEvent.changeText(screen.getByLabelText('Search tournaments'), ' winter ');
+
+  await waitFor(() => expect(requests.at(-1).query).toEqual({ query: 'winter' }));
+});
+
+test('Retry loads the list after a failure', async () => {
+  failRoute('get', '/events');
+  await renderApp('/events');
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+  serveRoute('get', '/events', buildPage(buildEvent()));
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Riverside Open')).toBeOnTheScreen();
+});
+
+test('offline, the loaded list stays under the banner', async () => {
+  serveRoute('get', '/events', buildPage(buildEvent()));
+  await renderApp('/events');
+  await screen.findByText('Riverside Open');
+
+  await setNetworkConnected(false);
+
+  expect(screen.getAllByText(/^Offline|Riverside Open/)).toHaveLength(2);
+});

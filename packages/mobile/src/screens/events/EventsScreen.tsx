@@ -1,0 +1,90 @@
+import { flattenPages } from '@featherline/shared';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { getEventSectionTitle } from '@/components/events/eventLabels';
+import { EventRow } from '@/components/events/EventRow';
+import {
+  Button,
+  CardList,
+  EmptyState,
+  ListSkeleton,
+  QueryState,
+  Screen,
+  SEARCH_DEBOUNCE_MS,
+  SplitPanes,
+  WriteButton,
+} from '@/components/ui';
+import { useDetailSelection } from '@/hooks/useDetailSelection';
+import { useEventsQuery } from '@/queries/events';
+import { EventDetailScreen } from '@/screens/eventDetail/EventDetailScreen';
+import { countEventFilters, resetEventFilters, useEventFilters } from '@/store/eventFilters';
+import { groupIntoSections } from '@/utils/sections';
+
+import { EventsHeader } from './EventsHeader';
+
+export function EventsScreen() {
+  const { selectedId, openDetail } = useDetailSelection('/events');
+  return (
+    <SplitPanes
+      list={<EventList selectedId={selectedId} onOpen={openDetail} />}
+      detail={selectedId && <EventDetailScreen key={selectedId} eventId={selectedId} />}
+      placeholder={{
+        icon: 'trophy',
+        title: 'Choose a tournament',
+        message: 'Its schedule, draws and results will show here.',
+      }}
+    />
+  );
+}
+
+function EventList({ selectedId, onOpen }: { selectedId?: string; onOpen: (eventId: string) => void }) {
+  const filters = useEventFilters();
+  const [searchText, setSearchText] = useState('');
+  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const eventsQuery = useEventsQuery({ ...filters, query: query || undefined });
+  const isFiltered = query !== '' || countEventFilters(filters) > 0;
+
+  function clearFilters(): void {
+    setSearchText('');
+    resetEventFilters();
+  }
+
+  return (
+    <Screen header={<EventsHeader searchText={searchText} onSearchChange={setSearchText} />}>
+      <QueryState query={eventsQuery} skeleton={<ListSkeleton leading="tile" />} errorTitle="Couldn’t load tournaments">
+        {(data) => (
+          <CardList
+            query={eventsQuery}
+            sections={groupIntoSections(flattenPages(data), getEventSectionTitle)}
+            renderItem={(event) => <EventRow event={event} isSelected={event.id === selectedId} onOpen={onOpen} />}
+            emptyState={isFiltered ? <NoMatchingEvents onClear={clearFilters} /> : <NoEvents />}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function NoMatchingEvents({ onClear }: { onClear: () => void }) {
+  return (
+    <EmptyState
+      icon="search"
+      title="No tournaments found"
+      message="Try another name, or fewer filters."
+      action={<Button variant="secondary" label="Clear filters" onPress={onClear} />}
+    />
+  );
+}
+
+function NoEvents() {
+  return (
+    <EmptyState
+      icon="trophy"
+      title="No tournaments yet"
+      message="They appear here as soon as organisers publish them."
+      action={<WriteButton label="Organise a tournament" onPress={() => router.push('/organise')} />}
+    />
+  );
+}

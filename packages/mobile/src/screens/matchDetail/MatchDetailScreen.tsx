@@ -1,0 +1,68 @@
+import { formatSideName, getMatchSide, joinDetails, type MatchResponse, SIDES, useRoom } from '@featherline/shared';
+
+import {
+  Column,
+  IconButton,
+  ListSkeleton,
+  NavigationBar,
+  QueryState,
+  Screen,
+  ScrollContent,
+  Skeleton,
+} from '@/components/ui';
+import { radii } from '@/constants/theme';
+import { useMatchQuery } from '@/queries/matches';
+import { shareAppPath } from '@/utils/share';
+
+import { MatchFacts } from './MatchFacts';
+import { RubbersSection } from './RubbersSection';
+import { Scoreboard } from './Scoreboard';
+
+export function MatchDetailScreen({ matchId }: { matchId: string }) {
+  const matchQuery = useMatchQuery(matchId);
+  const eventId = matchQuery.data?.eventId;
+  useRoom(`match:${matchId}`);
+  // Changes to the sides, time or court arrive as `event:update`.
+  useRoom(eventId && `event:${eventId}`);
+
+  return (
+    <Screen header={<MatchHeader match={matchQuery.data} />}>
+      <QueryState query={matchQuery} skeleton={<MatchSkeleton />} errorTitle="Couldn’t load this match">
+        {(match) => (
+          <ScrollContent onRefresh={matchQuery.refetch}>
+            <Scoreboard match={match} />
+            {match.discipline === 'team' && <RubbersSection tieId={match.id} />}
+            <MatchFacts match={match} />
+          </ScrollContent>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function MatchHeader({ match }: { match: MatchResponse | undefined }) {
+  if (!match) return <NavigationBar title="Match" />;
+
+  const pairing = SIDES.map((side) => formatSideName(getMatchSide(match, side))).join(' v ');
+  return (
+    <NavigationBar
+      title={joinDetails(match.categoryName ?? match.sessionTitle, match.round)}
+      actions={
+        <IconButton
+          icon="share"
+          accessibilityLabel="Share"
+          onPress={() => shareAppPath(`/matches/${match.id}`, pairing)}
+        />
+      }
+    />
+  );
+}
+
+function MatchSkeleton() {
+  return (
+    <Column gap="lg">
+      <Skeleton height={220} radius={radii.card} />
+      <ListSkeleton rowCount={3} />
+    </Column>
+  );
+}

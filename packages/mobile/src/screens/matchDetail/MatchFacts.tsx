@@ -1,0 +1,39 @@
+import {
+  formatDateTime,
+  formatForeignTimeZone,
+  formatScoring,
+  formatWeekdayDate,
+  getMatchInstant,
+  joinDetails,
+  type MatchResponse,
+} from '@featherline/shared';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { router } from 'expo-router';
+
+import { ListRow, RowGroup } from '@/components/ui';
+
+export function MatchFacts({ match }: { match: MatchResponse }) {
+  const { court, startedAt, finishedAt, eventName, sessionTitle } = match;
+  const durationMinutes = startedAt && finishedAt ? differenceInMinutes(finishedAt, startedAt) : 0;
+
+  return (
+    <RowGroup>
+      {court && <ListRow icon="location" title="Court" value={court} />}
+      <ListRow icon="clock" title={startedAt ? 'Started' : 'Time'} value={formatMatchTime(match)} />
+      {durationMinutes > 0 && <ListRow icon="waiting" title="Duration" value={`${durationMinutes} min`} />}
+      <ListRow icon="scoreboard" title="Scoring" value={formatScoring(match.scoring)} />
+      {eventName && <ListRow icon="trophy" title={eventName} onPress={() => router.push(`/events/${match.eventId}`)} />}
+      {sessionTitle && (
+        <ListRow icon="shuttle" title={sessionTitle} onPress={() => router.push(`/sessions/${match.sessionId}`)} />
+      )}
+    </RowGroup>
+  );
+}
+
+function formatMatchTime(match: MatchResponse): string {
+  const instant = getMatchInstant(match);
+  if (instant)
+    return joinDetails(formatDateTime(instant, match.timeZone), formatForeignTimeZone(match.timeZone, instant));
+  if (match.scheduledDate) return formatWeekdayDate(match.scheduledDate);
+  return match.status === 'scheduled' ? 'To be confirmed' : 'Not recorded';
+}

@@ -1,0 +1,69 @@
+import {
+  countGamesWon,
+  formatGames,
+  getMatchSide,
+  MATCH_STATUSES,
+  type MatchResponse,
+  SIDES,
+} from '@featherline/shared';
+import { useWindowDimensions } from 'react-native';
+
+import { isGameInPlay, SideScoreLine } from '@/components/matches/SideScoreLine';
+import { Column, LiveTag, Row, RowContainer, RowGroup, Tag, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+
+import { LineUp } from './LineUp';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 330;
+
+export function Scoreboard({ match }: { match: MatchResponse }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const Layout = isStacked ? Column : Row;
+
+  return (
+    <RowGroup>
+      <Layout
+        gap="sm"
+        align={isStacked ? 'center' : 'flex-start'}
+        style={{ paddingVertical: spacing.xl, paddingHorizontal: spacing.sm }}
+      >
+        <LineUp side={getMatchSide(match, 'A')} fill={!isStacked} />
+        <Headline match={match} />
+        <LineUp side={getMatchSide(match, 'B')} fill={!isStacked} />
+      </Layout>
+      {match.status !== 'scheduled' && (
+        <RowContainer style={{ gap: spacing.sm }}>
+          {SIDES.map((side) => (
+            <SideScoreLine key={side} match={match} side={side} />
+          ))}
+        </RowContainer>
+      )}
+    </RowGroup>
+  );
+}
+
+function Headline({ match }: { match: MatchResponse }) {
+  const isLive = match.status === 'live';
+  return (
+    <Column align="center" gap="xs" style={{ paddingTop: spacing.sm }}>
+      <Text variant="display" isNumeric aria-live="polite" color={match.games.length > 0 ? 'text' : 'textMuted'}>
+        {formatHeadlineScore(match)}
+      </Text>
+      {isLive ? <LiveTag /> : <Tag {...MATCH_STATUSES[match.status]} />}
+      {isGameInPlay(match, match.games.length - 1) && match.discipline !== 'team' && (
+        <Text variant="caption" color="textMuted">
+          Game {match.games.length}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** The points of the game in play or a tie's rubbers; otherwise the games won. */
+function formatHeadlineScore(match: MatchResponse): string {
+  const { games, scoring } = match;
+  if (games.length === 0) return 'v';
+  if (match.discipline === 'team' || isGameInPlay(match, games.length - 1)) return formatGames(games.slice(-1));
+  return SIDES.map((side) => countGamesWon(games, side, scoring)).join('–');
+}

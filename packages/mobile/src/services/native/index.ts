@@ -1,0 +1,27 @@
+import { createSocket } from '@featherline/shared';
+import Constants from 'expo-constants';
+
+import type { Services } from '../types';
+import { createCrashReporter } from './crashReporter';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeWebView } from './NativeWebView';
+import { shareLink } from './shareLink';
+import { secureTokenStorage } from './tokenStorage';
+
+export function createNativeServices(): Services {
+  return {
+    apiUrl: readApiUrl(),
+    createSocket,
+    tokenStorage: secureTokenStorage,
+    crashReporter: createCrashReporter(),
+    shareLink,
+    WebView: NativeWebView,
+    DateTimePicker: NativeDateTimePicker,
+  };
+}
+
+function readApiUrl(): string {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string') throw new Error('extra.apiUrl is missing: set PUBLIC_URL when building the app');
+  return apiUrl.replace(/\/$/, '');
+}
