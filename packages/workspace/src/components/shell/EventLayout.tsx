@@ -1,0 +1,38 @@
+import { useRoom } from '@featherline/shared';
+import { Box } from '@mantine/core';
+import { mdiArrowLeft } from '@mdi/js';
+import { Navigate, Outlet, useMatch } from 'react-router';
+
+import { PageSkeleton, QueryState } from '@/components/ui';
+import { useRouteParameter } from '@/hooks/useRouteParameter';
+import { EVENT_PAGES } from '@/pageDefinitions';
+import { useManagedEventQuery } from '@/queries/events';
+
+import { Shell } from './Shell';
+
+const HOME_LINK = { path: '/', label: 'Tournaments', icon: mdiArrowLeft };
+
+export function EventLayout() {
+  const eventId = useRouteParameter('eventId');
+  const pagePath = useMatch('/events/:eventId/:pagePath/*')?.params.pagePath;
+  const eventQuery = useManagedEventQuery(eventId);
+  useRoom(`event:${eventId}`);
+
+  const pages = EVENT_PAGES.filter((page) => page.allowsScorers || eventQuery.data?.role !== 'scorer');
+  const isPageAllowed = pages.some((page) => page.path === pagePath);
+  const skeleton = (
+    <Box p="lg">
+      <PageSkeleton />
+    </Box>
+  );
+
+  return (
+    <Shell links={[HOME_LINK, ...pages]}>
+      <QueryState query={eventQuery} skeleton={skeleton} errorTitle="Couldn’t open this tournament">
+        {(event) =>
+          isPageAllowed ? <Outlet key={event.id} context={event} /> : <Navigate to={pages[0]?.path ?? '/'} replace />
+        }
+      </QueryState>
+    </Shell>
+  );
+}

@@ -1,0 +1,16 @@
+import { Outlet } from 'react-router';
+
+import { NamePage } from '@/pages/signIn/NamePage';
+import { SignInPage } from '@/pages/signIn/SignInPage';
+import { useProfileQuery } from '@/queries/account';
+import { useAuthStore } from '@/store/auth';
+
+/** Shows sign-in in place of the page, so that the user arrives where their link pointed. */
+export function RequireSignIn() {
+  const isSignedIn = useAuthStore((state) => state.token !== null);
+  return isSignedIn ? <RequireDisplayName /> : <SignInPage />;
+}
+
+function RequireDisplayName() {
+  return useProfileQuery().data?.displayName === null ? <NamePage /> : <Outlet />;
+}

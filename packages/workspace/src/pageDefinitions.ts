@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+
+export interface PageDefinition {
+  path: string;
+  /** Each page is a separate chunk that loads on first use. */
+  load: () => Promise<ComponentType>;
+}
+
+export interface NavigationPage extends PageDefinition {
+  label: string;
+  /** An SVG path from `@mdi/js`. */
+  icon: string;
+}
+
+/** The pages outside any event, in sidebar order. */
+export const HOME_PAGES: (NavigationPage & { isForAdmins?: boolean })[] = [];
+
+/** The pages under `events/:eventId`, in sidebar order. */
+export const EVENT_PAGES: (NavigationPage & { allowsScorers?: boolean })[] = [];
+
+/** Pages that need sign-in and have no sidebar. */
+export const FULL_SCREEN_PAGES: PageDefinition[] = [];
+
+export const PUBLIC_PAGES: PageDefinition[] = [];

@@ -1,0 +1,46 @@
+body {
+  background: var(--color-background);
+}
+
+h1 {
+  letter-spacing: -0.02em;
+}
+
+.mantine-Modal-title,
+.mantine-Drawer-title {
+  font-size: 1.25rem;
+  font-weight: 700;
+  line-height: 1.3;
+}
+
+.mantine-Chip-label {
+  font-weight: 600;
+}
+
+.mantine-Chip-label:not([data-checked]) {
+  border: 1px solid var(--color-border);
+  background: var(--color-surface);
+}
+
+.mantine-Checkbox-icon,
+.mantine-Radio-icon {
+  color: var(--color-onPrimary);
+}
+
+.mantine-Input-wrapper:not([data-error]) {
+  --input-bd: var(--color-borderStrong);
+}
+
+/* A thumb needs 44 pixels, and iOS zooms in on an input whose text is under 16. */
+@media (pointer: coarse) {
+  .mantine-Button-root,
+  .mantine-ActionIcon-root,
+  .mantine-Input-input {
+    min-width: 44px;
+    min-height: 44px;
+  }
+
+  .mantine-Input-input {
+    font-size: 1rem;
+  }
+}
