@@ -1,0 +1,23 @@
+/** Fails when an exported phone bundle contains development or browser code. */
+
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { exitWithMessage } from './prerequisites';
+
+const BUNDLE_DIRECTORY = path.resolve(__dirname, '../packages/mobile/dist/_expo/static/js');
+const FORBIDDEN_SOURCE_PATTERN = /packages\/mobile\/dev\/|\.test\.tsx?$|node_modules\/(msw|react-native-web)\//;
+
+for (const platform of ['ios', 'android']) {
+  const directory = path.join(BUNDLE_DIRECTORY, platform);
+  const sources: string[] = readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.map'))
+    .flatMap((fileName) => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).sources);
+
+  if (!sources.some((source) => source.includes('packages/mobile/src/'))) {
+    exitWithMessage(`The ${platform} source map lists no file of packages/mobile/src.`);
+  }
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
+  if (forbiddenSources.length > 0) exitWithMessage(`The ${platform} bundle contains:\n${forbiddenSources.join('\n')}`);
+  console.log(`The ${platform} bundle has ${sources.length} modules and no development code.`);
+}
