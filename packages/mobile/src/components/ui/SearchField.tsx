@@ -5,21 +5,21 @@ import { createStyles, radii, sizes, spacing, typography, useColors } from '@/co
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-export const SEARCH_DEBOUNCE_MS = 250;
-
 interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChange: (value: string) => void;
   autoFocus?: boolean;
+  /** For use on the page's background rather than in a header. */
+  isOutlined?: boolean;
 }
 
-export function SearchField({ placeholder, value, onChange, autoFocus }: SearchFieldProps) {
+export function SearchField({ placeholder, value, onChange, autoFocus, isOutlined }: SearchFieldProps) {
   const styles = useStyles();
   const colors = useColors();
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isOutlined && styles.outlined]}>
       <Icon name="search" />
       <TextInput
         role="searchbox"
@@ -51,6 +51,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceMuted,
   },
+  outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,7 +1,5 @@
 import { flattenPages } from '@featherline/shared';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { getEventSectionTitle } from '@/components/events/eventLabels';
 import { EventRow } from '@/components/events/EventRow';
@@ -12,11 +10,11 @@ import {
   ListSkeleton,
   QueryState,
   Screen,
-  SEARCH_DEBOUNCE_MS,
   SplitPanes,
   WriteButton,
 } from '@/components/ui';
 import { useDetailSelection } from '@/hooks/useDetailSelection';
+import { useSearchText } from '@/hooks/useSearchText';
 import { useEventsQuery } from '@/queries/events';
 import { EventDetailScreen } from '@/screens/eventDetail/EventDetailScreen';
 import { countEventFilters, resetEventFilters, useEventFilters } from '@/store/eventFilters';
@@ -41,8 +39,7 @@ export function EventsScreen() {
 
 function EventList({ selectedId, onOpen }: { selectedId?: string; onOpen: (eventId: string) => void }) {
   const filters = useEventFilters();
-  const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const { searchText, setSearchText, query } = useSearchText();
   const eventsQuery = useEventsQuery({ ...filters, query: query || undefined });
   const isFiltered = query !== '' || countEventFilters(filters) > 0;
 

@@ -1,0 +1,11 @@
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+/** `searchText` is what a `SearchField` shows; `query` follows it once the user pauses. */
+export function useSearchText() {
+  const [searchText, setSearchText] = useState('');
+  const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  return { searchText, setSearchText, query: searchText === '' ? '' : debouncedText };
+}
