@@ -101,7 +101,8 @@ def write_players(match: Match, planned: PlannedMatch, player_ids: Mapping[UUID 
     sides = {side: player_ids.get(planned.state.get_entry_id(side), []) for side in Side}
     winner = planned.state.winner or Side.A
     sides[winner.opponent] = [player_id for player_id in sides[winner.opponent] if player_id not in sides[winner]]
-    match.set_player_ids(sides[Side.A], sides[Side.B])
+    if any(sides[side] != match.get_player_ids(side) for side in Side):
+        match.set_player_ids(sides[Side.A], sides[Side.B])
 
 
 def write_rubber_sides(plans_by_tie_id: Mapping[UUID | None, PlannedMatch]) -> None:

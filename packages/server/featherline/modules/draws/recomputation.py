@@ -16,7 +16,7 @@ from featherline.modules.draws.schemas import StartedMatchDetails
 from featherline.modules.draws.state import load_groups, load_stored_draw
 from featherline.modules.matches.models import Match
 from featherline.modules.matches.queries import load_match
-from featherline.rules.advancement import find_blocking_match, plan_group, plan_knockout
+from featherline.rules.advancement import MatchKey, PlannedMatch, find_blocking_match, plan_group, plan_knockout
 from featherline.rules.knockout import compute_round_count
 from featherline.rules.standings import list_qualified_entry_ids
 
@@ -29,8 +29,9 @@ def recompute_draws(draws: Iterable[Draw], *, rewrite_all: bool = False) -> None
     knockout_ids = set()
     for draw in draws:
         if draw.draw_type is DrawType.GROUP:
-            recompute_matches(draw, rewrite_all=rewrite_all)
-            knockout_ids |= update_qualifier_slots(draw)
+            plan = recompute_matches(draw, rewrite_all=rewrite_all)
+            is_complete = all(planned.state.status.is_complete for planned in plan.values())
+            knockout_ids |= update_qualifier_slots(draw, is_complete=is_complete)
         else:
             knockout_ids.add(draw.id)
 
@@ -38,7 +39,7 @@ def recompute_draws(draws: Iterable[Draw], *, rewrite_all: bool = False) -> None
         recompute_matches(get_or_404(Draw, knockout_id), rewrite_all=rewrite_all)
 
 
-def recompute_matches(draw: Draw, *, rewrite_all: bool) -> None:
+def recompute_matches(draw: Draw, *, rewrite_all: bool) -> dict[MatchKey, PlannedMatch]:
     state, labels = load_stored_draw(draw)
     if draw.draw_type is DrawType.GROUP:
         plan = plan_group(state)
@@ -61,13 +62,14 @@ def recompute_matches(draw: Draw, *, rewrite_all: bool) -> None:
     }
     if changes:
         write_matches(draw, changes, compute_round_count(len(state.slots)))
+    return plan
 
 
-def update_qualifier_slots(group_draw: Draw) -> set[UUID]:
+def update_qualifier_slots(group_draw: Draw, *, is_complete: bool) -> set[UUID]:
     """Fill or empty the slots that `group_draw` feeds, and return the ids of the draws that changed."""
     if not group_draw.qualifier_count:
         return set()
-    ranked_entry_ids = list_qualified_entry_ids(load_groups([group_draw])[group_draw.id])
+    ranked_entry_ids = list_qualified_entry_ids(load_groups([group_draw])[group_draw.id]) if is_complete else []
     entry_ids_by_rank: dict[int | None, UUID] = dict(enumerate(ranked_entry_ids, start=1))
     seeds_by_entry_id = {slot.entry_id: slot.seed for slot in group_draw.slots}
 

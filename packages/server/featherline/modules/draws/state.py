@@ -13,6 +13,7 @@ from featherline.modules.draws.models import Draw, DrawSlot
 from featherline.modules.entries.models import Entry, EntryStatus
 from featherline.modules.matches.models import Match
 from featherline.rules.advancement import DrawState, MatchKey, MatchState, Participant
+from featherline.rules.disciplines import Discipline
 from featherline.rules.round_names import format_qualifier_label
 from featherline.rules.score_totals import ScoreTotals, compute_game_totals
 from featherline.rules.scoring import GameScore
@@ -91,7 +92,7 @@ def load_groups(draws: Sequence[Draw]) -> dict[UUID, Group]:
     """Return the members and results of each of `draws`, which are groups of one category, by draw id."""
     if not draws:
         return {}
-    tie_totals = load_tie_totals(draws)
+    tie_totals = load_tie_totals(draws) if draws[0].category.discipline is Discipline.TEAM else {}
     withdrawn_entry_ids = load_withdrawn_entry_ids(draws[0].category_id)
     statement = select(Match.id, Match.draw_id, Match.games, *MATCH_STATE_COLUMNS)
 
