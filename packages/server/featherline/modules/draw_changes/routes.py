@@ -23,8 +23,9 @@ from featherline.modules.draws.queries import list_managed_draws
 from featherline.modules.draws.schemas import ManagedDrawPage
 from featherline.modules.entrants.permissions import get_managed_entry
 from featherline.modules.entrants.schemas import AddEntryRequest
+from featherline.modules.entries.models import Entry
+from featherline.modules.entries.responses import build_entry_response
 from featherline.modules.entries.schemas import EntryPage, EntryResponse
-from featherline.modules.entry_management.routes import build_response
 from featherline.modules.entry_management.schemas import ReviewEntryRequest
 from featherline.modules.events.permissions import get_managed_category
 
@@ -110,3 +111,7 @@ def replace_entry_player(entry_id: UUID, json: ReplacePlayerRequest) -> EntryRes
 def preview_player_replacement(entry_id: UUID, json: ReplacePlayerRequest) -> DrawChangePreview:
     category = get_managed_entry(entry_id).category
     return preview_change(category, lambda: replace_player(entry_id, get_current_user(), json))
+
+
+def build_response(entry: Entry) -> EntryResponse:
+    return build_entry_response(entry, get_current_user(), is_organiser=True)

@@ -13,7 +13,7 @@ from featherline.modules.draws.state import get_match_state
 from featherline.modules.draws.ties import store_result
 from featherline.modules.entries.models import EntryMember
 from featherline.modules.matches.models import Match
-from featherline.rules.advancement import THIRD_PLACE_POSITION, MatchKey, PlannedMatch
+from featherline.rules.advancement import THIRD_PLACE_POSITION, MatchKey, MatchState, PlannedMatch
 from featherline.rules.disciplines import Discipline
 from featherline.rules.round_names import THIRD_PLACE_ROUND_NAME, format_round_name
 from featherline.rules.scoring import MatchStatus, Side
@@ -37,7 +37,7 @@ def write_matches(draw: Draw, changes: Mapping[MatchKey, PlannedMatch], round_co
     for key, planned in changes.items():
         match = matches_by_key.get(key) or create_match(draw, key, round_count)
         write_sides(match, planned)
-        write_players(match, planned, player_ids)
+        write_players(match, planned.state, player_ids)
         plans_by_match[match] = planned
     db.session.flush()
 
@@ -96,10 +96,10 @@ def write_sides(match: Match, planned: PlannedMatch) -> None:
     match.version += 1
 
 
-def write_players(match: Match, planned: PlannedMatch, player_ids: Mapping[UUID | None, list[UUID]]) -> None:
+def write_players(match: Match, state: MatchState, player_ids: Mapping[UUID | None, list[UUID]]) -> None:
     """A player of a withdrawn entry may have joined its opponent, and then appears on the winning side only."""
-    sides = {side: player_ids.get(planned.state.get_entry_id(side), []) for side in Side}
-    winner = planned.state.winner or Side.A
+    sides = {side: player_ids.get(state.get_entry_id(side), []) for side in Side}
+    winner = state.winner or Side.A
     sides[winner.opponent] = [player_id for player_id in sides[winner.opponent] if player_id not in sides[winner]]
     if any(sides[side] != match.get_player_ids(side) for side in Side):
         match.set_player_ids(sides[Side.A], sides[Side.B])

@@ -13,6 +13,7 @@ from featherline.modules.accounts.models import User
 from featherline.modules.audit.models import AuditAction
 from featherline.modules.audit.service import record_audit
 from featherline.modules.draws.generation import load_approved_entries
+from featherline.modules.draws.match_rows import SELECT_MATCHES, write_players
 from featherline.modules.draws.models import Draw, DrawSlot
 from featherline.modules.draws.recomputation import build_started_match_error, recompute_draws
 from featherline.modules.draws.state import get_match_state, list_draws, load_withdrawn_entry_ids
@@ -24,6 +25,7 @@ from featherline.modules.matches.models import Match
 from featherline.modules.notifications.models import NotificationKind
 from featherline.modules.notifications.service import notify_users
 from featherline.rules.advancement import has_started
+from featherline.rules.disciplines import Discipline
 from featherline.rules.scoring import MatchStatus
 from featherline.rules.team_ties import MatchResult
 
@@ -41,13 +43,26 @@ def publish_draws(category: Category, actor: User) -> Sequence[Draw]:
     if is_draft_outdated(category.id):
         raise ConflictError("draw_outdated", "The entries or seeds have changed. Make the draw again.")
 
-    recompute_draws(draws, rewrite_all=True)
+    entries = load_approved_entries(category)
+    refresh_draft_sides(category, entries)
     set_publication_time(category, draws, get_current_time())
 
-    for entry in load_approved_entries(category):
+    for entry in entries:
         notify_users(entry.user_ids, NotificationKind.DRAW_PUBLISHED, event_id=event.id, entry_id=entry.id)
     record_audit(event.id, actor, AuditAction.DRAW_PUBLISHED, category_id=category.id)
     return draws
+
+
+def refresh_draft_sides(category: Category, entries: Sequence[Entry]) -> None:
+    """Copy players and team names to the matches again, since an entry can be edited while its draw is a draft."""
+    player_ids: dict[UUID | None, list[UUID]] = {entry.id: entry.player_ids for entry in entries}
+    team_names: dict[UUID | None, str | None] = {entry.id: entry.team_name for entry in entries}
+
+    for match in db.session.scalars(SELECT_MATCHES.where(Match.category_id == category.id)).all():
+        match.label_a = team_names.get(match.entry_a_id, match.label_a)
+        match.label_b = team_names.get(match.entry_b_id, match.label_b)
+        if category.discipline is not Discipline.TEAM:
+            write_players(match, get_match_state(match), player_ids)
 
 
 def unpublish_draws(category: Category, actor: User) -> Sequence[Draw]:

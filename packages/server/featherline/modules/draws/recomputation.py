@@ -21,25 +21,22 @@ from featherline.rules.knockout import compute_round_count
 from featherline.rules.standings import list_qualified_entry_ids
 
 
-def recompute_draws(draws: Iterable[Draw], *, rewrite_all: bool = False) -> None:
-    """Recompute `draws` and the knockout that they feed; raise a 409 if a started match would change sides.
-
-    `rewrite_all` also writes the matches that look unchanged, which refreshes their players.
-    """
+def recompute_draws(draws: Iterable[Draw]) -> None:
+    """Recompute `draws` and the knockout that they feed; raise a 409 if a started match would change sides."""
     knockout_ids = set()
     for draw in draws:
         if draw.draw_type is DrawType.GROUP:
-            plan = recompute_matches(draw, rewrite_all=rewrite_all)
+            plan = recompute_matches(draw)
             is_complete = all(planned.state.status.is_complete for planned in plan.values())
             knockout_ids |= update_qualifier_slots(draw, is_complete=is_complete)
         else:
             knockout_ids.add(draw.id)
 
     for knockout_id in knockout_ids:
-        recompute_matches(get_or_404(Draw, knockout_id), rewrite_all=rewrite_all)
+        recompute_matches(get_or_404(Draw, knockout_id))
 
 
-def recompute_matches(draw: Draw, *, rewrite_all: bool) -> dict[MatchKey, PlannedMatch]:
+def recompute_matches(draw: Draw) -> dict[MatchKey, PlannedMatch]:
     state, labels = load_stored_draw(draw)
     if draw.draw_type is DrawType.GROUP:
         plan = plan_group(state)
@@ -56,9 +53,7 @@ def recompute_matches(draw: Draw, *, rewrite_all: bool) -> dict[MatchKey, Planne
     changes = {
         key: planned
         for key, planned in plan.items()
-        if rewrite_all
-        or planned.state != state.matches.get(key)
-        or (planned.side_a.label, planned.side_b.label) != labels[key]
+        if planned.state != state.matches.get(key) or (planned.side_a.label, planned.side_b.label) != labels[key]
     }
     if changes:
         write_matches(draw, changes, compute_round_count(len(state.slots)))

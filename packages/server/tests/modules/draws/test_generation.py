@@ -3,6 +3,7 @@ import pytest
 from featherline.modules.draw_changes.withdrawal import withdraw_entry
 from featherline.modules.entries.models import EntryStatus
 from featherline.modules.events.models import CategoryFormat, EventStatus, StaffRole
+from featherline.rules.disciplines import Discipline
 from tests.support.draws import create_draft_draw, create_published_draw
 from tests.support.factories import CategoryFactory, EntryFactory, PlayerFactory, create_staff_user
 
@@ -122,3 +123,12 @@ def test_draw_with_a_result_cannot_be_unpublished(client):
     drawn.finish_match(drawn.get_match(1, 1))
 
     assert post_draws(client, drawn, "/unpublish").json["code"] == "match_started"
+
+
+def test_publishing_uses_the_current_team_names(client):
+    drawn = create_draft_draw(2, discipline=Discipline.TEAM, rubbers=["MS"])
+    drawn.entries[0].team_name = "Kingswood"
+
+    [tie] = post_draws(client, drawn, "/publish").json["items"][0]["matches"]
+
+    assert {tie["labelA"], tie["labelB"]} == {"Kingswood", "Team 2"}
