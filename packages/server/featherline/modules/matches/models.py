@@ -41,7 +41,7 @@ class Match(ScoringColumns, Entity):
     draw_id: Mapped[UUID | None] = mapped_column(ForeignKey("draws.id", ondelete="CASCADE"))
     tie_id: Mapped[UUID | None] = mapped_column(ForeignKey("matches.id", ondelete="CASCADE"), index=True)
     external_id: Mapped[str | None] = mapped_column(unique=True)
-    # False while the match's draw is a draft, which only the event's staff can see.
+    # False, so that only staff see it, in a draft draw and for a rubber that its decided tie no longer needs.
     is_published: Mapped[bool] = mapped_column(default=True)
 
     discipline: Mapped[Discipline]
