@@ -24,6 +24,14 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Featherline uses the photos you choose for your profile, your club and session reports.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
   ],
   extra: { apiUrl: process.env.PUBLIC_URL, bugsnag: { apiKey: process.env.BUGSNAG_API_KEY } },

@@ -3,6 +3,7 @@ import { createSocket } from '@featherline/shared';
 import type { Services } from '@/services/types';
 import { showToast } from '@/store/toast';
 
+import { previewPhotoPicker } from './photoPicker';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewWebView } from './PreviewWebView';
 
@@ -22,6 +23,7 @@ export function createPreviewServices(): Services {
       deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
     },
     crashReporter: { reportError: (error) => console.warn('Crash report:', error) },
+    photoPicker: previewPhotoPicker,
     async shareLink({ url }) {
       await navigator.clipboard.writeText(url);
       showToast('Link copied');

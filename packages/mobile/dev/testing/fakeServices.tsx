@@ -16,6 +16,7 @@ export function createFakeServices(initialToken: string | null): Services {
       deleteToken: async () => void (storedToken = null),
     },
     crashReporter: { reportError: jest.fn() },
+    photoPicker: { pickPhotos: jest.fn(async () => [{ uri: 'file:///photo.jpg', file: new Blob(['photo']) }]) },
     shareLink: jest.fn().mockResolvedValue(undefined),
     WebView: (props) => <View aria-label={props.title} {...props} />,
     DateTimePicker: (props) => <View aria-label={props.label} {...props} />,

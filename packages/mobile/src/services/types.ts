@@ -68,6 +68,7 @@ export interface Services {
   createSocket: SocketFactory;
   tokenStorage: TokenStorage;
   crashReporter: CrashReporter;
+  photoPicker: PhotoPicker;
   shareLink(link: { title: string; url: string }): Promise<void>;
   WebView: ComponentType<WebViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -1,9 +1,10 @@
-import { getAvatarColor, getInitial, resolveApiUrl } from '@featherline/shared';
+import { getAvatarColor, getInitial } from '@featherline/shared';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { FLAG_IMAGES } from '@/constants/flags';
 import { radii } from '@/constants/theme';
+import { getThumbnailUrl } from '@/utils/photos';
 
 import { Text } from './Text';
 
@@ -16,7 +17,7 @@ export interface AvatarSubject {
 /** A photo, else a flag, else the country code, else an initial. */
 export function Avatar({ subject, size = 38 }: { subject: AvatarSubject; size?: number }) {
   const { name, avatarUrl, nationality } = subject;
-  const imageSource = avatarUrl ? resolveApiUrl(avatarUrl) : FLAG_IMAGES[nationality ?? ''];
+  const imageSource = avatarUrl ? getThumbnailUrl(avatarUrl) : FLAG_IMAGES[nationality ?? ''];
   const fontSize = size * (nationality ? 0.34 : 0.44);
 
   return (

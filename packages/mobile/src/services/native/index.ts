@@ -5,6 +5,7 @@ import type { Services } from '../types';
 import { createCrashReporter } from './crashReporter';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeWebView } from './NativeWebView';
+import { nativePhotoPicker } from './photoPicker';
 import { shareLink } from './shareLink';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -14,6 +15,7 @@ export function createNativeServices(): Services {
     createSocket,
     tokenStorage: secureTokenStorage,
     crashReporter: createCrashReporter(),
+    photoPicker: nativePhotoPicker,
     shareLink,
     WebView: NativeWebView,
     DateTimePicker: NativeDateTimePicker,
