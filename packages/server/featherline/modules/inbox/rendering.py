@@ -1,8 +1,8 @@
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Row, func, select
 
+from featherline.core.date_formats import format_local_time
 from featherline.modules.clubs.models import Club
 from featherline.modules.entries.models import Entry, EntryStatus
 from featherline.modules.events.models import Category, Event
@@ -88,6 +88,5 @@ def format_status_reason(row: NotificationRow) -> str:
 def format_match_schedule(row: NotificationRow) -> str:
     if row.scheduled_at is None:
         return "the new time is still to be confirmed"
-    local_time = row.scheduled_at.astimezone(ZoneInfo(row.time_zone or "UTC"))
-    time_text = f"now {local_time:%a} {local_time.day} {local_time:%b} at {local_time:%H:%M}"
+    time_text = f"now {format_local_time(row.scheduled_at, row.time_zone)}"
     return f"{time_text}, {row.court}" if row.court else time_text

@@ -1,0 +1,1 @@
+"""The pages behind shared links. Each names its subject and opens it in the app."""

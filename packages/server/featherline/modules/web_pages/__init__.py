@@ -1,0 +1,1 @@
+"""The layout and headers of the small HTML pages that the server renders itself."""
