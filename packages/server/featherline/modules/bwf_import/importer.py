@@ -14,6 +14,8 @@ from featherline.core.http import MEGABYTE
 from featherline.modules.bwf_import.event_storage import ChangeSet, lock_imports, publish_changes, store_tournament
 from featherline.modules.bwf_import.parsing import FileContent, InvalidFileError, parse_file
 from featherline.modules.bwf_import.player_storage import store_players
+from featherline.modules.player_directory.popularity import refresh_popularity
+from featherline.modules.players.models import Source
 
 MAX_FILE_BYTES = 20 * MEGABYTE
 FILE_TOO_LARGE_MESSAGE = f"A BWF file can be at most {MAX_FILE_BYTES // MEGABYTE} MB"
@@ -72,6 +74,9 @@ def import_files(
         import_batch(batch, event_name, report)
         if on_batch_stored:
             on_batch_stored(report)
+
+    if report.changed_event_ids:
+        refresh_popularity(Source.BWF)
     return report
 
 

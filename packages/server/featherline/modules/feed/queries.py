@@ -12,7 +12,7 @@ from featherline.modules.matches.schemas import MatchResponse
 
 def list_feed_items(user_id: UUID, query: PageQuery) -> FeedPage:
     rows, next_cursor = paginate_rows(select_feed_rows(user_id), query)
-    rows_by_match_id = {row.id: row for row in rows}
+    rows_by_match_id = {row.match_id: row for row in rows}
     items = [build_feed_item(match, rows_by_match_id[match.id]) for match in load_matches(list(rows_by_match_id))]
     return FeedPage(items=items, next_cursor=next_cursor)
 

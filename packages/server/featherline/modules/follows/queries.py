@@ -38,7 +38,7 @@ def list_followed_events(user_id: UUID, query: PageQuery) -> EventPage:
     statement = (
         SELECT_EVENT_SUMMARIES.join_from(Event, EventFollow)
         .where(EventFollow.user_id == user_id, Event.status != EventStatus.DRAFT)
-        .order_by(EventFollow.created_at.desc(), EventFollow.target_id.desc())
+        .order_by(Event.sort_key, Event.id)
     )
     rows, next_cursor = paginate_rows(statement, query)
     return EventPage(items=[build_event_summary(*row) for row in rows], next_cursor=next_cursor)

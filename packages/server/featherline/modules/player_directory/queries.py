@@ -13,17 +13,14 @@ from featherline.modules.player_directory.schemas import PlayerListQuery, Player
 from featherline.modules.player_directory.search import POPULARITY_ORDER, apply_player_search
 from featherline.modules.players.models import Player
 
-SELECT_PLAYER_RESPONSES = select(
-    *(getattr(Player, name) for name in PlayerResponse.model_fields if name != "club_id"),
-    select(User.club_id).where(User.id == Player.user_id).label("club_id"),
-)
+SELECT_PLAYER_RESPONSES = select(Player, User.club_id).outerjoin(User, User.id == Player.user_id)
 
 
 def load_player(player_id: UUID) -> PlayerResponse:
     row = db.session.execute(SELECT_PLAYER_RESPONSES.where(Player.id == player_id)).first()
     if row is None:
         raise NotFoundError
-    return PlayerResponse.model_validate(row._asdict())
+    return build_player_response(*row)
 
 
 def list_players(query: PlayerListQuery) -> PlayerPage:
@@ -46,4 +43,8 @@ def list_suggested_players(user: User | None, query: PageQuery) -> PlayerPage:
 
 def paginate_players(statement: Select[*tuple[Any, ...]], query: PageQuery) -> PlayerPage:
     rows, next_cursor = paginate_rows(statement, query)
-    return PlayerPage(items=[PlayerResponse.model_validate(row._asdict()) for row in rows], next_cursor=next_cursor)
+    return PlayerPage(items=[build_player_response(*row) for row in rows], next_cursor=next_cursor)
+
+
+def build_player_response(player: Player, club_id: UUID | None) -> PlayerResponse:
+    return PlayerResponse.model_validate(player).model_copy(update={"club_id": club_id})

@@ -16,7 +16,7 @@ class PlayerResponse(PlayerSummary):
     source: Source
     bio_text: str | None
     anonymised: bool
-    club_id: UUID | None
+    club_id: UUID | None = None
 
 
 class PlayerPage(Page[PlayerResponse]):

@@ -42,11 +42,19 @@ def test_unfollow_keeps_follows_of_other_users(client):
     assert client.get("/me/follows", user=other_user).json["playerIds"] == [str(player.id)]
 
 
-@with_each_target_type
-def test_followed_targets_page_newest_first(client, target_type, target_factory):
-    older, newer = target_factory.create_batch(2)
+def test_followed_events_in_play_come_first(client):
+    events = [EventFactory(status=status) for status in (EventStatus.IN_PROGRESS, EventStatus.FINISHED)]
+    EventFactory()
+
+    items = client.get("/me/follows/events", user=create_follower(*events)).json["items"]
+
+    assert [item["name"] for item in items] == [event.name for event in events]
+
+
+def test_followed_players_page_newest_first(client):
+    older, newer = PlayerFactory.create_batch(2)
     user = create_follower(older, newer)
-    path = f"/me/follows/{target_type}s?limit=1"
+    path = "/me/follows/players?limit=1"
 
     first_page = client.get(path, user=user).json
     second_page = client.get(f"{path}&cursor={first_page['nextCursor']}", user=user).json

@@ -2,19 +2,15 @@ from uuid import uuid4
 
 import pytest
 
-from featherline.core.database import db
-from featherline.modules.clubs.models import Club
 from featherline.modules.events.models import EventStatus
 from featherline.rules.scoring import MatchStatus
+from tests.support.clubs import create_club
 from tests.support.factories import MatchFactory, PlayerFactory, UserFactory
 
 
 def test_profile_has_public_fields_only(client):
-    club = Club(id=uuid4(), name="Harbour Shuttlers", city="Bristol")
-    db.session.add(club)
-    db.session.flush()
-    user = UserFactory(display_name="Lena Vogt", club_id=club.id, phone="+447700900001", birth_year=1990)
-    user.player.club_name = club.name
+    user = UserFactory(display_name="Lena Vogt", phone="+447700900001", birth_year=1990)
+    club = create_club(user, "Harbour Shuttlers")
     user.player.bio_text = "Left-handed."
 
     assert client.get(f"/players/{user.player_id}").json == {

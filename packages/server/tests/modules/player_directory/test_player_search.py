@@ -18,6 +18,13 @@ def test_whole_words_in_any_order_outrank_popular_substring_match(client, text):
     assert list_names(client, query=text) == ["AN Se Young", "Sean Young"]
 
 
+def test_short_text_matches_word_prefixes_only(client):
+    PlayerFactory(name="Dan Osei")
+    PlayerFactory(name="Ruth Anand")
+
+    assert list_names(client, query="an") == ["Ruth Anand"]
+
+
 def test_word_prefix_outranks_other_substring(client):
     PlayerFactory(name="Carmina Ortiz", popularity=500)
     PlayerFactory(name="Mina Park")
