@@ -7,6 +7,7 @@ export type * from './api/schema.generated';
 export * from './draws/bracket';
 export * from './draws/standings';
 export * from './format/dates';
+export * from './format/estimates';
 export * from './format/labels';
 export * from './format/matches';
 export * from './format/text';

@@ -1,11 +1,13 @@
 import {
   type EventResponse,
   formatCalendarDate,
+  formatEstimatedStart,
   formatForeignTimeZone,
   formatTime,
   getCalendarDate,
   getMatchInstant,
   type MatchResponse,
+  type StartEstimateResponse,
 } from '@featherline/shared';
 import { useState } from 'react';
 
@@ -13,6 +15,7 @@ import { MatchListSkeleton } from '@/components/matches/MatchListSkeleton';
 import { MatchRow } from '@/components/matches/MatchRow';
 import { Button, CardList, Chip, ChipRow, EmptyState, QueryState, Text } from '@/components/ui';
 import { useEventMatchesQuery } from '@/queries/events';
+import { useEstimatesQuery } from '@/queries/matchDay';
 
 import { CoverageBanner } from './CoverageBanner';
 import { EventOverview } from './EventOverview';
@@ -27,6 +30,8 @@ import {
 
 export function ScheduleTab({ event }: { event: EventResponse }) {
   const matchesQuery = useEventMatchesQuery(event.id);
+  const hasEstimates = event.source === 'platform' && ['registration_closed', 'in_progress'].includes(event.status);
+  const estimates = useEstimatesQuery(hasEstimates ? event.id : null).data?.estimates;
   const [filters, setFilters] = useState<MatchFilters>({});
   const [preferredDate, setPreferredDate] = useState(() => getCalendarDate(Date.now(), event.timeZone));
 
@@ -66,7 +71,7 @@ export function ScheduleTab({ event }: { event: EventResponse }) {
             query={matchesQuery}
             header={header}
             sections={buildScheduleSections(filterMatches(matches, filters), selectedDate)}
-            renderItem={(match) => <MatchRow match={match} timeLabel={formatScheduleTime(match)} />}
+            renderItem={(match) => <MatchRow match={match} timeLabel={formatScheduleTime(match, estimates)} />}
             emptyState={
               <EmptyState
                 icon="calendar"
@@ -82,7 +87,10 @@ export function ScheduleTab({ event }: { event: EventResponse }) {
   );
 }
 
-function formatScheduleTime(match: MatchResponse): string | null {
+function formatScheduleTime(match: MatchResponse, estimates: StartEstimateResponse[] = []): string | null {
+  const estimate = estimates.find(({ matchId }) => matchId === match.id);
+  if (estimate && match.status === 'scheduled') return formatEstimatedStart(estimate, match.timeZone);
+
   const instant = getMatchInstant(match);
   return instant && formatTime(instant, match.timeZone);
 }

@@ -11,15 +11,18 @@ import {
   Skeleton,
 } from '@/components/ui';
 import { radii } from '@/constants/theme';
+import { useRallyLogQuery } from '@/queries/matchDay';
 import { useMatchQuery } from '@/queries/matches';
 import { shareAppPath } from '@/utils/share';
 
+import { LeadChart } from './LeadChart';
 import { MatchFacts } from './MatchFacts';
 import { RubbersSection } from './RubbersSection';
 import { Scoreboard } from './Scoreboard';
 
 export function MatchDetailScreen({ matchId }: { matchId: string }) {
   const matchQuery = useMatchQuery(matchId);
+  const rallyLog = useRallyLogQuery(matchId, matchQuery.data?.version).data;
   const eventId = matchQuery.data?.eventId;
   useRoom(`match:${matchId}`);
   // Changes to the sides, time or court arrive as `event:update`.
@@ -30,7 +33,8 @@ export function MatchDetailScreen({ matchId }: { matchId: string }) {
       <QueryState query={matchQuery} skeleton={<MatchSkeleton />} errorTitle="Couldn’t load this match">
         {(match) => (
           <ScrollContent onRefresh={matchQuery.refetch}>
-            <Scoreboard match={match} />
+            <Scoreboard match={match} rallyLog={rallyLog} />
+            {rallyLog && <LeadChart match={match} rallyLog={rallyLog} />}
             {match.discipline === 'team' && <RubbersSection tieId={match.id} />}
             <MatchFacts match={match} />
           </ScrollContent>

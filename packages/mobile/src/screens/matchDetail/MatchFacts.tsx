@@ -1,5 +1,6 @@
 import {
   formatDateTime,
+  formatEstimatedStart,
   formatForeignTimeZone,
   formatScoring,
   formatWeekdayDate,
@@ -11,15 +12,20 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { router } from 'expo-router';
 
 import { ListRow, RowGroup } from '@/components/ui';
+import { useEstimatesQuery } from '@/queries/matchDay';
 
 export function MatchFacts({ match }: { match: MatchResponse }) {
   const { court, startedAt, finishedAt, eventName, sessionTitle } = match;
   const durationMinutes = startedAt && finishedAt ? differenceInMinutes(finishedAt, startedAt) : 0;
+  const isUpcoming = match.status === 'scheduled';
+  const estimates = useEstimatesQuery(isUpcoming ? match.eventId : null).data?.estimates;
+  const estimate = estimates?.find(({ matchId }) => matchId === match.id);
 
   return (
     <RowGroup>
       {court && <ListRow icon="location" title="Court" value={court} />}
       <ListRow icon="clock" title={startedAt ? 'Started' : 'Time'} value={formatMatchTime(match)} />
+      {estimate && <ListRow icon="waiting" title="Expected" value={formatEstimatedStart(estimate, match.timeZone)} />}
       {durationMinutes > 0 && <ListRow icon="waiting" title="Duration" value={`${durationMinutes} min`} />}
       <ListRow icon="scoreboard" title="Scoring" value={formatScoring(match.scoring)} />
       {eventName && <ListRow icon="trophy" title={eventName} onPress={() => router.push(`/events/${match.eventId}`)} />}

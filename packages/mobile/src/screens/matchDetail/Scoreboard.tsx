@@ -4,6 +4,8 @@ import {
   getMatchSide,
   MATCH_STATUSES,
   type MatchResponse,
+  type RallyLogResponse,
+  type Side,
   SIDES,
 } from '@featherline/shared';
 import { useWindowDimensions } from 'react-native';
@@ -16,10 +18,17 @@ import { LineUp } from './LineUp';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 330;
 
-export function Scoreboard({ match }: { match: MatchResponse }) {
+export function Scoreboard({ match, rallyLog }: { match: MatchResponse; rallyLog: RallyLogResponse | undefined }) {
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   const Layout = isStacked ? Column : Row;
+
+  function renderLineUp(side: Side) {
+    const isServing = match.status === 'live' && rallyLog?.servingSide === side;
+    return (
+      <LineUp side={getMatchSide(match, side)} isServing={isServing} serverId={rallyLog?.serverId} fill={!isStacked} />
+    );
+  }
 
   return (
     <RowGroup>
@@ -28,9 +37,9 @@ export function Scoreboard({ match }: { match: MatchResponse }) {
         align={isStacked ? 'center' : 'flex-start'}
         style={{ paddingVertical: spacing.xl, paddingHorizontal: spacing.sm }}
       >
-        <LineUp side={getMatchSide(match, 'A')} fill={!isStacked} />
+        {renderLineUp('A')}
         <Headline match={match} />
-        <LineUp side={getMatchSide(match, 'B')} fill={!isStacked} />
+        {renderLineUp('B')}
       </Layout>
       {match.status !== 'scheduled' && (
         <RowContainer style={{ gap: spacing.sm }}>
