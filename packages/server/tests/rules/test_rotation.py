@@ -36,8 +36,11 @@ class SessionSimulation:
     def start_match(self, line_up):
         self.matches.append(RotationMatch(line_up, self.advance_clock()))
 
-    def finish_matches(self):
-        self.matches = [replace(match, finished_at=match.finished_at or self.advance_clock()) for match in self.matches]
+    def finish_matches(self, live_match_count=0):
+        """Finish every match except the latest `live_match_count`."""
+        for match_index in range(len(self.matches) - live_match_count):
+            match = self.matches[match_index]
+            self.matches[match_index] = replace(match, finished_at=match.finished_at or self.advance_clock())
 
     def play_round(self, court_count=1, side_size=2, shuffle_seed=0):
         """Fill each court with a suggestion, finish the matches, and return the ids of the players who rested."""
@@ -48,6 +51,9 @@ class SessionSimulation:
             resting_ids -= set(line_up.player_ids)
         self.finish_matches()
         return resting_ids
+
+    def count_distinct_partnerships(self):
+        return len({pair for match in self.matches for pair in list_partner_pairs(match.line_up)})
 
     def list_game_counts(self):
         game_counts = Counter(player_id for match in self.matches for player_id in match.line_up.player_ids)
@@ -84,7 +90,17 @@ def test_sixteen_players_never_rest_in_consecutive_rounds(club_night):
 def test_sixteen_players_never_repeat_a_partner(club_night):
     simulation, _ = club_night
 
-    assert len({pair for match in simulation.matches for pair in list_partner_pairs(match.line_up)}) == 48
+    assert simulation.count_distinct_partnerships() == 48
+
+
+def test_sixteen_players_mix_when_courts_finish_one_at_a_time():
+    simulation = SessionSimulation(16)
+
+    for _ in range(24):
+        simulation.start_match(simulation.get_suggestion().line_up)
+        simulation.finish_matches(live_match_count=2)
+
+    assert (simulation.list_game_counts(), simulation.count_distinct_partnerships()) == ([6] * 16, 48)
 
 
 @pytest.mark.parametrize("player_count", range(4, 41))

@@ -43,8 +43,15 @@ class QueuePriority:
 
     game_count: int
     has_played_since_arrival: bool
+    # 0 for a wait shorter than one round of the courts in use, -1 for one full round, and so on.
+    wait_start_round: int
     # The wait is measured in matches started, so players who come off court between the same two starts are level.
     wait_start_index: int
+
+    @property
+    def tier(self) -> tuple[int, bool, int]:
+        """Within a tier, a new partner may outrank a longer wait. Otherwise fixed groups of four would never mix."""
+        return self.game_count, self.has_played_since_arrival, self.wait_start_round
 
 
 def compute_priorities(
@@ -55,16 +62,19 @@ def compute_priorities(
     latest_matches = {player_id: match for match in matches for player_id in match.line_up.player_ids}
     on_court_ids = {player_id for match in matches if not match.finished_at for player_id in match.line_up.player_ids}
     game_counts = count_games(players, matches)
+    court_count = 1 + sum(not match.finished_at for match in matches)
 
     priorities = {}
     for player in players:
         if player.id not in on_court_ids:
             finished_at = latest_matches[player.id].finished_at if player.id in latest_matches else None
             waiting_since = max(player.available_since, finished_at or player.available_since)
+            wait_start_index = bisect_left(start_times, waiting_since)
             priorities[player.id] = QueuePriority(
                 game_count=game_counts[player.id],
                 has_played_since_arrival=waiting_since == finished_at,
-                wait_start_index=bisect_left(start_times, waiting_since),
+                wait_start_round=-((len(matches) - wait_start_index) // court_count),
+                wait_start_index=wait_start_index,
             )
     return priorities
 

@@ -45,6 +45,7 @@ class Suggestion:
 class LineUpCost(NamedTuple):
     partner_repeat_count: int
     unused_line_up_deficit: int
+    wait_start_index_sum: int
     opponent_repeat_count: int
     win_rate_gap: float
 
@@ -69,6 +70,7 @@ def suggest_line_up(
             costs[line_up] = LineUpCost(
                 partner_repeat_count=history.count_partner_repeats(line_up),
                 unused_line_up_deficit=deficit,
+                wait_start_index_sum=sum(priorities[player_id].wait_start_index for player_id in group_ids),
                 opponent_repeat_count=history.count_opponent_repeats(line_up),
                 win_rate_gap=compute_win_rate_gap(line_up, win_rates),
             )
@@ -80,11 +82,11 @@ def suggest_line_up(
 def list_groups(
     priorities: Mapping[UUID, QueuePriority], group_size: int, random: Random
 ) -> list[tuple[PlayerIds, PlayerIds]]:
-    """Return each group that respects the queue, with the players of equal priority whom it leaves waiting."""
+    """Return each group that respects the queue, with the players of the same tier whom it leaves waiting."""
     queue = sorted(priorities, key=lambda player_id: (priorities[player_id], random.random()))
-    cutoff = priorities[queue[group_size - 1]]
-    required_ids = tuple(player_id for player_id in queue if priorities[player_id] < cutoff)
-    tied_ids = [player_id for player_id in queue if priorities[player_id] == cutoff]
+    cutoff = priorities[queue[group_size - 1]].tier
+    required_ids = tuple(player_id for player_id in queue if priorities[player_id].tier < cutoff)
+    tied_ids = [player_id for player_id in queue if priorities[player_id].tier == cutoff]
     candidate_ids = tied_ids[: MAX_CANDIDATE_COUNT - len(required_ids)]
 
     return [
