@@ -382,8 +382,8 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["host_id"], ["users.id"], name=op.f("fk_play_sessions_host_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_play_sessions")),
     )
-    op.create_index(op.f("ix_play_sessions_end_at"), "play_sessions", ["end_at"], unique=False)
     op.create_index(op.f("ix_play_sessions_host_id"), "play_sessions", ["host_id"], unique=False)
+    op.create_index(op.f("ix_play_sessions_start_at"), "play_sessions", ["start_at"], unique=False)
     op.create_table(
         "players",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -967,8 +967,8 @@ def downgrade() -> None:
     op.drop_index("ix_players_popularity", table_name="players", postgresql_where="is_searchable")
     op.drop_index(op.f("ix_players_owner_user_id"), table_name="players")
     op.drop_table("players")
+    op.drop_index(op.f("ix_play_sessions_start_at"), table_name="play_sessions")
     op.drop_index(op.f("ix_play_sessions_host_id"), table_name="play_sessions")
-    op.drop_index(op.f("ix_play_sessions_end_at"), table_name="play_sessions")
     op.drop_table("play_sessions")
     op.drop_index("uq_event_staff_owner", table_name="event_staff", postgresql_where="role = 'owner'")
     op.drop_index(op.f("ix_event_staff_user_id"), table_name="event_staff")

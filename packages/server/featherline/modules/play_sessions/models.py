@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -9,6 +9,8 @@ from featherline.core.clock import get_current_time
 from featherline.core.models import Base, Entity
 from featherline.modules.players.models import Player
 from featherline.modules.scoring.models import ScoringColumns
+
+MAX_DURATION = timedelta(days=7)
 
 
 class SessionStatus(StrEnum):
@@ -31,8 +33,8 @@ class PlaySession(ScoringColumns, Entity):
     venue: Mapped[str]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
-    start_at: Mapped[datetime]
-    end_at: Mapped[datetime] = mapped_column(index=True)
+    start_at: Mapped[datetime] = mapped_column(index=True)
+    end_at: Mapped[datetime]
     # An IANA name.
     time_zone: Mapped[str | None]
     capacity: Mapped[int]

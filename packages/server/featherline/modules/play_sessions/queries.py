@@ -7,7 +7,7 @@ from sqlalchemy.orm import aliased
 from featherline.core.clock import get_current_time
 from featherline.core.pagination import paginate_rows
 from featherline.modules.accounts.models import User
-from featherline.modules.play_sessions.models import Attendance, PlaySession
+from featherline.modules.play_sessions.models import MAX_DURATION, Attendance, PlaySession
 from featherline.modules.play_sessions.permissions import build_blocked_filter
 from featherline.modules.play_sessions.schemas import (
     SessionAttendanceState,
@@ -26,8 +26,9 @@ UNKNOWN_DISTANCE_METRES = 4 * EARTH_RADIUS_METRES
 def list_upcoming_sessions(user: User | None, query: SessionListQuery) -> SessionPage:
     """Includes sessions that are under way. The cursor holds a distance, never the coordinates."""
     statement = select(PlaySession).where(build_upcoming_filter(), ~build_blocked_filter(PlaySession.host_id, user))
-    distance_key = func.coalesce(select_distance_metres(query), UNKNOWN_DISTANCE_METRES)
-    return paginate_sessions(statement.order_by(distance_key, PlaySession.start_at, PlaySession.id), user, query)
+    if query.lat is not None:
+        statement = statement.order_by(func.coalesce(select_distance_metres(query), UNKNOWN_DISTANCE_METRES))
+    return paginate_sessions(statement.order_by(PlaySession.start_at, PlaySession.id), user, query)
 
 
 def list_user_sessions(user: User, query: SessionListQuery) -> SessionPage:
@@ -45,7 +46,10 @@ def list_user_sessions(user: User, query: SessionListQuery) -> SessionPage:
 
 
 def build_upcoming_filter() -> ColumnElement[bool]:
-    return (PlaySession.end_at > get_current_time()) & PlaySession.cancelled_at.is_(None)
+    """The bound on `start_at` is implied by the one on `end_at`, and lets one index both filter and sort."""
+    current_time = get_current_time()
+    is_recent = PlaySession.start_at > current_time - MAX_DURATION
+    return is_recent & (PlaySession.end_at > current_time) & PlaySession.cancelled_at.is_(None)
 
 
 def select_distance_metres(query: SessionListQuery) -> ColumnElement[int]:

@@ -13,10 +13,9 @@ from featherline.modules.notifications.models import NotificationKind
 from featherline.modules.notifications.service import notify_users
 from featherline.modules.play_sessions.attendance import add_attendance, leave_session, promote_waitlist
 from featherline.modules.play_sessions.locking import emit_session_update, lock_session
-from featherline.modules.play_sessions.models import Attendance, PlaySession
+from featherline.modules.play_sessions.models import MAX_DURATION, Attendance, PlaySession
 from featherline.modules.play_sessions.schemas import CreateSessionRequest, OptionalSessionFields, UpdateSessionRequest
 
-MAX_DURATION = timedelta(days=7)
 NULLABLE_FIELDS = frozenset(OptionalSessionFields.model_fields)
 
 

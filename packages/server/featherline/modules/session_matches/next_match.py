@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from featherline.core.database import db
 from featherline.modules.accounts.models import Gender, User
 from featherline.modules.matches.models import Match, MatchPlayer
-from featherline.modules.matches.records import select_records_by_player
+from featherline.modules.matches.records import select_player_record
 from featherline.modules.play_sessions.models import Attendance, PlaySession
 from featherline.modules.play_sessions.schemas import MAX_COURT_COUNT
 from featherline.modules.players.models import Player
@@ -35,9 +35,10 @@ def suggest_next_match(play_session: PlaySession, query: NextMatchQuery) -> Next
 
 
 def load_rotation_players(attendees: list[Attendance]) -> list[RotationPlayer]:
-    is_attendee = MatchPlayer.player_id.in_([attendance.player_id for attendance in attendees])
-    records = db.session.execute(select_records_by_player(is_attendee))
-    win_rates = {record.player_id: record.won / record.played for record in records}
+    record = select_player_record()
+    statement = select(Player.id, record).join_from(Player, record, record.c.played > 0)
+    rows = db.session.execute(statement.where(Player.id.in_([attendee.player_id for attendee in attendees])))
+    win_rates = {row.id: row.won / row.played for row in rows}
     return [
         RotationPlayer(
             attendee.player_id, attendee.available_since, win_rates.get(attendee.player_id, DEFAULT_WIN_RATE)

@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, union
+from sqlalchemy import select, true, union
 
 from featherline.core.database import db
 from featherline.core.pagination import PageQuery, paginate_rows
-from featherline.modules.matches.models import Match
+from featherline.modules.matches.models import Match, MatchPlayer
 from featherline.modules.matches.queries import paginate_matches
-from featherline.modules.matches.records import select_records_by_player
+from featherline.modules.matches.records import select_player_record
 from featherline.modules.matches.schemas import MatchPage
 from featherline.modules.play_sessions.models import Attendance
 from featherline.modules.players.models import Player
@@ -25,15 +25,16 @@ def list_occupied_courts(session_id: UUID) -> set[str]:
 
 
 def list_summary_rows(session_id: UUID, query: PageQuery) -> SessionSummaryPage:
-    """List every attendee, and every player who has left since a finished match; most wins first."""
-    records = select_records_by_player(Match.session_id == session_id).cte("records")
+    """List every attendee, and every player who has left since a match; most wins first."""
+    is_session_match = Match.session_id == session_id
+    record = select_player_record(is_session_match)
     attendee_ids = select(Attendance.player_id).where(Attendance.session_id == session_id, ~Attendance.is_waitlisted)
-    played, won = func.coalesce(records.c.played, 0).label("played"), func.coalesce(records.c.won, 0).label("won")
+    participant_ids = select(MatchPlayer.player_id).join(Match).where(is_session_match)
     statement = (
-        select(Player, played, won)
-        .outerjoin(records, records.c.player_id == Player.id)
-        .where(Player.id.in_(union(attendee_ids, select(records.c.player_id))))
-        .order_by(won.desc(), played.desc(), Player.name, Player.id)
+        select(Player, record)
+        .join_from(Player, record, true())
+        .where(Player.id.in_(union(attendee_ids, participant_ids)))
+        .order_by(record.c.won.desc(), record.c.played.desc(), Player.name, Player.id)
     )
 
     rows, next_cursor = paginate_rows(statement, query)
