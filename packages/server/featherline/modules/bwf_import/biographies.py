@@ -6,7 +6,7 @@ from typing import Annotated
 from pydantic import Field
 
 from featherline.core.schemas import collapse_whitespace
-from featherline.modules.bwf_import.records import Prose, Record, RequiredText, Text
+from featherline.modules.bwf_import.records import ExternalId, Prose, Record, RequiredText, Text
 
 BLOCK_TAGS = {"p", "br", "div", "li", "tr", "h1", "h2", "h3", "h4", "h5", "h6"}
 HANDEDNESS_BY_CODE = {"1": "Right-handed", "2": "Left-handed"}
@@ -40,7 +40,7 @@ PARAGRAPH_LABELS = {
 
 
 class PlayerSummaryRecord(Record):
-    id: RequiredText
+    id: ExternalId
     name_display: Annotated[RequiredText, Field(alias="name_display")]
     nationality: Text | None = None
     bio_model: dict[Text, Prose | None] | None = None

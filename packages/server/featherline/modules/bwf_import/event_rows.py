@@ -23,10 +23,6 @@ from featherline.modules.events.models import Category, CategoryFormat
 from featherline.modules.matches.models import Match
 from featherline.rules.disciplines import Discipline
 
-CATEGORY_NAMES = {
-    discipline: type_name.capitalize().replace("'", "’") for type_name, discipline in DISCIPLINES_BY_TYPE_NAME.items()
-} | {Discipline.TEAM: "Team"}
-
 
 def build_event_rows(event_id: UUID, snapshot: TournamentSnapshot) -> RowsByModel:
     rows: RowsByModel = defaultdict(list)
@@ -71,7 +67,7 @@ def get_category_name(record: MatchRecord) -> str:
     """BWF's own name is kept where it says more than the discipline, as in "MS U19" or a team cup."""
     name = record.event_name
     if not name or name == record.discipline or name in DISCIPLINES_BY_TYPE_NAME:
-        return CATEGORY_NAMES[record.discipline]
+        return "Team" if record.is_team_match else record.discipline
     return name
 
 

@@ -129,6 +129,10 @@ def update_event_statuses() -> None:
     publish_changes(changes)
 
 
+def list_undated_event_names() -> Sequence[str]:
+    return db.session.scalars(select(Event.name).filter_by(source=Source.BWF, status=EventStatus.DRAFT)).all()
+
+
 def delete_events(name: str) -> int:
     """Delete the BWF events called `name` with their matches, and return their number. Players stay."""
     lock_imports()

@@ -11,7 +11,13 @@ from sqlalchemy.exc import IntegrityError
 
 from featherline.core.database import db
 from featherline.core.http import MEGABYTE
-from featherline.modules.bwf_import.event_storage import ChangeSet, lock_imports, publish_changes, store_tournament
+from featherline.modules.bwf_import.event_storage import (
+    ChangeSet,
+    list_undated_event_names,
+    lock_imports,
+    publish_changes,
+    store_tournament,
+)
 from featherline.modules.bwf_import.parsing import FileContent, InvalidFileError, parse_file
 from featherline.modules.bwf_import.player_storage import store_players
 from featherline.modules.player_directory.popularity import refresh_popularity
@@ -20,6 +26,7 @@ from featherline.modules.players.models import Source
 MAX_FILE_BYTES = 20 * MEGABYTE
 FILE_TOO_LARGE_MESSAGE = f"A BWF file can be at most {MAX_FILE_BYTES // MEGABYTE} MB"
 CONFLICT_MESSAGE = "It has a match, draw or tournament id that already belongs to another event or category"
+NO_DATES_MESSAGE = "This event has no dates, so it stays hidden until its calendar or tournament detail is imported"
 # Bounds memory, and lets the files of one tournament share one rewrite of its rows.
 BATCH_BYTES = 16 * MEGABYTE
 
@@ -75,6 +82,7 @@ def import_files(
         if on_batch_stored:
             on_batch_stored(report)
 
+    report.warnings += [FileMessage(name, NO_DATES_MESSAGE) for name in list_undated_event_names()]
     if report.changed_event_ids:
         refresh_popularity(Source.BWF)
     return report

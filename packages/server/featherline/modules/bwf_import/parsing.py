@@ -11,7 +11,15 @@ from pydantic import AliasPath, BeforeValidator, Field, TypeAdapter, ValidationE
 
 from featherline.core.validation_messages import build_field_messages
 from featherline.modules.bwf_import.biographies import PlayerSummaryRecord
-from featherline.modules.bwf_import.records import BwfList, MatchRecord, Record, Text, TournamentRecord, convert_to_list
+from featherline.modules.bwf_import.records import (
+    BwfList,
+    ExternalId,
+    MatchRecord,
+    Record,
+    Text,
+    TournamentRecord,
+    convert_to_list,
+)
 from featherline.modules.bwf_import.results import read_result
 from featherline.modules.bwf_import.snapshots import DrawSnapshot, GridCell, PlayerSnapshot, TournamentSnapshot
 
@@ -20,7 +28,6 @@ GRID_KEY_PATTERN = re.compile(r"(\d)-(\d{1,3})")
 UNKNOWN_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 UNKNOWN_FORMAT_MESSAGE = "This is not a BWF calendar, tournament, draw list, draw, match list or player summary"
 NO_CODE_MESSAGE = "Its matches have no tournamentCode. Name their event (--event on the command line) and try again"
-NO_DATES_MESSAGE = "Its matches have no dates. Their event is shown only if another file gives its dates"
 
 
 class InvalidFileError(ValueError):
@@ -47,7 +54,7 @@ def parse_grid_keys(results: object) -> dict[GridCell, object]:
 class GridCellRecord(Record):
     code: Annotated[Text | None, Field(validation_alias=AliasPath("match", "code"))] = None
     # In the grid, `tournamentCode` holds the numeric id instead of the GUID.
-    tournament_id: Annotated[Text | None, Field(validation_alias=AliasPath("match", "tournamentCode"))] = None
+    tournament_id: Annotated[ExternalId | None, Field(validation_alias=AliasPath("match", "tournamentCode"))] = None
 
 
 class DrawFile(Record):
@@ -139,10 +146,7 @@ def parse_draw(draw_file: DrawFile, event_name: str | None) -> FileContent:
 
 def summarize_matches(records: list[MatchRecord], event_name: str | None, *, is_draw_file: bool) -> FileContent:
     """Collect the players, the warnings and an empty snapshot for each tournament of `records`."""
-    content = FileContent()
-    if not any(record.approximate_time for record in records):
-        content.warnings.append(NO_DATES_MESSAGE if records else "This file holds no matches")
-
+    content = FileContent(warnings=[] if records else ["This file holds no matches"])
     for code in {record.tournament_code or None for record in records}:
         if not (code or event_name):
             raise InvalidFileError(NO_CODE_MESSAGE)

@@ -27,6 +27,11 @@ def convert_to_list(value: object) -> object:
     return [] if value is None else value
 
 
+def convert_whole_float(value: object) -> object:
+    """Some tools save the id 12 as 12.0, which must not become a second id."""
+    return int(value) if isinstance(value, float) and value.is_integer() else value
+
+
 def parse_seed(value: object) -> object:
     """A seed is a number in a string. A shared seed such as "3/4" takes its first number."""
     return (value.partition("/")[0].strip() if isinstance(value, str) else value) or None
@@ -41,6 +46,7 @@ BwfList = Annotated[list[ItemT], BeforeValidator(convert_to_list)]
 Prose = Annotated[str, StringConstraints(max_length=50_000, pattern=r"^[^\x00]*$")]
 Text = Annotated[Prose, StringConstraints(max_length=300)]
 RequiredText = Annotated[Text, StringConstraints(min_length=1)]
+ExternalId = Annotated[RequiredText, BeforeValidator(convert_whole_float)]
 TournamentCode = Annotated[Text, StringConstraints(to_upper=True)]
 Time = Annotated[datetime, AfterValidator(assume_utc)]
 Count = Annotated[int, Field(ge=0, le=9999)]
@@ -52,7 +58,7 @@ class Record(Schema):
 
 
 class PlayerRecord(Record):
-    id: RequiredText
+    id: ExternalId
     name_display: RequiredText
     name_short: Text | None = None
     country_code: Text | None = None
@@ -75,7 +81,7 @@ class GameRecord(Record):
 
 
 class MatchRecord(Record):
-    id: RequiredText
+    id: ExternalId
     code: Text | None = None
     tournament_code: TournamentCode | None = None
     tournament_name: Text | None = None
@@ -150,7 +156,7 @@ class MatchRecord(Record):
 class TournamentRecord(Record):
     """A calendar entry, or the tournament detail."""
 
-    id: RequiredText
+    id: ExternalId
     code: Annotated[TournamentCode, StringConstraints(min_length=1)]
     name: RequiredText
     start_date: Annotated[Time, Field(alias="start_date")]

@@ -64,7 +64,8 @@ def read_result(record: MatchRecord) -> ImportedResult:
     if record.is_team_match:
         return ImportedResult(status, games, winner, scorings[0])
     if record.is_bye or status in (MatchStatus.SCHEDULED, MatchStatus.WALKOVER):
-        warning = f"is not a played match, so its score ({format_games(games)}) was left out" if games else None
+        reason = "has only one side" if record.is_bye else "is marked as not played"
+        warning = f"{reason}, so its score ({format_games(games)}) was left out" if games else None
         return ImportedResult(status, (), winner, scorings[0], warning)
 
     for scoring in scorings:

@@ -71,7 +71,7 @@ def test_categories_follow_discipline_order(app):
     tournament = build_tournament()
     import_documents(*(build_knockout([0, 1], tournament, name) for name in ["team", "XD", "MD", "WS", "WD", "MS"]))
 
-    assert list_rows(Category.discipline, Category.position) == ["MS", "WS", "MD", "WD", "XD", "team"]
+    assert list_rows(Category.name, Category.position) == ["MS", "WS", "MD", "WD", "XD", "Team"]
 
 
 def test_day_match_belongs_to_no_draw(app):

@@ -29,6 +29,11 @@ def test_object_with_numeric_keys_is_read_as_list(document):
     assert parse_json(convert_lists_to_objects(document)) == parse_json(document)
 
 
+@pytest.mark.parametrize("match_id", ["12", 12.0])
+def test_id_type_does_not_change_content(match_id):
+    assert parse_json([build_match(id=match_id)]) == parse_json([build_match(id=12)])
+
+
 def test_draw_list_is_accepted_without_warning():
     assert parse_json({"results": [{"value": "1", "text": "MS", "type": 0, "size": 32}]}).warnings == []
 
