@@ -40,7 +40,7 @@ def parse_birth_year(text: str) -> int | None:
         return int(year_match[1])
     if DATE_WITH_SHORT_YEAR.fullmatch(text):
         raise ValueError(f"Date of birth “{text}” has a two-digit year. Write the year in full.")
-    raise ValueError(f"Birth year “{text}” isn’t a four-digit year or a date")
+    raise ValueError(f"Birth year “{text}” isn’t a four-digit year or a cell formatted as a date")
 
 
 def split_seed_suffix(name: str) -> tuple[str, str]:

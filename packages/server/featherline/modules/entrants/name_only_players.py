@@ -1,12 +1,13 @@
 """Players without an account, whom an organiser entered by name."""
 
 from dataclasses import dataclass
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import JsonValue
 from sqlalchemy import ColumnElement, exists, select, update
 
 from featherline.core.database import db
+from featherline.core.search import normalize_search_text
 from featherline.modules.accounts.models import User
 from featherline.modules.entries.models import Entry, EntryMember
 from featherline.modules.entries.schemas import EntryFormResponse
@@ -47,8 +48,15 @@ def list_event_players(event_id: UUID, *conditions: ColumnElement[bool]) -> list
     return list(event_players.values())
 
 
-def build_name_only_player(event: Event, owner: User, name: str, club: str | None) -> Player:
-    return Player(id=uuid4(), owner_user_id=owner.id, name=name, club_name=club, is_searchable=event.is_listed)
+def build_player_values(event: Event, owner: User, name: str, club: str | None) -> dict[str, object]:
+    """Return a new player's column values. They include `search_text`, because a bulk insert runs no listener."""
+    return {
+        "owner_user_id": owner.id,
+        "name": name,
+        "club_name": club,
+        "is_searchable": event.is_listed,
+        "search_text": normalize_search_text(name, club),
+    }
 
 
 def refresh_player_searchability(event_id: UUID) -> None:

@@ -1,6 +1,6 @@
 """Resolves `{name}` and `{playerId}` inputs to players. The caller holds the event's lock."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import JsonValue
 
@@ -8,7 +8,7 @@ from featherline.core.database import db
 from featherline.core.errors import InvalidFieldsError
 from featherline.core.search import build_search_filter
 from featherline.modules.accounts.models import User
-from featherline.modules.entrants.name_only_players import EventPlayer, build_name_only_player, list_event_players
+from featherline.modules.entrants.name_only_players import EventPlayer, build_player_values, list_event_players
 from featherline.modules.entrants.schemas import EntrantInput
 from featherline.modules.entries.checks import get_enterable_player
 from featherline.modules.events.models import Event
@@ -61,6 +61,6 @@ def get_or_create_player_by_name(event: Event, actor: User, entrant: EntrantInpu
     if candidates:
         return candidates[0]
 
-    player = build_name_only_player(event, actor, name, entrant.club)
+    player = Player(id=uuid4(), **build_player_values(event, actor, name, entrant.club))
     db.session.add(player)
     return EventPlayer(player, {})

@@ -77,14 +77,19 @@ def read_values(entry: ListedEntry) -> None:
             names_text, seed_suffix = cells.split_seed_suffix(read_full_name(layout, row, player_number))
             seed_text = seed_text or seed_suffix
             if names_text:
-                name, *partner_names = PAIR_SEPARATOR.split(names_text)
-                # The preview shows the name also when one of the details is invalid.
-                entry.forms.append(EntryForm.model_construct(name=name))
-                entry.forms[-1] = read_form(layout, row, player_number, name)
-                entry.forms.extend(EntryForm(name=partner_name) for partner_name in partner_names)
+                append_forms(entry, row, player_number, names_text)
 
     entry.seed_range = cells.parse_seed_range(seed_text, MAX_SEED)
     entry.is_paid = cells.parse_paid_mark(group.get_cell(ColumnField.PAID))
+
+
+def append_forms(entry: ListedEntry, row: SheetRow, player_number: int, names_text: str) -> None:
+    """The first player's cell may name a whole side, as in "Ivo Lang / Noor Aziz". The details are the first name's."""
+    name, *partner_names = PAIR_SEPARATOR.split(names_text, maxsplit=2) if player_number == 1 else [names_text]
+    # Appended first, so that the preview shows the name also when one of the details is invalid.
+    entry.forms.append(EntryForm(name=name))
+    entry.forms[-1] = read_form(entry.source.layout, row, player_number, name)
+    entry.forms.extend(EntryForm(name=partner_name) for partner_name in partner_names)
 
 
 def read_full_name(layout: SheetLayout, row: SheetRow, player_number: int) -> str:

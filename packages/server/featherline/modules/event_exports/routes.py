@@ -1,5 +1,6 @@
 from uuid import UUID
 
+import spectree
 from flask import Blueprint, Response
 
 from featherline.core.api import api
@@ -22,7 +23,7 @@ blueprint = Blueprint("event_exports", __name__, url_prefix="/organiser")
 
 @blueprint.get("/events/<uuid:event_id>/entries/export")
 @require_sign_in
-@api.validate(operation_id="export_entries")
+@api.validate(resp=spectree.Response(HTTP_200=None), operation_id="export_entries")
 def export_entries(event_id: UUID, query: ExportQuery) -> Response:
     event = get_managed_event(event_id)
     return send_table(event, "Entries", build_entries_table(event), query.format)
@@ -30,7 +31,7 @@ def export_entries(event_id: UUID, query: ExportQuery) -> Response:
 
 @blueprint.get("/events/<uuid:event_id>/results/export")
 @require_sign_in
-@api.validate(operation_id="export_results")
+@api.validate(resp=spectree.Response(HTTP_200=None), operation_id="export_results")
 def export_results(event_id: UUID, query: ExportQuery) -> Response:
     event = get_managed_event(event_id)
     return send_table(event, "Results", build_results_table(event), query.format)

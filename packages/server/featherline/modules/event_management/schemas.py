@@ -1,12 +1,10 @@
-from functools import cache
 from typing import Annotated, Literal
 from uuid import UUID
-from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from featherline.core.pagination import Page
-from featherline.core.schemas import CalendarDate, LongText, Name, RequestSchema, Timestamp, collapse_whitespace
+from featherline.core.schemas import CalendarDate, LongText, Name, RequestSchema, Timestamp, TimeZoneName, Venue
 from featherline.modules.entries.forms import BlankAsNone
 from featherline.modules.event_listing.schemas import EventResponse, EventSummary
 from featherline.modules.events.models import CategoryFormat, EventStatus, StaffRole
@@ -15,21 +13,6 @@ from featherline.rules.disciplines import Discipline
 
 MAX_CATEGORY_COUNT = 100
 
-
-@cache
-def list_time_zones() -> set[str]:
-    """Return the IANA names, without the two placeholder files that browsers cannot resolve."""
-    return available_timezones() - {"Factory", "localtime"}
-
-
-def validate_time_zone(time_zone: str) -> str:
-    if time_zone not in list_time_zones():
-        raise ValueError("Choose a time zone, such as Europe/London")
-    return time_zone
-
-
-TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
-Venue = Annotated[str, Field(min_length=1, max_length=200), AfterValidator(collapse_whitespace)]
 MaxEntries = Annotated[int, Field(ge=1, le=512)]
 MatchMinutes = Annotated[int, Field(ge=5, le=240)]
 Rubbers = Annotated[list[Literal["MS", "WS", "MD", "WD", "XD", "3v3"]], Field(max_length=15)]

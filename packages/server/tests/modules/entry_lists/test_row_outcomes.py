@@ -25,7 +25,7 @@ def test_each_problem_has_its_spreadsheet_row_number_and_valid_rows_are_imported
         "XD A,Omar Reid,,,TBA": "XD A needs a partner",
         "XD A,Omar Reid,,,Omar Reid": "Omar Reid is in this entry twice",
         "MS A,Omar Reid,,,Noor Aziz": "MS A is singles, so an entry has one player",
-        "WS A,Elif Kaya,19999": "Birth year “19999” isn’t a four-digit year or a date",
+        "WS A,Elif Kaya,19999": "Birth year “19999” isn’t a four-digit year or a cell formatted as a date",
         "WS A,Elif Kaya,,,,,7.7E+09": "Phone “7.7E+09” isn’t valid. Enter a valid phone number.",
         "MS A,Omar Reid,,,,1": "Another entry in MS A is already seed 1",
     }
@@ -144,3 +144,18 @@ def test_status_column_decides_the_entrys_status(organiser, status_text, expecte
     organiser.import_file(f"Category,Name,Status\nMS A,Ivo Lang,{status_text}")
 
     assert [entry["status"] for entry in organiser.list_entries()["items"]] == expected_statuses
+
+
+def test_imported_player_is_found_by_search(organiser):
+    organiser.import_file(HEADER + "MS A,Tomás Berg\nMS A,Ivo Lang")
+
+    assert organiser.list_entries(query="tomas")["totals"]["entryCount"] == 1
+
+
+def test_one_name_stands_for_at_most_20_players(organiser):
+    response = organiser.preview_file(HEADER + "\n".join(f"MS A,Wei Chen,{1970 + index}" for index in range(21)))
+
+    assert get_outcomes(response)[19:] == [
+        ("ready", None),
+        ("problem", "More than 20 different players are called Wei Chen"),
+    ]

@@ -5,6 +5,7 @@ from datetime import UTC, datetime
 import pytest
 from openpyxl import load_workbook
 
+from featherline.rules.disciplines import Discipline
 from tests.support.entry_lists import EntryListClient
 from tests.support.factories import MatchFactory, PlayerFactory
 
@@ -99,3 +100,19 @@ def test_results_have_the_completed_matches_in_local_time(organiser):
     assert (
         "|".join(row.values()) == "WS A|Final|WS|Elif Kaya|Noor Aziz|Elif Kaya|21–15, 21–18|Finished|2|2027-07-03 10:00"
     )
+
+
+def test_results_list_a_tie_before_its_rubbers(organiser):
+    category = organiser.categories["team"]
+    for position in (2, 1):
+        tie = MatchFactory(category=category, finished=True, position=position, round=f"Tie {position}")
+        MatchFactory(category=category, finished=True, tie_id=tie.id, discipline=Discipline.MD, round=tie.round)
+
+    rows = export_csv_rows(organiser, "results")
+
+    assert [f"{row['Round']} {row['Discipline']}" for row in rows] == [
+        "Tie 1 team",
+        "Tie 1 MD",
+        "Tie 2 team",
+        "Tie 2 MD",
+    ]
