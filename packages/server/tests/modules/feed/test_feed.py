@@ -5,6 +5,7 @@ import pytest
 from featherline.core.clock import get_current_time
 from featherline.core.database import commit_transaction
 from featherline.modules.events.models import EventStatus
+from featherline.modules.feed import statement
 from featherline.modules.matches.service import apply_score
 from featherline.rules.scoring import GameScore, MatchStatus, Side
 from tests.support.factories import CategoryFactory, MatchFactory, PlayerFactory
@@ -93,6 +94,26 @@ def test_followed_event_shows_only_imminent_scheduled_matches(client):
     MatchFactory(category=category, scheduled_at=offset_current_time(days=1))
 
     assert [item["id"] for item in list_all_items(client, create_follower(category.event))] == [str(imminent.id)]
+
+
+def test_follows_share_limit_of_earlier_matches_equally(client, monkeypatch):
+    monkeypatch.setattr(statement, "MAX_EARLIER_MATCH_COUNT", 2)
+    monkeypatch.setattr(statement, "SELECT_FEED_ROWS", statement.build_feed_statement())
+    players = PlayerFactory.create_batch(2)
+    latest_matches = [
+        create_match(player, finished=True, finished_at=offset_current_time(days=-5)) for player in players
+    ]
+    create_match(players[0], finished=True, finished_at=offset_current_time(days=-6))
+
+    items = list_all_items(client, create_follower(*players))
+
+    assert {item["id"] for item in items} == {str(match.id) for match in latest_matches}
+
+
+def test_feed_is_empty_without_follows(client):
+    MatchFactory(finished=True)
+
+    assert list_all_items(client, create_follower()) == []
 
 
 def test_match_with_unknown_opponent_is_excluded(client, player):
