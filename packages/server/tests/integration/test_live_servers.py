@@ -4,6 +4,7 @@ from socketio.exceptions import ConnectionError as SocketConnectionError
 from featherline.core.database import commit_transaction
 from featherline.modules.accounts.tokens import issue_token
 from featherline.modules.events.models import EventStatus, StaffRole
+from tests.support.draws import create_published_draw
 from tests.support.factories import EntryFactory, EventFactory, MatchFactory, UserFactory, create_staff_user
 from tests.support.live_servers import build_token_headers
 
@@ -29,6 +30,18 @@ def test_write_on_one_instance_reaches_socket_on_the_other(live_servers, connect
     live_servers[1].send_request("PATCH", "/me", token, json={"displayName": "Renamed"})
 
     assert socket.wait_for_event("event:update") == {"eventId": str(event_id), "revision": 2}
+
+
+def test_rally_on_one_instance_reaches_spectator_on_the_other(live_servers, connect_socket):
+    drawn = create_published_draw()
+    match, token = drawn.get_match(1, 1), create_token(drawn.organiser)
+    socket = connect_socket(live_servers[0])
+    socket.subscribe_to_room(f"match:{match.id}")
+    body = {"version": match.version, "deviceId": "pad", "sequenceNumber": 1, "games": [{"rallyWinners": ["B"]}]}
+
+    live_servers[1].send_request("PUT", f"/organiser/matches/{match.id}/rally-log", token, json=body)
+
+    assert socket.wait_for_event("match:update")["games"] == [{"a": 0, "b": 1}]
 
 
 def test_write_on_one_instance_reaches_cached_read_on_the_other(app, live_servers):

@@ -38,6 +38,8 @@ def run_live_server(**environment):
     Gunicorn inherits a listening socket, so no other process can take the port and requests queue until it is ready.
     """
     with socket.create_server(("127.0.0.1", 0)) as listener:
+        # Gunicorn sets this too late for a connection that queued during start-up.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         process = subprocess.Popen(
             [sys.executable, "-m", "gunicorn", "featherline.wsgi:app", "--bind", f"fd://{listener.fileno()}"],

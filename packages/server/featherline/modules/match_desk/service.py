@@ -1,6 +1,6 @@
 """Calls matches to court, undoes calls and starts matches."""
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from featherline.core.clock import get_current_time
 from featherline.core.database import db
@@ -13,7 +13,7 @@ from featherline.modules.match_desk.models import CourtCall
 from featherline.modules.match_desk.schemas import CourtAssignmentRequest, UnavailabilityReason
 from featherline.modules.matches.models import Match, MatchPlayer
 from featherline.modules.matches.service import match_status_changed
-from featherline.modules.notifications.models import NotificationKind
+from featherline.modules.notifications.models import Notification, NotificationKind
 from featherline.modules.notifications.service import notify_users
 from featherline.modules.players.models import Player
 from featherline.modules.results.service import lock_playable_match, require_result_allowed, save_result
@@ -84,6 +84,7 @@ def lock_unstarted_match(match: Match, version: int) -> Event:
 
 
 def require_available_players(event: Event, match: Match, settings: ScheduleSettings, *, ignore_rest: bool) -> None:
+    """A call to `match` itself hides a player's rest, so rest that was ignored at the call does not block the start."""
     player_ids = {participant.player_id for participant in match.participants}
     unavailable_players = [
         player
@@ -108,5 +109,7 @@ def get_scheduled_court(match: Match, call: CourtCall) -> str | None:
 
 
 def delete_call(match: Match, call: CourtCall) -> None:
+    """The call's notifications go too: they are rendered from `Match.court`, and would name the wrong court."""
     match.court = get_scheduled_court(match, call)
     db.session.delete(call)
+    db.session.execute(delete(Notification).filter_by(match_id=match.id, kind=NotificationKind.MATCH_CALLED))

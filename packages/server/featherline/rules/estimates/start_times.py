@@ -71,32 +71,29 @@ class CourtSimulation:
         estimates = []
         queued_ids = {match.id for match in queue}
         while queue:
-            match = queue.pop(self.find_next_index(queue, queued_ids))
+            index, court = self.choose_next_match(queue, queued_ids)
+            match = queue.pop(index)
             queued_ids.remove(match.id)
-            court = self.choose_court(match)
             estimates.append(self.start_match(match, court, self.compute_start_time(match, court)))
         return estimates
 
-    def find_next_index(self, queue: Sequence[MatchProgress], queued_ids: set[UUID]) -> int:
-        """Return the index of the match that can start first: the desk skips a match whose players are not free."""
+    def choose_next_match(self, queue: Sequence[MatchProgress], queued_ids: set[UUID]) -> tuple[int, str | None]:
+        """Return the index and court of the match that can start first, as the desk skips players who are not free."""
+        shared_court = min(self.courts, key=self.court_free_at.__getitem__) if self.are_courts_shared else None
         best_index, best_start_at = 0, MAX_TIME
         for index, match in enumerate(queue[: self.window_size]):
-            if match.scheduled_at and match.scheduled_at >= best_start_at:
-                break
-            if queued_ids.isdisjoint(match.feeder_ids):
-                start_at = self.compute_start_time(match, self.choose_court(match))
+            court = shared_court or match.court
+            if self.court_free_at[court] < best_start_at and queued_ids.isdisjoint(match.feeder_ids):
+                start_at = self.compute_start_time(match, court)
                 if start_at < best_start_at:
                     best_index, best_start_at = index, start_at
-        return best_index
-
-    def choose_court(self, match: MatchProgress) -> str | None:
-        return min(self.courts, key=self.court_free_at.__getitem__) if self.are_courts_shared else match.court
+        return best_index, shared_court or queue[best_index].court
 
     def compute_start_time(self, match: MatchProgress, court: str | None) -> datetime:
         return max(
             self.earliest_start_at,
             match.scheduled_at or MIN_TIME,
-            self.court_free_at[court] + self.changeover,
+            self.court_free_at[court],
             *(self.rested_at[key] for key in match.player_ids + match.feeder_ids),
         )
 
@@ -113,7 +110,7 @@ class CourtSimulation:
         return estimate
 
     def occupy_court(self, match: MatchProgress, court: str | None, finish_at: datetime) -> None:
-        self.court_free_at[court] = max(self.court_free_at[court], finish_at)
+        self.court_free_at[court] = max(self.court_free_at[court], finish_at + self.changeover)
         if not match.finished_at:
             self.court_match_counts[court] += 1
         for key in (match.id, *match.player_ids):

@@ -104,6 +104,15 @@ def test_undo_after_two_calls_restores_scheduled_court(match_day):
     assert (response.json["court"], list_court_states(match_day)) == ("Court 1", ["free"] * 4)
 
 
+def test_undo_removes_notification(client, match_day):
+    match_day.call_match(match_day.match, court="Court 2")
+
+    match_day.undo_call(match_day.match)
+
+    notifications = client.get("/me/notifications", user=match_day.player).json["items"]
+    assert [notification["kind"] for notification in notifications] == ["draw_published"]
+
+
 def test_undo_after_start_returns_409(match_day):
     match_day.start_match(match_day.match, court="Court 1")
 

@@ -1,7 +1,11 @@
 import pytest
 
+from featherline.modules.draws.ties import list_tie_rubbers
 from featherline.modules.events.models import EventStatus
+from featherline.rules.disciplines import Discipline
 from featherline.rules.scoring import Side
+from tests.support.draws import create_published_draw
+from tests.support.factories import CategoryFactory, EntryFactory, PlayerFactory, UserFactory
 from tests.support.match_day import add_minutes
 
 
@@ -47,6 +51,18 @@ def test_match_expected_first_precedes_delayed_one(match_day):
     match_day.start_match(match_day.other_match)
 
     assert get_next_match(match_day)["match"]["id"] == str(later_match.id)
+
+
+def test_tie_is_next_match_until_player_is_in_a_lineup(match_day):
+    match_day.player = UserFactory()
+    category = CategoryFactory(event=match_day.event, discipline=Discipline.TEAM, rubbers=["MS"])
+    team = EntryFactory(category=category, players=[match_day.player.player, *PlayerFactory.create_batch(2)])
+    tie = create_published_draw(entries=[team, EntryFactory(category=category)]).get_match(1, 1)
+    initial_discipline = get_next_match(match_day)["match"]["discipline"]
+
+    list_tie_rubbers(tie)[0].set_player_ids([match_day.player.player_id], [])
+
+    assert (initial_discipline, get_next_match(match_day)["match"]["discipline"]) == ("team", "MS")
 
 
 def test_winner_gets_next_round(match_day):
