@@ -7,7 +7,7 @@ from featherline.core.api import api_endpoint
 from featherline.modules.accounts.authentication import get_current_user, require_sign_in
 from featherline.modules.estimates import cache
 from featherline.modules.estimates.next_match import find_next_match
-from featherline.modules.estimates.schemas import EventEstimatesResponse, NextMatchResponse
+from featherline.modules.estimates.schemas import EventEstimatesResponse, OwnNextMatchResponse
 from featherline.modules.events.caching import BY_EVENT_ID, cache_event_response
 
 blueprint = Blueprint("estimates", __name__)
@@ -24,5 +24,5 @@ def get_event_estimates(event_id: UUID) -> EventEstimatesResponse:
 @blueprint.get("/me/next-match")
 @require_sign_in
 @api_endpoint()
-def get_own_next_match() -> NextMatchResponse:
-    return NextMatchResponse(next_match=find_next_match(get_current_user()))
+def get_own_next_match() -> OwnNextMatchResponse:
+    return OwnNextMatchResponse(next_match=find_next_match(get_current_user()))

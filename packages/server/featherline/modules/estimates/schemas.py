@@ -25,5 +25,5 @@ class UpcomingMatch(ResponseSchema):
     called_at: datetime | None = None
 
 
-class NextMatchResponse(ResponseSchema):
+class OwnNextMatchResponse(ResponseSchema):
     next_match: UpcomingMatch | None
