@@ -1,3 +1,10 @@
+import { enUS } from 'date-fns/locale/en-US';
+
+/** "2nd" */
+export function formatOrdinal(rank: number): string {
+  return enUS.localize.ordinalNumber(rank);
+}
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }

@@ -25,6 +25,7 @@ interface CardListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   emptyState?: ReactNode;
   header?: ReactNode;
+  footer?: ReactNode;
   /** Gives each item its own card. By default a section's items share one. */
   hasSeparateCards?: boolean;
 }
@@ -70,7 +71,12 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       onEndReached={loadNextPage}
       ListHeaderComponent={header ? <View style={[styles.centered, styles.header]}>{header}</View> : null}
       ListEmptyComponent={<View style={styles.centered}>{props.emptyState}</View>}
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={
+        <View style={styles.centered}>
+          <NextPageStatus query={query} />
+          {props.footer}
+        </View>
+      }
     />
   );
 }
