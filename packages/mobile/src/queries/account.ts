@@ -1,6 +1,7 @@
 import { api, type UserResponse } from '@featherline/shared';
 
 import { endSession, startSession, useIsSignedIn } from '@/store/auth';
+import { clearRegistrationDrafts } from '@/store/registrationDrafts';
 
 import { queryClient } from './queryClient';
 
@@ -8,6 +9,12 @@ const PROFILE_STALE_TIME_MS = 60_000;
 
 function cacheProfile(user: UserResponse): void {
   queryClient.setQueryData(api.queryOptions('get', '/me').queryKey, user);
+}
+
+/** Unlike an expired token, signing out also discards the user's drafts. */
+function completeSignOut(): void {
+  endSession();
+  clearRegistrationDrafts();
 }
 
 export function useProfileQuery() {
@@ -33,7 +40,7 @@ export function useVerifyCodeMutation() {
 }
 
 export function useSignOutMutation() {
-  return api.useMutation('post', '/auth/sign-out', { meta: { skipInvalidation: true }, onSuccess: endSession });
+  return api.useMutation('post', '/auth/sign-out', { meta: { skipInvalidation: true }, onSuccess: completeSignOut });
 }
 
 export function useHandoffMutation() {

@@ -17,10 +17,11 @@ const DATE_TONES: Partial<Record<EventStatus, Tone>> = { in_progress: 'danger', 
 interface EventRowProps {
   event: EventSummary;
   isSelected?: boolean;
+  isEntered?: boolean;
   onOpen: (eventId: string) => void;
 }
 
-export const EventRow = memo(function EventRow({ event, isSelected, onOpen }: EventRowProps) {
+export const EventRow = memo(function EventRow({ event, isSelected, isEntered, onOpen }: EventRowProps) {
   return (
     <RowContainer isHighlighted={isSelected} onPress={() => onOpen(event.id)}>
       <Row gap="md">
@@ -34,7 +35,7 @@ export const EventRow = memo(function EventRow({ event, isSelected, onOpen }: Ev
           <Text variant="caption" color="textMuted">
             {joinDetails(event.city ?? event.venue, formatDateRange(event.startDate, event.endDate))}
           </Text>
-          <EventTags event={event} />
+          <EventTags event={event} isEntered={isEntered} />
         </Column>
         <Icon name="forward" />
       </Row>
@@ -42,7 +43,7 @@ export const EventRow = memo(function EventRow({ event, isSelected, onOpen }: Ev
   );
 });
 
-function EventTags({ event }: { event: EventSummary }) {
+function EventTags({ event, isEntered }: Pick<EventRowProps, 'event' | 'isEntered'>) {
   const closingLabel = getClosingLabel(event);
   const isLive = event.liveMatchCount > 0;
 
@@ -50,6 +51,7 @@ function EventTags({ event }: { event: EventSummary }) {
     <Row wrap gap="xs">
       {isLive && <LiveTag />}
       {isLive && <Tag label={`${formatCount(event.liveMatchCount, 'court')} in play`} />}
+      {isEntered && <Tag label="Entered" tone="primary" />}
       {closingLabel && <Tag {...closingLabel} />}
       {event.source === 'bwf' && <Tag label="BWF" tone="info" />}
       {!!event.level && <Tag label={event.level} />}

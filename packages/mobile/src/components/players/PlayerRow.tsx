@@ -2,7 +2,7 @@ import { joinDetails, type PlayerSummary } from '@featherline/shared';
 
 import { Avatar, ListRow, type ListRowProps, OptionRow } from '@/components/ui';
 
-interface PlayerRowProps extends Pick<ListRowProps, 'onPress' | 'trailing' | 'isHighlighted' | 'role'> {
+interface PlayerRowProps extends Pick<ListRowProps, 'onPress' | 'tag' | 'trailing' | 'isHighlighted' | 'role'> {
   player: PlayerSummary;
   /** Follows the club or country, which tell namesakes apart. */
   detail?: string | null;

@@ -1,8 +1,9 @@
 import { usePathname } from 'expo-router';
 
-import { Icon, ScalePressable, Text } from '@/components/ui';
+import { Column, CountBadge, Icon, ScalePressable, Text } from '@/components/ui';
 import type { TabDefinition } from '@/constants/tabs';
 import { createStyles, radii, sizes, spacing } from '@/constants/theme';
+import { useTodosQuery } from '@/queries/personalArea';
 import { openTab } from '@/utils/navigation';
 
 interface NavigationItemProps {
@@ -14,16 +15,21 @@ export function NavigationItem({ tab, variant }: NavigationItemProps) {
   const styles = useStyles();
   const isSelected = `/${usePathname().split('/')[1]}` === tab.href;
   const color = isSelected ? 'primary' : 'textMuted';
+  const todoCount = useTodosQuery().data?.actionCount ?? 0;
+  const badgeCount = tab.href === '/me' ? todoCount : 0;
 
   return (
     <ScalePressable
       role="tab"
-      aria-label={tab.label}
+      aria-label={badgeCount > 0 ? `${tab.label}, ${badgeCount} to do` : tab.label}
       aria-selected={isSelected}
       onPress={() => openTab(tab.href)}
       style={[styles.item, styles[variant], isSelected && variant !== 'bar' && styles.selected]}
     >
-      <Icon name={tab.icon} size={24} color={color} />
+      <Column>
+        <Icon name={tab.icon} size={24} color={color} />
+        <CountBadge count={badgeCount} />
+      </Column>
       <Text variant={variant === 'sidebar' ? 'row' : 'tag'} weight="600" color={color} maxFontSizeMultiplier={1.2}>
         {tab.label}
       </Text>

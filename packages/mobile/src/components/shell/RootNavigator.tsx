@@ -8,6 +8,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { createStyles } from '@/constants/theme';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useProfileQuery } from '@/queries/account';
+import { usePersonalDataUpdates } from '@/queries/personalArea';
 import { realtimeConnection } from '@/queries/queryClient';
 import { getServices } from '@/services/registry';
 import { useAuthStore } from '@/store/auth';
@@ -23,6 +24,7 @@ export function RootNavigator() {
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => realtimeConnection.attachSocket(getServices().createSocket(token)), [token]);
   useRoom(userId && `user:${userId}`);
+  usePersonalDataUpdates();
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.row}>

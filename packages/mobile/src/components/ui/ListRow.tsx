@@ -36,13 +36,15 @@ export interface ListRowProps extends RowContainerProps {
   titleColor?: ColorName;
   /** Shown in bold at the end, as in "Court … Court 1". */
   value?: string | null;
+  /** Sits after the title, and wraps below it when the row is narrow. */
+  tag?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
   /** Replaces the chevron that a pressable row has by default. */
   trailing?: ReactNode;
 }
 
-export function ListRow({ title, subtitle, titleColor, value, icon, leading, trailing, ...props }: ListRowProps) {
+export function ListRow({ title, subtitle, titleColor, value, tag, icon, leading, trailing, ...props }: ListRowProps) {
   const styles = useStyles();
   return (
     <RowContainer style={styles.row} {...props}>
@@ -59,6 +61,7 @@ export function ListRow({ title, subtitle, titleColor, value, icon, leading, tra
           )}
         </View>
         {!!value && <Text variant="row">{value}</Text>}
+        {tag}
       </View>
       {trailing === undefined ? props.onPress && <Icon name="forward" /> : trailing}
     </RowContainer>
@@ -85,6 +88,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
   titles: { flexShrink: 1, gap: 1 },
 }));

@@ -34,7 +34,8 @@ export function QueryState<Data>({ children, isInline, ...props }: QueryStatePro
   return isInline ? fallback : <ScrollContent>{fallback}</ScrollContent>;
 }
 
-function QueryFallback<Data>({ query, skeleton, errorTitle }: FallbackProps<Data>) {
+/** The states of a query without data, for a screen whose loaded content brings its own `Screen`. */
+export function QueryFallback<Data>({ query, skeleton, errorTitle }: FallbackProps<Data>) {
   if (query.isPaused) {
     return (
       <EmptyState icon="offline" tone="warning" title="You’re offline" message="This will load when you reconnect." />

@@ -8,8 +8,9 @@ import {
 } from '@featherline/shared';
 
 import { CapacityTag } from '@/components/events/CapacityTag';
+import { EligibilitySection } from '@/components/events/EligibilitySection';
 import { canRegister } from '@/components/events/eventLabels';
-import { Card, EmptyState, ListRow, RowGroup, ScrollContent, Section, Text } from '@/components/ui';
+import { EmptyState, ListRow, RowGroup, ScrollContent, Section } from '@/components/ui';
 
 import { CoverageBanner } from './CoverageBanner';
 
@@ -63,13 +64,7 @@ export function EventOverview({ event, onRefresh }: EventOverviewProps) {
           </RowGroup>
         </Section>
       )}
-      {event.eligibilityText !== '' && (
-        <Section title="Who can enter">
-          <Card>
-            <Text selectable>{event.eligibilityText}</Text>
-          </Card>
-        </Section>
-      )}
+      <EligibilitySection event={event} />
     </ScrollContent>
   );
 }

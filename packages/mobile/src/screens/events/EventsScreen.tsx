@@ -1,6 +1,7 @@
 import { flattenPages } from '@featherline/shared';
 import { router } from 'expo-router';
 
+import { isEntryCurrent } from '@/components/entries/entryLabels';
 import { getEventSectionTitle } from '@/components/events/eventLabels';
 import { EventRow } from '@/components/events/EventRow';
 import {
@@ -16,6 +17,7 @@ import {
 import { useDetailSelection } from '@/hooks/useDetailSelection';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useEventsQuery } from '@/queries/events';
+import { useOwnEntriesQuery } from '@/queries/personalArea';
 import { EventDetailScreen } from '@/screens/eventDetail/EventDetailScreen';
 import { countEventFilters, resetEventFilters, useEventFilters } from '@/store/eventFilters';
 import { groupIntoSections } from '@/utils/sections';
@@ -42,6 +44,7 @@ function EventList({ selectedId, onOpen }: { selectedId?: string; onOpen: (event
   const { searchText, setSearchText, query } = useSearchText();
   const eventsQuery = useEventsQuery({ ...filters, query: query || undefined });
   const isFiltered = query !== '' || countEventFilters(filters) > 0;
+  const currentEntries = flattenPages(useOwnEntriesQuery().data).filter(isEntryCurrent);
 
   function clearFilters(): void {
     setSearchText('');
@@ -55,7 +58,14 @@ function EventList({ selectedId, onOpen }: { selectedId?: string; onOpen: (event
           <CardList
             query={eventsQuery}
             sections={groupIntoSections(flattenPages(data), getEventSectionTitle)}
-            renderItem={(event) => <EventRow event={event} isSelected={event.id === selectedId} onOpen={onOpen} />}
+            renderItem={(event) => (
+              <EventRow
+                event={event}
+                isSelected={event.id === selectedId}
+                isEntered={currentEntries.some((entry) => entry.eventId === event.id)}
+                onOpen={onOpen}
+              />
+            )}
             emptyState={isFiltered ? <NoMatchingEvents onClear={clearFilters} /> : <NoEvents />}
           />
         )}

@@ -1,0 +1,1 @@
+export { OwnEntriesScreen as default } from '@/screens/me/OwnEntriesScreen';

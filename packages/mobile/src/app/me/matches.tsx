@@ -1,0 +1,1 @@
+export { OwnMatchesScreen as default } from '@/screens/me/OwnMatchesScreen';

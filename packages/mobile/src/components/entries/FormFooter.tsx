@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import { Banner, Column, Row } from '@/components/ui';
+
+/** A `Screen` footer that keeps a form's error beside its buttons, however far the form is scrolled. */
+export function FormFooter({ errorMessage, children }: { errorMessage: string | undefined; children: ReactNode }) {
+  return (
+    <Column fill gap="sm">
+      <Banner tone="danger" message={errorMessage} />
+      <Row align="stretch">{children}</Row>
+    </Column>
+  );
+}

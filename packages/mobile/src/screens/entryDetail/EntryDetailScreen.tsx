@@ -1,0 +1,80 @@
+import { type EntryDetailResponse, formatDateRange, joinDetails, useRoom } from '@featherline/shared';
+import { router } from 'expo-router';
+
+import { EntryFormSummary } from '@/components/entries/EntryFormSummary';
+import { formatCategoryTitle } from '@/components/entries/entryLabels';
+import { EntryStatusCard } from '@/components/entries/EntryStatusCard';
+import { DateTile, ListRow, NavigationBar, RowGroup, Screen, ScrollContent, Section } from '@/components/ui';
+import { useWriteGuard } from '@/hooks/useWriteGuard';
+import { refetchPersonalData } from '@/queries/personalArea';
+import { navigateBack } from '@/utils/navigation';
+
+import { EntryExitActions } from './EntryExitActions';
+import { EntryLoader } from './EntryLoader';
+import { EntryPlayers } from './EntryPlayers';
+import { ReceivedInvite } from './ReceivedInvite';
+
+interface EntryDetailScreenProps {
+  entryId: string;
+  /** Called once the user has left the entry, which they can then no longer read. */
+  onLeft?: () => void;
+}
+
+export function EntryDetailScreen({ entryId, onLeft = navigateBack }: EntryDetailScreenProps) {
+  const header = <NavigationBar title="Entry" />;
+  return (
+    <EntryLoader entryId={entryId} header={header}>
+      {(entry) => (
+        <Screen header={header}>
+          <EntryContent entry={entry} onLeft={onLeft} />
+        </Screen>
+      )}
+    </EntryLoader>
+  );
+}
+
+function EntryContent({ entry, onLeft }: { entry: EntryDetailResponse; onLeft: () => void }) {
+  const { guardWrite } = useWriteGuard();
+  useRoom(`event:${entry.eventId}`);
+
+  const editAction = {
+    label: 'Edit',
+    accessibilityLabel: 'Edit my details',
+    onPress: () => guardWrite(() => router.push(`/entries/${entry.id}/edit`)),
+  };
+
+  // Only a member has `formData`; any other viewer is an invitee.
+  return (
+    <ScrollContent onRefresh={refetchPersonalData}>
+      {entry.formData ? <EntryStatusCard entry={entry} /> : <ReceivedInvite entry={entry} />}
+      <EventLinks entry={entry} />
+      <EntryPlayers entry={entry} />
+      {entry.formData && (
+        <Section title="My details" action={entry.canEdit ? editAction : undefined}>
+          <EntryFormSummary formData={entry.formData} />
+        </Section>
+      )}
+      <EntryExitActions entry={entry} onLeft={onLeft} />
+    </ScrollContent>
+  );
+}
+
+function EventLinks({ entry }: { entry: EntryDetailResponse }) {
+  const eventPath = `/events/${entry.eventId}`;
+  return (
+    <RowGroup>
+      <ListRow
+        title={entry.eventName}
+        subtitle={joinDetails(
+          formatCategoryTitle(entry.categoryName, entry.discipline),
+          formatDateRange(entry.eventStartDate, entry.eventEndDate),
+        )}
+        leading={<DateTile calendarDate={entry.eventStartDate} tone="primary" />}
+        onPress={() => router.push(eventPath)}
+      />
+      {entry.isDrawPublished && (
+        <ListRow icon="bracket" title="Draws" onPress={() => router.push(`${eventPath}?tab=draws`)} />
+      )}
+    </RowGroup>
+  );
+}

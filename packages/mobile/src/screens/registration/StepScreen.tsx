@@ -1,0 +1,94 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+import { FormFooter } from '@/components/entries/FormFooter';
+import {
+  Button,
+  Column,
+  HeaderContent,
+  NavigationBar,
+  ProgressBar,
+  Row,
+  Screen,
+  ScrollContent,
+  Text,
+} from '@/components/ui';
+import { spacing } from '@/constants/theme';
+
+import type { RegistrationFlow } from './useRegistrationFlow';
+
+interface StepScreenProps {
+  flow: RegistrationFlow;
+  title: string;
+  description: string;
+  errorMessage: string | undefined;
+  primaryButton: ReactNode;
+  children: ReactNode;
+}
+
+export function StepScreen({ flow, title, description, errorMessage, primaryButton, children }: StepScreenProps) {
+  const hasPreviousStep = flow.stepIndex > 0;
+  useHardwareBack(useIsFocused() && hasPreviousStep, flow.openPreviousStep);
+
+  return (
+    <Screen
+      header={<StepHeader flow={flow} />}
+      footer={
+        <FormFooter errorMessage={errorMessage}>
+          {hasPreviousStep && (
+            <Button variant="secondary" label="Back" isDisabled={flow.isSubmitting} onPress={flow.openPreviousStep} />
+          )}
+          {primaryButton}
+        </FormFooter>
+      }
+    >
+      <ScrollContent>
+        <Column gap="xs">
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5} style={{ fontSize: 24, lineHeight: 30 }}>
+            {title}
+          </Text>
+          <Text color="textMuted">{description}</Text>
+        </Column>
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function StepHeader({ flow: { event, stepIndex, stepCount } }: { flow: RegistrationFlow }) {
+  const stepLabel = (
+    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={{ paddingHorizontal: spacing.md }}>
+      Step {stepIndex + 1} of {stepCount}
+    </Text>
+  );
+
+  return (
+    <>
+      <NavigationBar backIcon="close" title={event.name} actions={stepLabel} />
+      <HeaderContent>
+        <Row gap="xs" style={{ paddingBottom: spacing.xs }}>
+          {Array.from({ length: stepCount }, (_, index) => (
+            <Column key={index} fill>
+              <ProgressBar fraction={index <= stepIndex ? 1 : 0} />
+            </Column>
+          ))}
+        </Row>
+      </HeaderContent>
+    </>
+  );
+}
+
+/** While `isEnabled`, Android's back button calls `onBack` instead of closing the screen. */
+function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
