@@ -29,6 +29,8 @@ def compute_pair_weights(matches: Sequence[MatchSpec]) -> PairWeights:
     certain_pairs = set()
     for appearances in appearances_by_player.values():
         for (first, first_probability), (second, second_probability) in combinations(appearances, 2):
+            if matches[first].has_started and matches[second].has_started:
+                continue
             probability = first_probability * second_probability
             if probability >= 1:
                 certain_pairs.add((first, second))

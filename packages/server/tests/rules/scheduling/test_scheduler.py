@@ -126,6 +126,12 @@ def test_rerun_waits_for_the_rest_after_a_started_match():
     assert compute_starts(problem) == [7, 70]
 
 
+def test_conflict_between_started_matches_is_not_counted():
+    started = build_spec("a", fixed_at=0, has_started=True)
+
+    assert compute_schedule(build_problem(started, started)).expected_conflict_count == 0
+
+
 def test_overflow_is_the_extension_that_makes_the_matches_fit():
     problem = build_problem(*[build_spec()] * 5, court_count=1, windows=[(0, 100)])
 
