@@ -4,6 +4,8 @@ export interface PageDefinition {
   path: string;
   /** Each page is a separate chunk that loads on first use. */
   load: () => Promise<ComponentType>;
+  /** Pages below this one's path that have no link in the sidebar, such as `entries/import`. */
+  subpages?: PageDefinition[];
 }
 
 export interface NavigationPage extends PageDefinition {

@@ -1,4 +1,4 @@
-import { createBrowserRouter } from 'react-router';
+import { createBrowserRouter, type RouteObject } from 'react-router';
 
 import { EventLayout } from './components/shell/EventLayout';
 import { HomeLayout } from './components/shell/HomeLayout';
@@ -7,19 +7,19 @@ import { RouteError } from './components/shell/RouteError';
 import { PageSkeleton } from './components/ui';
 import { EVENT_PAGES, FULL_SCREEN_PAGES, HOME_PAGES, type PageDefinition, PUBLIC_PAGES } from './pageDefinitions';
 
-function buildRoute({ path, load }: PageDefinition) {
-  return { path, lazy: { Component: load } };
+function buildRoutes({ path, load, subpages = [] }: PageDefinition): RouteObject[] {
+  return [{ path, lazy: { Component: load } }, ...subpages.flatMap(buildRoutes)];
 }
 
 export function createRouter() {
   const signedInRoutes = [
-    { Component: HomeLayout, children: HOME_PAGES.map(buildRoute) },
+    { Component: HomeLayout, children: HOME_PAGES.flatMap(buildRoutes) },
     {
       path: 'events/:eventId',
       Component: EventLayout,
-      children: EVENT_PAGES.map(buildRoute),
+      children: EVENT_PAGES.flatMap(buildRoutes),
     },
-    ...FULL_SCREEN_PAGES.map(buildRoute),
+    ...FULL_SCREEN_PAGES.flatMap(buildRoutes),
   ];
 
   return createBrowserRouter(
@@ -27,7 +27,7 @@ export function createRouter() {
       {
         ErrorBoundary: RouteError,
         HydrateFallback: PageSkeleton,
-        children: [...PUBLIC_PAGES.map(buildRoute), { Component: RequireSignIn, children: signedInRoutes }],
+        children: [...PUBLIC_PAGES.flatMap(buildRoutes), { Component: RequireSignIn, children: signedInRoutes }],
       },
     ],
     { basename: import.meta.env.BASE_URL },

@@ -1,3 +1,7 @@
+:root {
+  --color-rowHover: color-mix(in srgb, var(--color-surfaceMuted) 50%, var(--color-surface));
+}
+
 body {
   background: var(--color-background);
 }

@@ -18,6 +18,7 @@ interface ConfirmationOptions {
   title: string;
   message: ReactNode;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
 }
 
@@ -26,6 +27,7 @@ export function requestConfirmation({
   title,
   message,
   confirmLabel,
+  cancelLabel = 'Cancel',
   isDestructive,
 }: ConfirmationOptions): Promise<boolean> {
   return new Promise((resolve) =>
@@ -36,7 +38,7 @@ export function requestConfirmation({
           {message}
         </Text>
       ),
-      labels: { confirm: confirmLabel, cancel: 'Cancel' },
+      labels: { confirm: confirmLabel, cancel: cancelLabel },
       confirmProps: { variant: isDestructive ? 'danger' : 'filled' },
       cancelProps: { variant: 'light' },
       onConfirm: () => resolve(true),

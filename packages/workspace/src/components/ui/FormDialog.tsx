@@ -1,0 +1,63 @@
+import { Button, Group, type ModalProps, Stack } from '@mantine/core';
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, type SubmitHandler, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { confirmDiscard } from '@/hooks/useDiscardWarning';
+
+import { Banner } from './Banner';
+import { Dialog } from './Dialog';
+
+interface FormDialogProps<Values extends FieldValues> extends Pick<ModalProps, 'size' | 'onClose'> {
+  title: string;
+  form: UseFormReturn<Values>;
+  submitLabel: string;
+  cancelLabel?: string;
+  isPending: boolean;
+  isDestructive?: boolean;
+  onSubmit: SubmitHandler<Values>;
+  children: ReactNode;
+}
+
+/** Shows the form's `root` error, and asks before closing over unsaved edits. */
+export function FormDialog<Values extends FieldValues>({
+  title,
+  size,
+  form,
+  submitLabel,
+  cancelLabel = 'Cancel',
+  isPending,
+  isDestructive,
+  onSubmit,
+  onClose,
+  children,
+}: FormDialogProps<Values>) {
+  const { isDirty, errors } = useFormState({ control: form.control });
+  // Every open modal receives Escape, so this one ignores it while the confirmation is on top.
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function requestClose() {
+    if (!isDirty) return onClose();
+    setIsConfirming(true);
+    if (await confirmDiscard()) onClose();
+    setIsConfirming(false);
+  }
+
+  return (
+    <Dialog title={title} size={size} closeOnEscape={!isConfirming} onClose={requestClose}>
+      <form noValidate onSubmit={form.handleSubmit(onSubmit)}>
+        <Stack>
+          {children}
+          <Banner tone="danger" message={errors.root?.message} />
+          <Group justify="flex-end" gap={8}>
+            <Button variant="light" onClick={requestClose}>
+              {cancelLabel}
+            </Button>
+            <Button type="submit" variant={isDestructive ? 'danger' : 'filled'} loading={isPending}>
+              {submitLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </form>
+    </Dialog>
+  );
+}
