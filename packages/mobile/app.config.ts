@@ -3,6 +3,9 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.featherline';
 const BRAND_COLOR = '#0F766E';
 
+// Optional: an Android build without it has no maps.
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
 const config: ExpoConfig = {
   name: 'Featherline',
   slug: 'featherline',
@@ -11,9 +14,15 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSLocationDefaultAccuracyReduced: true },
+  },
   android: {
     package: APPLICATION_ID,
+    blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -32,9 +41,23 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Featherline uses your approximate location to show the closest sessions first.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
     '@react-native-community/datetimepicker',
   ],
-  extra: { apiUrl: process.env.PUBLIC_URL, bugsnag: { apiKey: process.env.BUGSNAG_API_KEY } },
+  extra: {
+    apiUrl: process.env.PUBLIC_URL,
+    bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
+    hasGoogleMapsKey: Boolean(googleMapsApiKey),
+  },
 };
 
 export default config;

@@ -3,8 +3,10 @@ import { createSocket } from '@featherline/shared';
 import type { Services } from '@/services/types';
 import { showToast } from '@/store/toast';
 
+import { previewLocation } from './location';
 import { previewPhotoPicker } from './photoPicker';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { PreviewPinMap } from './PreviewPinMap';
 import { PreviewWebView } from './PreviewWebView';
 
 const TOKEN_KEY = 'featherline.preview-token';
@@ -23,6 +25,7 @@ export function createPreviewServices(): Services {
       deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
     },
     crashReporter: { reportError: (error) => console.warn('Crash report:', error) },
+    location: previewLocation,
     photoPicker: previewPhotoPicker,
     async shareLink({ url }) {
       await navigator.clipboard.writeText(url);
@@ -30,5 +33,6 @@ export function createPreviewServices(): Services {
     },
     WebView: PreviewWebView,
     DateTimePicker: PreviewDateTimePicker,
+    PinMap: PreviewPinMap,
   };
 }

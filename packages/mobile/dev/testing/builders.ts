@@ -84,6 +84,7 @@ export function buildMatch(fields: Partial<MatchResponse> = {}): MatchResponse {
     timeZone: 'Europe/London',
     sessionId: null,
     sessionTitle: null,
+    sessionEndAt: null,
     categoryId: 'category-1',
     categoryName: 'MS A',
     drawId: 'draw-1',

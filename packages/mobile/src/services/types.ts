@@ -43,6 +43,7 @@ export interface MapPin extends Coordinates {
 }
 
 export interface PinMapProps {
+  /** The map opens around the first pin, and stays there when `pins` changes. */
   pins: MapPin[];
   /** Where the map opens when it has no pins. */
   fallbackCenter?: Coordinates | null;
@@ -68,8 +69,11 @@ export interface Services {
   createSocket: SocketFactory;
   tokenStorage: TokenStorage;
   crashReporter: CrashReporter;
+  location: LocationService;
   photoPicker: PhotoPicker;
   shareLink(link: { title: string; url: string }): Promise<void>;
   WebView: ComponentType<WebViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Null when this build cannot show maps. */
+  PinMap: ComponentType<PinMapProps> | null;
 }

@@ -1,5 +1,7 @@
 export interface ListSection<Item> {
   title?: string;
+  /** A text button beside the title. */
+  action?: { label: string; onPress: () => void };
   items: Item[];
 }
 

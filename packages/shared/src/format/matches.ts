@@ -1,3 +1,5 @@
+import { isPast } from 'date-fns/isPast';
+
 import type { GameResponse, MatchResponse, PlayerSummary, ScoringResponse, Side } from '../api/schema.generated';
 import { getOpponent, getPoints } from '../scoring/scoring';
 import { formatDateTime, formatShortDate, formatTime, getCalendarDate } from './dates';
@@ -21,6 +23,11 @@ export function getMatchSide(match: MatchResponse, side: Side): MatchSide {
 
 export function isMatchComplete(match: Pick<MatchResponse, 'status'>): boolean {
   return match.status !== 'scheduled' && match.status !== 'live';
+}
+
+/** Whether a session ended or was cancelled with `match` still open. Such a match reads "Not finished". */
+export function isMatchAbandoned({ status, sessionEndAt }: MatchResponse): boolean {
+  return status === 'live' && sessionEndAt !== null && isPast(sessionEndAt);
 }
 
 export function includesPlayer(match: MatchResponse, playerId: string | undefined): boolean {
@@ -74,7 +81,7 @@ function describeOutcome(match: MatchResponse): string {
   const getName = (side: Side) => formatSideName(getMatchSide(match, side), ' and ');
   const pairing = `${getName('A')} against ${getName('B')}`;
 
-  if (match.status === 'live') return `${pairing}, live`;
+  if (match.status === 'live') return `${pairing}, ${isMatchAbandoned(match) ? 'not finished' : 'live'}`;
   if (match.status === 'scheduled') {
     return match.scheduledAt ? `${pairing}, ${formatDateTime(match.scheduledAt, match.timeZone)}` : pairing;
   }

@@ -46,7 +46,7 @@ export const MatchRow = memo(function MatchRow({ match, showsParent, timeLabel, 
             {heading}
           </Text>
         </Column>
-        <MatchStatusTag status={match.status} />
+        <MatchStatusTag match={match} />
         {!!shownTime && match.status !== 'live' && (
           <TimeLabel label={shownTime} isEmphasized={isOwnMatch && match.status === 'scheduled'} />
         )}

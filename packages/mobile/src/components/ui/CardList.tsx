@@ -31,7 +31,7 @@ interface CardListProps<Item> {
 }
 
 type Cell<Item> =
-  | { type: 'title'; key: string; title: string }
+  | { type: 'title'; key: string; title: string; action: ListSection<Item>['action'] }
   | { type: 'item'; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
 /** The scrolling body of a screen that is a long list. Only the rows near the viewport are mounted. */
@@ -43,7 +43,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
     if (cell.type === 'title') {
       return (
         <View style={[styles.centered, styles.title]}>
-          <Section title={cell.title} />
+          <Section title={cell.title} action={cell.action} />
         </View>
       );
     }
@@ -82,7 +82,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
 }
 
 function buildCells<Item extends { id: string }>(
-  { title, items }: ListSection<Item>,
+  { title, action, items }: ListSection<Item>,
   isSeparate = false,
 ): Cell<Item>[] {
   const itemCells = items.map<Cell<Item>>((item, index) => ({
@@ -92,7 +92,7 @@ function buildCells<Item extends { id: string }>(
     isFirst: isSeparate || index === 0,
     isLast: isSeparate || index === items.length - 1,
   }));
-  return title && items.length > 0 ? [{ type: 'title', key: title, title }, ...itemCells] : itemCells;
+  return title && items.length > 0 ? [{ type: 'title', key: title, title, action }, ...itemCells] : itemCells;
 }
 
 function NextPageStatus({ query }: { query: ListQuery }) {

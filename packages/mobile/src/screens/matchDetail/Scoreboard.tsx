@@ -10,8 +10,9 @@ import {
 } from '@featherline/shared';
 import { useWindowDimensions } from 'react-native';
 
+import { MatchStatusTag } from '@/components/matches/MatchStatusTag';
 import { isGameInPlay, SideScoreLine } from '@/components/matches/SideScoreLine';
-import { Column, LiveTag, Row, RowContainer, RowGroup, Tag, Text } from '@/components/ui';
+import { Column, Row, RowContainer, RowGroup, Tag, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
 import { LineUp } from './LineUp';
@@ -59,7 +60,7 @@ function Headline({ match }: { match: MatchResponse }) {
       <Text variant="display" isNumeric aria-live="polite" color={match.games.length > 0 ? 'text' : 'textMuted'}>
         {formatHeadlineScore(match)}
       </Text>
-      {isLive ? <LiveTag /> : <Tag {...MATCH_STATUSES[match.status]} />}
+      {isLive ? <MatchStatusTag match={match} /> : <Tag {...MATCH_STATUSES[match.status]} />}
       {isGameInPlay(match, match.games.length - 1) && match.discipline !== 'team' && (
         <Text variant="caption" color="textMuted">
           Game {match.games.length}

@@ -3,7 +3,9 @@ import Constants from 'expo-constants';
 
 import type { Services } from '../types';
 import { createCrashReporter } from './crashReporter';
+import { nativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { isMapAvailable, NativePinMap } from './NativePinMap';
 import { NativeWebView } from './NativeWebView';
 import { nativePhotoPicker } from './photoPicker';
 import { shareLink } from './shareLink';
@@ -15,10 +17,12 @@ export function createNativeServices(): Services {
     createSocket,
     tokenStorage: secureTokenStorage,
     crashReporter: createCrashReporter(),
+    location: nativeLocation,
     photoPicker: nativePhotoPicker,
     shareLink,
     WebView: NativeWebView,
     DateTimePicker: NativeDateTimePicker,
+    PinMap: isMapAvailable() ? NativePinMap : null,
   };
 }
 

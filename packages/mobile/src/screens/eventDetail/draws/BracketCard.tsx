@@ -43,7 +43,7 @@ export const BracketCard = memo(function BracketCard({ match, slot, isChampionPa
       </Card>
       {match && (
         <View aria-hidden style={styles.badge}>
-          <MatchStatusTag status={match.status} />
+          <MatchStatusTag match={match} />
           {match.status === 'scheduled' && match.scheduledAt !== null && (
             <Tag label={joinDetails(formatDateTime(match.scheduledAt, match.timeZone), match.court)} />
           )}
