@@ -1,4 +1,4 @@
-import type { GameResponse, ScoringResponse, Side } from '../api/schema.generated';
+import type { GameResponse, MatchResponse, ScoringResponse, Side } from '../api/schema.generated';
 
 export const SIDES = ['A', 'B'] as const satisfies Side[];
 
@@ -32,4 +32,17 @@ export function countGamesWon(games: GameResponse[], side: Side, scoring: Scorin
 
 export function getMatchWinner(games: GameResponse[], scoring: ScoringResponse): Side | null {
   return SIDES.find((side) => countGamesWon(games, side, scoring) > scoring.bestOf / 2) ?? null;
+}
+
+export function isGameInPlay({ status, games, scoring }: MatchResponse, gameIndex: number): boolean {
+  const game = games[gameIndex];
+  return status === 'live' && gameIndex === games.length - 1 && game !== undefined && !getGameWinner(game, scoring);
+}
+
+export function hasWonGame({ status, games, scoring }: MatchResponse, gameIndex: number, side: Side): boolean {
+  const game = games[gameIndex];
+  if (!game) return false;
+  // A tie's rubber count, or an irregular imported score, is no valid game but still has a leader.
+  if (status === 'finished') return getPoints(game, side) > getPoints(game, getOpponent(side));
+  return getGameWinner(game, scoring) === side;
 }

@@ -1,0 +1,39 @@
+import { describeMatch, formatDateTime, isMatchComplete, joinDetails, type MatchResponse } from '@featherline/shared';
+import { UnstyledButton } from '@mantine/core';
+
+import classes from './MatchCard.module.css';
+import { MatchSides, MatchStatusTag } from './MatchSummary';
+
+interface MatchCardProps {
+  match: MatchResponse;
+  /** Precedes the time and court. */
+  caption?: string;
+  /** Makes the card a button. */
+  onSelect?: (match: MatchResponse) => void;
+}
+
+/** A match within its draw, where the category needs no repeating. */
+export function MatchCard({ match, caption, onSelect }: MatchCardProps) {
+  const details = joinDetails(caption, !isMatchComplete(match) && formatTimeAndCourt(match));
+  const content = (
+    <>
+      <MatchSides match={match} />
+      <div className={classes.footer}>
+        {details !== '' && <span>{details}</span>}
+        <MatchStatusTag match={match} />
+      </div>
+    </>
+  );
+
+  if (!onSelect) return <div className={classes.card}>{content}</div>;
+  return (
+    <UnstyledButton className={classes.card} aria-label={describeMatch(match)} onClick={() => onSelect(match)}>
+      {content}
+    </UnstyledButton>
+  );
+}
+
+/** "Sat 9 Jan, 9:30 · Court 2", or an empty string when neither is set. */
+export function formatTimeAndCourt({ scheduledAt, timeZone, court }: MatchResponse): string {
+  return joinDetails(scheduledAt && formatDateTime(scheduledAt, timeZone), court);
+}

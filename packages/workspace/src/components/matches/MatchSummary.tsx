@@ -1,0 +1,77 @@
+import {
+  getMatchSide,
+  getOpponent,
+  getPoints,
+  hasWonGame,
+  isGameInPlay,
+  MATCH_STATUSES,
+  type MatchResponse,
+  type Side,
+  SIDES,
+} from '@featherline/shared';
+import { mdiCheck } from '@mdi/js';
+import type { ReactNode } from 'react';
+
+import { CategoryTag, Icon, LiveTag, Tag } from '@/components/ui';
+
+import classes from './MatchSummary.module.css';
+import { SideLabel } from './SideLabel';
+
+interface MatchProps {
+  match: MatchResponse;
+}
+
+/** A match's heading above its sides and score. `aside` goes at the end of the heading. */
+export function MatchSummary({ match, aside }: MatchProps & { aside?: ReactNode }) {
+  return (
+    <div className={classes.summary}>
+      <div className={classes.heading}>
+        <CategoryTag name={match.categoryName} discipline={match.discipline} />
+        <span className={classes.round}>{match.round}</span>
+        <MatchStatusTag match={match} />
+        {aside}
+      </div>
+      <MatchSides match={match} />
+    </div>
+  );
+}
+
+/** Renders nothing for a scheduled or finished match, whose score already shows its status. */
+export function MatchStatusTag({ match: { status, winner, tieId } }: MatchProps) {
+  if (status === 'scheduled' || status === 'finished') return null;
+  if (status === 'live') return <LiveTag />;
+  if (winner) return <Tag {...MATCH_STATUSES[status]} />;
+  return tieId ? <Tag label="Not played" /> : <Tag label="Double walkover" tone="warning" />;
+}
+
+export function MatchSides({ match }: MatchProps) {
+  return (
+    <div className={classes.summary}>
+      {SIDES.map((side) => (
+        <SideScoreLine key={side} match={match} side={side} />
+      ))}
+    </div>
+  );
+}
+
+function SideScoreLine({ match, side }: MatchProps & { side: Side }) {
+  const isWinner = match.winner === side;
+
+  return (
+    <div className={classes.line}>
+      <SideLabel side={getMatchSide(match, side)} isWinner={isWinner} isMuted={match.winner === getOpponent(side)} />
+      {isWinner && <Icon path={mdiCheck} size={15} color="primary" />}
+      {match.games.map((game, gameIndex) => (
+        // The key holds the points so that a changed score remounts, which replays its highlight.
+        <span
+          key={`${gameIndex}:${getPoints(game, side)}`}
+          className={classes.points}
+          data-won={hasWonGame(match, gameIndex, side)}
+          data-live={isGameInPlay(match, gameIndex)}
+        >
+          {getPoints(game, side)}
+        </span>
+      ))}
+    </div>
+  );
+}
