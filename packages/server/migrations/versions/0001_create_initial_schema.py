@@ -780,6 +780,52 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("match_id", name=op.f("pk_draft_assignments")),
     )
     op.create_table(
+        "flags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "inappropriate",
+                "impersonation",
+                "other",
+                name="flagreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("club_id", sa.Uuid(), nullable=True),
+        sa.Column("player_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "subject_id",
+            sa.Uuid(),
+            sa.Computed("COALESCE(report_id, session_id, club_id, player_id)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(report_id, session_id, club_id, player_id) = 1", name=op.f("ck_flags_one_subject")
+        ),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_flags_club_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["player_id"], ["players.id"], name=op.f("fk_flags_player_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["report_id"], ["session_reports.id"], name=op.f("fk_flags_report_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_flags_reporter_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["play_sessions.id"], name=op.f("fk_flags_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_flags")),
+        sa.UniqueConstraint("subject_id", "reporter_id", name=op.f("uq_flags_subject_id_reporter_id")),
+    )
+    op.create_index(op.f("ix_flags_reporter_id"), "flags", ["reporter_id"], unique=False)
+    op.create_table(
         "match_pins",
         sa.Column("match_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_match_pins_match_id"), ondelete="CASCADE"),
@@ -914,6 +960,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_match_players_player_id_activity_at_match_id"), table_name="match_players")
     op.drop_table("match_players")
     op.drop_table("match_pins")
+    op.drop_index(op.f("ix_flags_reporter_id"), table_name="flags")
+    op.drop_table("flags")
     op.drop_table("draft_assignments")
     op.drop_table("court_calls")
     op.drop_index(op.f("ix_audit_records_match_id"), table_name="audit_records")

@@ -1,21 +1,28 @@
-"""Identifies the user of an HTTP request."""
+"""Identifies the user of an HTTP request.
+
+A write holds a shared advisory lock on its account, and account deletion holds the exclusive one. A write therefore
+either commits before the deletion starts or gets a 401, and cannot restore personal data.
+"""
 
 from collections.abc import Callable
 from functools import wraps
 from typing import ParamSpec, TypeVar
 from uuid import UUID
 
-from flask import Flask, g
+from flask import Flask, g, request
 from flask_jwt_extended import JWTManager, get_jwt, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from sqlalchemy import func, select
 
 from featherline.core.access import declare_access
+from featherline.core.database import db
 from featherline.core.errors import ForbiddenError, UnauthorizedError
 from featherline.modules.accounts.models import User
 from featherline.modules.accounts.tokens import find_token_user
 
 TOKEN_ERRORS = (JWTExtendedException, PyJWTError)
+READ_METHODS = ("GET", "HEAD")
 
 Parameters = ParamSpec("Parameters")
 ResultT = TypeVar("ResultT")
@@ -47,6 +54,19 @@ def get_platform_admin() -> User:
     return user
 
 
+def lock_current_user() -> User:
+    """Wait for the user's other writes, and block new ones until the transaction ends. Call it before any write."""
+    # Releases this request's shared lock: two requests that both upgraded theirs would deadlock.
+    db.session.rollback()
+    acquire_account_lock(is_exclusive=True)
+    return get_token_user()
+
+
+def acquire_account_lock(*, is_exclusive: bool) -> None:
+    lock_function = func.pg_advisory_xact_lock if is_exclusive else func.pg_advisory_xact_lock_shared
+    db.session.execute(select(lock_function(func.hashtextextended(get_jwt()["sub"], 0))))
+
+
 def get_current_token_id() -> UUID:
     return UUID(get_jwt()["jti"])
 
@@ -58,6 +78,12 @@ def authenticate_request() -> User | None:
     except TOKEN_ERRORS:
         raise UnauthorizedError from None
 
+    if request.method not in READ_METHODS:
+        acquire_account_lock(is_exclusive=False)
+    return get_token_user()
+
+
+def get_token_user() -> User:
     user = find_token_user(get_current_token_id())
     if user is None:
         raise UnauthorizedError

@@ -15,7 +15,10 @@ from featherline.modules.accounts.models import SessionToken, User
 
 TOKEN_LIFETIME = timedelta(days=90)
 
-SELECT_TOKEN_USER = select(User).join(SessionToken).where(SessionToken.id == bindparam("token_id"))
+# A sign-in that is concurrent with the deletion of the account can insert a token after the others were revoked.
+SELECT_TOKEN_USER = (
+    select(User).join(SessionToken).where(SessionToken.id == bindparam("token_id"), User.deleted_at.is_(None))
+)
 
 
 def issue_token(user: User, parent_id: UUID | None = None) -> str:

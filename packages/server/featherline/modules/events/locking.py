@@ -5,6 +5,7 @@ event therefore run one after another, which makes "count, then insert" safe, an
 `Event.revision` that invalidates cached responses.
 """
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from featherline.core.database import get_or_404, get_transaction_state, lock_or_404
@@ -34,6 +35,12 @@ def lock_event(event_id: UUID, *, emit_update: bool = True, source: Source = Sou
     if emit_update:
         emit_event_update(event)
     return event
+
+
+def lock_events(event_ids: Iterable[UUID]) -> None:
+    # A fixed order prevents deadlocks between transactions that lock several events.
+    for event_id in sorted(set(event_ids)):
+        lock_event(event_id)
 
 
 def emit_event_update(event: Event) -> None:

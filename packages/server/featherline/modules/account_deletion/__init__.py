@@ -1,0 +1,1 @@
+"""Deletes an account across every module, and previews what that would change."""
