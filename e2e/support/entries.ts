@@ -18,7 +18,9 @@ export async function createEntry(submitter: TestUser, invitees: (TestUser | str
 
   const entry = await submitter.api.post(`/categories/${tournament.category.id}/entries`, {
     formData: { name, gender, birthYear, phone },
-    invitees: invitees.map((invitee) => (typeof invitee === 'string' ? { email: invitee } : { playerId: invitee.playerId })),
+    invitees: invitees.map((invitee) =>
+      typeof invitee === 'string' ? { email: invitee } : { playerId: invitee.playerId },
+    ),
     teamName: 'Lakeside Larks',
   });
   return { ...tournament, entry };

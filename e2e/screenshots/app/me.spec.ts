@@ -1,5 +1,12 @@
 import { API_URL } from '../../support/addresses';
-import { answerInvite, createEntrant, createEntry, DOUBLES_CATEGORY, pressButton, TEAM_CATEGORY } from '../../support/entries';
+import {
+  answerInvite,
+  createEntrant,
+  createEntry,
+  DOUBLES_CATEGORY,
+  pressButton,
+  TEAM_CATEGORY,
+} from '../../support/entries';
 import { test } from '../../support/fixtures';
 import { generateEmail, getSeedUser, requestSession, storeSession } from '../../support/users';
 

@@ -1,4 +1,5 @@
 export * from './builders';
+export * from './entryBuilders';
 export * from './fakeServices';
 export * from './fakeSocket';
 export * from './memoryServer';

@@ -7,7 +7,7 @@ import { playSuccessHaptic } from '@/utils/haptics';
 
 import { queryClient } from './queryClient';
 
-const CANDIDATE_PAGE_SIZE = 8;
+const CANDIDATE_PAGE_SIZE = 6;
 
 function getEntryQueryOptions(entryId: string) {
   return api.queryOptions('get', '/entries/{entryId}', { params: { path: { entryId } } });

@@ -1,8 +1,8 @@
-import type { EntryDetailResponse, EntryStatus } from '@featherline/shared';
+import { type EntryDetailResponse, type EntryStatus, formatCount } from '@featherline/shared';
 
 import { Card, Column, type EmptyStateProps, IconDisc, type IconName, Row, Text } from '@/components/ui';
 
-import { formatOpenInvites, getEntryStatusLabel, getOpenInvites } from './entryLabels';
+import { formatTimeLeft, getEntryStatusLabel, getOpenInvites } from './entryLabels';
 
 const STATUS_ICONS: Record<EntryStatus, IconName> = {
   pending_partner: 'waiting',
@@ -41,12 +41,17 @@ export function StatusHeading({ icon, tone, title, message }: Omit<EmptyStatePro
   );
 }
 
+function describeOpenInvites(entry: EntryDetailResponse): string {
+  const invites = getOpenInvites(entry);
+  const [oldestInvite] = invites;
+  if (!oldestInvite) return 'The organiser reviews the entry once its line-up is complete.';
+  return `${formatCount(invites.length, 'invite')} to be accepted (${formatTimeLeft(oldestInvite)}). Then the organiser reviews the entry.`;
+}
+
 function describeStatus(entry: EntryDetailResponse): string {
   switch (entry.status) {
     case 'pending_partner':
-      return getOpenInvites(entry).length > 0
-        ? `${formatOpenInvites(entry)}. Then the organiser reviews the entry.`
-        : 'The organiser reviews the entry once its line-up is complete.';
+      return describeOpenInvites(entry);
     case 'pending_review':
       return 'We’ll let you know when the organiser has decided.';
     case 'approved':

@@ -1,9 +1,9 @@
-import { flattenPages, formatCount, type PartnerCandidate } from '@featherline/shared';
+import { flattenPages, formatCount, type InviteResponse, type PartnerCandidate } from '@featherline/shared';
 import type { ReactNode } from 'react';
 
 import { PlayerPicker, PlayerResults } from '@/components/players/PlayerPicker';
 import { PlayerRow } from '@/components/players/PlayerRow';
-import { ListSkeleton, QueryState, RowGroup, Section, Tag } from '@/components/ui';
+import { EmptyState, ListSkeleton, QueryState, RowGroup, Section, Tag } from '@/components/ui';
 import { usePartnerCandidatesQuery } from '@/queries/entries';
 import { showToast } from '@/store/toast';
 import { groupIntoSections } from '@/utils/sections';
@@ -16,10 +16,12 @@ interface InviteePickerProps {
   maxCount: number;
   invitees: Invitee[];
   onChange: (invitees: Invitee[]) => void;
+  /** The entry's unanswered invites, whose players cannot be picked again. */
+  openInvites?: InviteResponse[];
 }
 
 /** Recent partners and clubmates, then search, then an invite by email. Place it in a `ScrollContent`. */
-export function InviteePicker({ categoryId, maxCount, invitees, onChange }: InviteePickerProps) {
+export function InviteePicker({ categoryId, maxCount, invitees, onChange, openInvites }: InviteePickerProps) {
   function toggleInvitee(invitee: Invitee): void {
     const otherInvitees = invitees.filter((other) => getInviteeKey(other) !== getInviteeKey(invitee));
     if (otherInvitees.length < invitees.length) onChange(otherInvitees);
@@ -31,8 +33,12 @@ export function InviteePicker({ categoryId, maxCount, invitees, onChange }: Invi
   function renderRow({ player, matchCount, isEntered }: PartnerCandidate): ReactNode {
     const isSelected = includesInvitee(invitees, { player });
     const detail = matchCount > 0 ? `${formatCount(matchCount, 'match', 'matches')} together` : null;
-    if (isEntered && !isSelected)
-      return <PlayerRow key={player.id} player={player} tag={<Tag label="Already entered" />} />;
+    const isInvited = openInvites?.some(({ invitee }) => invitee?.id === player.id);
+    if ((isEntered || isInvited) && !isSelected) {
+      return (
+        <PlayerRow key={player.id} player={player} tag={<Tag label={isEntered ? 'Already entered' : 'Invited'} />} />
+      );
+    }
 
     return (
       <PlayerRow
@@ -100,6 +106,13 @@ function SuggestedCandidates({ categoryId, invitees, renderRow }: CandidateListP
           ))
         }
       </QueryState>
+      {candidatesQuery.isSuccess && candidates.length === 0 && invitees.length === 0 && (
+        <EmptyState
+          icon="addPerson"
+          title="Who are you playing with?"
+          message="Search for them above, or send an invite to their email."
+        />
+      )}
     </>
   );
 }

@@ -57,7 +57,7 @@ export function formatOpenInvites(entry: EntryResponse): string {
 }
 
 export function formatTimeLeft({ expiresAt }: InviteResponse): string {
-  return isPast(expiresAt) ? 'Expired' : `${formatDistanceToNowStrict(expiresAt)} left`;
+  return isPast(expiresAt) ? 'expired' : `${formatDistanceToNowStrict(expiresAt)} left`;
 }
 
 /** The picker is one control, so it shows the first field message of a 422. */

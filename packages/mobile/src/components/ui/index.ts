@@ -11,6 +11,7 @@ export * from './DateTile';
 export * from './DateTimeField';
 export * from './EmptyState';
 export * from './Field';
+export * from './FormFooter';
 export * from './HeroCard';
 export * from './Icon';
 export * from './IconButton';

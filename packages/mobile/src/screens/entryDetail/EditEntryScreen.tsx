@@ -1,12 +1,12 @@
 import { applyServerErrors, type EntryDetailResponse, type EntryFormResponse, joinDetails } from '@featherline/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect } from 'expo-router';
+import { useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { entryFormSchema, parseEntryForm, toEntryFormValues } from '@/components/entries/entryForm';
 import { EntryFormFields } from '@/components/entries/EntryFormFields';
-import { FormFooter } from '@/components/entries/FormFooter';
-import { NavigationBar, Screen, ScrollContent, Text, WriteButton } from '@/components/ui';
+import { FormFooter, NavigationBar, Screen, ScrollContent, Text, WriteButton } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useUpdateEntryMutation } from '@/queries/entries';
 import { showToast } from '@/store/toast';
@@ -34,6 +34,11 @@ function EditEntryForm({ entry, formData }: { entry: EntryDetailResponse; formDa
   const form = useForm({ defaultValues: toEntryFormValues(formData), resolver: zodResolver(entryFormSchema) });
   const updateEntry = useUpdateEntryMutation();
   const { allowNavigation } = useDiscardWarning(form.formState.isDirty);
+  const [firstMissingField] = entry.missingFields;
+
+  useEffect(() => {
+    if (firstMissingField) form.setFocus(firstMissingField);
+  }, [form, firstMissingField]);
 
   function handleSaved(): void {
     showToast('Details saved');

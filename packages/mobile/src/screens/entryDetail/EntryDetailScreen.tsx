@@ -46,8 +46,8 @@ function EntryContent({ entry, onLeft }: { entry: EntryDetailResponse; onLeft: (
   // Only a member has `formData`; any other viewer is an invitee.
   return (
     <ScrollContent onRefresh={refetchPersonalData}>
-      {entry.formData ? <EntryStatusCard entry={entry} /> : <ReceivedInvite entry={entry} />}
       <EventLinks entry={entry} />
+      {entry.formData ? <EntryStatusCard entry={entry} /> : <ReceivedInvite entry={entry} />}
       <EntryPlayers entry={entry} />
       {entry.formData && (
         <Section title="My details" action={entry.canEdit ? editAction : undefined}>

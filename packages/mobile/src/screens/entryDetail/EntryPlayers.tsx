@@ -8,7 +8,7 @@ import {
 import { router } from 'expo-router';
 
 import { EmailInviteeRow } from '@/components/entries/EmailInvitees';
-import { formatInviteeName, formatTimeLeft } from '@/components/entries/entryLabels';
+import { formatInviteeName } from '@/components/entries/entryLabels';
 import { PlayerRow } from '@/components/players/PlayerRow';
 import { IconButton, RowGroup, Section, Tag, WriteButton } from '@/components/ui';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
@@ -55,10 +55,9 @@ function InviteRow({ invite, canCancel }: { invite: InviteResponse; canCancel: b
     tag: <Tag {...INVITE_STATUSES[invite.status]} />,
     trailing: canCancel && <CancelInviteButton invite={invite} />,
   };
-  const timeLeft = invite.status === 'sent' ? formatTimeLeft(invite) : null;
 
-  if (invite.invitee) return <PlayerRow player={invite.invitee} detail={timeLeft} {...rowProps} />;
-  return <EmailInviteeRow email={invite.email} subtitle={timeLeft} {...rowProps} />;
+  if (invite.invitee) return <PlayerRow player={invite.invitee} {...rowProps} />;
+  return <EmailInviteeRow email={invite.email} {...rowProps} />;
 }
 
 function CancelInviteButton({ invite }: { invite: InviteResponse }) {

@@ -1,11 +1,10 @@
 import { type EntryDetailResponse, joinDetails } from '@featherline/shared';
 import { useState } from 'react';
 
-import { getInviteErrorMessage } from '@/components/entries/entryLabels';
-import { FormFooter } from '@/components/entries/FormFooter';
+import { getInviteErrorMessage, getOpenInvites } from '@/components/entries/entryLabels';
 import { InviteePicker } from '@/components/entries/InviteePicker';
 import { type Invitee, toInviteeRequest } from '@/components/entries/invitees';
-import { NavigationBar, Screen, ScrollContent, Text, WriteButton } from '@/components/ui';
+import { FormFooter, NavigationBar, Screen, ScrollContent, Text, WriteButton } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useInvitePlayersMutation } from '@/queries/entries';
 import { showToast } from '@/store/toast';
@@ -63,6 +62,7 @@ function InvitePlayersForm({ entry }: { entry: EntryDetailResponse }) {
           maxCount={Math.max(entry.maxInviteeCount, 1)}
           invitees={invitees}
           onChange={setInvitees}
+          openInvites={getOpenInvites(entry)}
         />
       </ScrollContent>
     </Screen>

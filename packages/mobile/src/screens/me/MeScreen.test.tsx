@@ -1,4 +1,16 @@
-import { buildEntry, buildEntryPage, buildEvent, buildInvite, buildPage, buildTodoPage, buildUser, emitSocketEvent, failRoute, renderApp, serveRoute } from '@testing';
+import {
+  buildEntry,
+  buildEntryPage,
+  buildEvent,
+  buildInvite,
+  buildPage,
+  buildTodoPage,
+  buildUser,
+  emitSocketEvent,
+  failRoute,
+  renderApp,
+  serveRoute,
+} from '@testing';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const RECEIVED_INVITE = { kind: 'invite_received', invite: buildInvite() };
@@ -35,7 +47,11 @@ describe('Me', () => {
     await screen.findByText('Mina Park');
 
     serveRoute('get', '/me/todos', buildTodoPage(RECEIVED_INVITE));
-    await emitSocketEvent('user:user-mina', 'invite:update', { inviteId: 'invite-1', entryId: 'entry-1', status: 'sent' });
+    await emitSocketEvent('user:user-mina', 'invite:update', {
+      inviteId: 'invite-1',
+      entryId: 'entry-1',
+      status: 'sent',
+    });
 
     expect(await screen.findByText('Lena Vogt invited you')).toBeOnTheScreen();
   });

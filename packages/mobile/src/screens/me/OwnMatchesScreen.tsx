@@ -14,6 +14,7 @@ import { useState } from 'react';
 
 import { MatchListSkeleton } from '@/components/matches/MatchListSkeleton';
 import { MatchRow } from '@/components/matches/MatchRow';
+import { NextMatchCard } from '@/components/matches/NextMatchCard';
 import {
   CardList,
   EmptyState,
@@ -64,6 +65,7 @@ function MatchList({ period }: { period: MatchPeriod }) {
       {(data) => (
         <CardList
           query={matchesQuery}
+          header={period === 'upcoming' && <NextMatchCard />}
           sections={groupIntoSections(flattenPages(data), getSectionTitle)}
           renderItem={(match) => <OwnMatchRow match={match} />}
           emptyState={<EmptyState icon="calendar" {...EMPTY_TEXTS[period]} />}

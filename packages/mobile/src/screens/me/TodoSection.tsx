@@ -30,7 +30,7 @@ export function TodoSection({ openDetail }: TodoSectionProps) {
             {items.length === 0 && (
               <ListRow
                 title="You’re all caught up"
-                subtitle="Invites and anything your entries need show here."
+                subtitle="Invites and reminders show here."
                 leading={<IconDisc icon="check" tone="success" size={38} />}
               />
             )}

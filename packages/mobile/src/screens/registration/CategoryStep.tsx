@@ -1,4 +1,4 @@
-import { type CategoryResponse, DISCIPLINES, getErrorMessage } from '@featherline/shared';
+import { DISCIPLINES, getErrorMessage } from '@featherline/shared';
 
 import { INVITEE_LIMITS } from '@/components/entries/invitees';
 import { CapacityTag } from '@/components/events/CapacityTag';

@@ -1,4 +1,16 @@
-import { buildCategory, buildEntry, buildEntryPage, buildEvent, buildPage, buildPlayer, buildUser, failRoute, renderApp, serveRoute, setNetworkConnected } from '@testing';
+import {
+  buildCategory,
+  buildEntry,
+  buildEntryPage,
+  buildEvent,
+  buildPage,
+  buildPlayer,
+  buildUser,
+  failRoute,
+  renderApp,
+  serveRoute,
+  setNetworkConnected,
+} from '@testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 

@@ -24,7 +24,7 @@ export function ReviewStep({ flow, category }: StepProps) {
     <StepScreen
       flow={flow}
       title="Review your entry"
-      description="The organiser checks every entry before it’s confirmed."
+      description="The organiser then approves or rejects it."
       errorMessage={submitError ? getErrorMessage(submitError) : undefined}
       primaryButton={
         <WriteButton

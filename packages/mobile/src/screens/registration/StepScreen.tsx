@@ -2,10 +2,10 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-import { FormFooter } from '@/components/entries/FormFooter';
 import {
   Button,
   Column,
+  FormFooter,
   HeaderContent,
   NavigationBar,
   ProgressBar,

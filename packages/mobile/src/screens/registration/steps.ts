@@ -44,6 +44,8 @@ export function listSteps(categories: CategoryResponse[]): RegistrationStep[] {
 export function getErrorStep(error: unknown): RegistrationStep {
   if (!(error instanceof ApiError)) return 'review';
   if (CATEGORY_ERROR_CODES.includes(error.code)) return 'category';
+  // An invitee has blocked the user.
+  if (error.status === 403) return 'players';
 
   const fieldPaths = Object.keys(error.fields);
   if (fieldPaths.length === 0) return 'review';

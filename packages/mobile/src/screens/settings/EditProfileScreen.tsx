@@ -3,7 +3,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormFooter } from '@/components/entries/FormFooter';
 import { PHOTO_FIELD_SIZE, PhotoField } from '@/components/media/PhotoField';
 import { PersonalDetailFields } from '@/components/profile/PersonalDetailFields';
 import {
@@ -15,6 +14,7 @@ import {
 } from '@/components/profile/personalDetails';
 import {
   Avatar,
+  FormFooter,
   FormTextField,
   ListSkeleton,
   NavigationBar,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Banner, Column, Row } from '@/components/ui';
+import { Banner } from './Banner';
+import { Column, Row } from './Layout';
 
 /** A `Screen` footer that keeps a form's error beside its buttons, however far the form is scrolled. */
 export function FormFooter({ errorMessage, children }: { errorMessage: string | undefined; children: ReactNode }) {
