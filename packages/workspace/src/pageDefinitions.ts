@@ -1,3 +1,4 @@
+import { mdiCogOutline, mdiShapeOutline, mdiTrophyOutline, mdiViewDashboardOutline } from '@mdi/js';
 import type { ComponentType } from 'react';
 
 export interface PageDefinition {
@@ -15,10 +16,36 @@ export interface NavigationPage extends PageDefinition {
 }
 
 /** The pages outside any event, in sidebar order. */
-export const HOME_PAGES: (NavigationPage & { isForAdmins?: boolean })[] = [];
+export const HOME_PAGES: (NavigationPage & { isForAdmins?: boolean })[] = [
+  {
+    path: '/',
+    label: 'Tournaments',
+    icon: mdiTrophyOutline,
+    load: async () => (await import('./pages/home/HomePage')).HomePage,
+  },
+];
 
 /** The pages under `events/:eventId`, in sidebar order. */
-export const EVENT_PAGES: (NavigationPage & { allowsScorers?: boolean })[] = [];
+export const EVENT_PAGES: (NavigationPage & { allowsScorers?: boolean })[] = [
+  {
+    path: 'overview',
+    label: 'Overview',
+    icon: mdiViewDashboardOutline,
+    load: async () => (await import('./pages/overview/OverviewPage')).OverviewPage,
+  },
+  {
+    path: 'categories',
+    label: 'Categories',
+    icon: mdiShapeOutline,
+    load: async () => (await import('./pages/categories/CategoriesPage')).CategoriesPage,
+  },
+  {
+    path: 'settings',
+    label: 'Settings',
+    icon: mdiCogOutline,
+    load: async () => (await import('./pages/settings/SettingsPage')).SettingsPage,
+  },
+];
 
 /** Pages that need sign-in and have no sidebar. */
 export const FULL_SCREEN_PAGES: PageDefinition[] = [];

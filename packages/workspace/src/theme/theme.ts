@@ -11,12 +11,13 @@ export function getColor(name: ColorName): string {
   return `var(--color-${name})`;
 }
 
-/** The app's button styles: `filled` (the default), `light`, `subtle` and `danger`. */
+/** The app's button styles: `filled` (the default), `light`, `subtle`, `danger`, and `onBrand` on a teal block. */
 const BUTTON_COLORS: Partial<Record<string, { color: string; background: string }>> = {
   filled: { color: getColor('onPrimary'), background: getColor('primary') },
   light: { color: getColor('primary'), background: getColor('surfaceMuted') },
   subtle: { color: getColor('textMuted'), background: 'transparent' },
   danger: { color: getColor('danger'), background: getColor('dangerContainer') },
+  onBrand: { color: getColor('brand'), background: getColor('onBrand') },
 };
 
 const resolveVariantColors: VariantColorsResolver = (input) => {
@@ -49,6 +50,8 @@ export const theme = createTheme({
       defaultProps: { centered: true, radius: 'xl', padding: 'lg', closeButtonProps: { 'aria-label': 'Close' } },
     },
     Drawer: { defaultProps: { position: 'right', padding: 'lg', closeButtonProps: { 'aria-label': 'Close' } } },
+    InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
+    Menu: { defaultProps: { shadow: 'md' } },
     SegmentedControl: { defaultProps: { radius: 'xl', withItemsBorders: false } },
   },
 });

@@ -18,7 +18,8 @@ export function EventLayout() {
   const eventQuery = useManagedEventQuery(eventId);
   useRoom(`event:${eventId}`);
 
-  const pages = EVENT_PAGES.filter((page) => page.allowsScorers || eventQuery.data?.role !== 'scorer');
+  const isScorer = eventQuery.data?.role === 'scorer';
+  const pages = eventQuery.data ? EVENT_PAGES.filter((page) => page.allowsScorers || !isScorer) : [];
   const isPageAllowed = pages.some((page) => page.path === pagePath);
   const skeleton = (
     <Box p="lg">
@@ -30,7 +31,11 @@ export function EventLayout() {
     <Shell links={[HOME_LINK, ...pages]}>
       <QueryState query={eventQuery} skeleton={skeleton} errorTitle="Couldn’t open this tournament">
         {(event) =>
-          isPageAllowed ? <Outlet key={event.id} context={event} /> : <Navigate to={pages[0]?.path ?? '/'} replace />
+          isPageAllowed ? (
+            <Outlet key={event.id} context={event} />
+          ) : (
+            <Navigate to={isScorer ? 'match-desk' : 'overview'} replace />
+          )
         }
       </QueryState>
     </Shell>

@@ -1,5 +1,5 @@
 import { Button, Group, type ModalProps, Stack } from '@mantine/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type SyntheticEvent, useState } from 'react';
 import { type FieldValues, type SubmitHandler, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { confirmDiscard } from '@/hooks/useDiscardWarning';
@@ -42,9 +42,15 @@ export function FormDialog<Values extends FieldValues>({
     setIsConfirming(false);
   }
 
+  function submitForm(event: SyntheticEvent) {
+    // Validation clears only the errors of registered inputs, and a server error on a list would block every submit.
+    form.clearErrors();
+    return form.handleSubmit(onSubmit)(event);
+  }
+
   return (
     <Dialog title={title} size={size} closeOnEscape={!isConfirming} onClose={requestClose}>
-      <form noValidate onSubmit={form.handleSubmit(onSubmit)}>
+      <form noValidate onSubmit={submitForm}>
         <Stack>
           {children}
           <Banner tone="danger" message={errors.root?.message} />

@@ -15,3 +15,7 @@
 .list > a:hover {
   background: var(--color-rowHover);
 }
+
+.text {
+  overflow-wrap: anywhere;
+}
