@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, ValidationError
+from pydantic import EmailStr, Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -22,6 +22,8 @@ class Settings(BaseSettings):
 
     mail_username: str | None = None
     mail_password: SecretStr | None = None
+    # Shown on the privacy page.
+    contact_email: EmailStr | None = None
     cors_origins: str = ""
     trusted_proxy_count: Annotated[int, Field(ge=0)] = 0
     database_pool_size: Annotated[int, Field(ge=1)] = 10

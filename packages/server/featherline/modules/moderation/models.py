@@ -17,7 +17,7 @@ SUBJECT_COLUMNS_SQL = "report_id, session_id, club_id, player_id"
 
 
 class FlagSubjectType(StrEnum):
-    """Each value is the name of a relationship of `Flag`."""
+    """`Flag` has a column `<value>_id` for each value."""
 
     REPORT = auto()
     SESSION = auto()
@@ -53,10 +53,10 @@ class Flag(Entity):
     subject_id: Mapped[UUID] = mapped_column(Computed(f"COALESCE({SUBJECT_COLUMNS_SQL})", persisted=True))
 
     reporter: Mapped[User] = relationship()
-    report: Mapped[SessionReport | None] = relationship()
-    session: Mapped[PlaySession | None] = relationship()
-    club: Mapped[Club | None] = relationship()
-    player: Mapped[Player | None] = relationship()
+    report: Mapped[SessionReport | None] = relationship(lazy="joined")
+    session: Mapped[PlaySession | None] = relationship(lazy="joined")
+    club: Mapped[Club | None] = relationship(lazy="joined")
+    player: Mapped[Player | None] = relationship(lazy="joined")
 
     @property
     def subject(self) -> FlagSubject:

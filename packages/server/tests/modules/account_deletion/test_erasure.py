@@ -12,16 +12,14 @@ from featherline.modules.entries.models import EntryStatus
 from featherline.modules.events.models import EventStaff, EventStatus, StaffRole
 from featherline.modules.follows.models import FollowTargetType
 from featherline.modules.follows.service import follow_target
-from featherline.modules.moderation.models import Flag, FlagReason
 from featherline.modules.profiles.schemas import UpdateProfileRequest
 from featherline.modules.profiles.service import update_profile
-from featherline.modules.session_reports.schemas import CreateSessionReportRequest
-from featherline.modules.session_reports.service import create_report
 from tests.support.clubs import create_club
 from tests.support.draws import create_published_draw
 from tests.support.factories import EntryFactory, EventFactory, MatchFactory, PlayerFactory, UserFactory
 from tests.support.follows import create_follower
 from tests.support.media import create_upload_url
+from tests.support.moderation import create_photo_report, flag_subject
 from tests.support.play_sessions import block_user, create_session
 from tests.support.registration import create_submitted_entry
 from tests.support.storage_scan import (
@@ -97,16 +95,15 @@ def create_community_data(user):
     other_club = create_club(other_user)
     create_club(user)
     create_application(other_club.id, user, "Zyxmarker message")
-    report = CreateSessionReportRequest(text="Zyxmarker report", photo_urls=[create_upload_url(user)])
-    create_report(create_session(user).id, user, report)
+    create_photo_report(create_session(user), "Zyxmarker report")
 
     follow_target(user, FollowTargetType.PLAYER, other_user.player_id)
     follow_target(user, FollowTargetType.EVENT, EventFactory().id)
     create_follower(user.player)
     block_user(user, other_user)
     block_user(other_user, user)
-    db.session.add(Flag(reporter=user, club=other_club, reason=FlagReason.SPAM, note="Zyxmarker note"))
-    db.session.add(Flag(reporter=other_user, player=user.player, reason=FlagReason.SPAM, note=f"About {NAME}"))
+    flag_subject(other_club, user, note="Zyxmarker note")
+    flag_subject(user.player, note=f"About {NAME}")
 
 
 def create_tournament_data(client, user):

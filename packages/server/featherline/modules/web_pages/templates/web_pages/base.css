@@ -129,6 +129,28 @@ a {
   text-align: right;
 }
 
+.prose {
+  display: grid;
+  gap: 8px;
+  padding-top: 16px;
+  border-top: 1px solid var(--border);
+  font-size: 0.9375rem;
+}
+
+.prose h2 {
+  font-size: 1.0625rem;
+}
+
+.prose ul {
+  display: grid;
+  gap: 6px;
+  padding-left: 20px;
+}
+
+.prose strong {
+  font-weight: 600;
+}
+
 .button {
   display: grid;
   place-items: center;

@@ -1,0 +1,1 @@
+"""The public privacy page."""
