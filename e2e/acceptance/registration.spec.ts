@@ -140,11 +140,11 @@ test('a team invite by email appears at the first sign-in of that address', asyn
 test('a declined invite leads the submitter to pick another player', async ({ page }) => {
   const [user, partner] = await Promise.all([createEntrant('Tess Quinn'), createEntrant('Ugo Bellini')]);
   await createEntry(user, [partner], DOUBLES_CATEGORY);
+  await answerInvite(partner, 'decline');
   const email = generateEmail();
   await storeSession(page, user);
   await page.goto('/me');
 
-  await answerInvite(partner, 'decline');
   await pressButton(page, /^Pick another player/);
   await inviteByEmail(page, email);
   await pressButton(page, 'Send invite');
@@ -169,8 +169,11 @@ test('a rejection and its reason appear on the open entry', async ({ page }) => 
   const user = await createEntrant('Tess Quinn');
   const { organiser, entry } = await createEntry(user, []);
   await storeSession(page, user);
-  await page.goto(`/entries/${entry.id}`);
-  await getVisibleText(page, 'Pending review').waitFor();
+  await page.goto('/me');
+  // The app joins the user's socket room once the profile has loaded.
+  await getVisibleText(page, 'Tess Quinn').waitFor();
+  await pressButton(page, /^Lakeside Open/);
+  await page.getByRole('heading', { name: 'Pending review' }).waitFor();
 
   await organiser.api.post(`/organiser/entries/${entry.id}/reject`, { reason: 'For county players only.' });
 

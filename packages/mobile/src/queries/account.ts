@@ -43,6 +43,22 @@ export function useSignOutMutation() {
   return api.useMutation('post', '/auth/sign-out', { meta: { skipInvalidation: true }, onSuccess: completeSignOut });
 }
 
+/** Never cached, so that the confirmation cannot show an outdated list. */
+export function useDeletionPreviewQuery() {
+  return api.useQuery('get', '/me/deletion-preview', undefined, {
+    enabled: useIsSignedIn(),
+    gcTime: 0,
+    meta: { skipPersistence: true },
+  });
+}
+
+export function useDeleteAccountMutation() {
+  return api.useMutation('delete', '/me', {
+    meta: { hasInlineError: true, skipInvalidation: true },
+    onSuccess: completeSignOut,
+  });
+}
+
 export function useHandoffMutation() {
   return api.useMutation('post', '/auth/handoff', { meta: { hasInlineError: true, skipInvalidation: true } });
 }

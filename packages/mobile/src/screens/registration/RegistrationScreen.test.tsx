@@ -33,7 +33,7 @@ async function renderRegistration(categories = [buildCategory()], entries = []) 
   await renderApp(REGISTRATION_PATH, { user: buildUser() });
 }
 
-async function press(name, role = 'button') {
+async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -41,8 +41,8 @@ test('a singles entry is submitted with the profile’s details and no partner s
   const requests = serveRoute('post', SUBMIT_ROUTE, buildEntry());
   await renderRegistration();
 
-  await press('Continue');
-  await press('Submit entry');
+  await pressControl('Continue');
+  await pressControl('Submit entry');
   await screen.findByText('Entry submitted');
 
   expect(requests[0].body).toMatchObject({ formData: buildEntry().formData, invitees: [], teamName: null });
@@ -51,7 +51,7 @@ test('a singles entry is submitted with the profile’s details and no partner s
 test('the review shows the eligibility text when the category step was skipped', async () => {
   await renderRegistration();
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByText('Aged 16 and over.')).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ test('each invalid field has its own message', async () => {
   fireEvent.changeText(screen.getByLabelText('Birth year'), '95');
   fireEvent.changeText(screen.getByLabelText('Phone number'), '');
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect((await screen.findAllByText(/^Enter /)).map((message) => message.props.children)).toEqual([
     'Enter your team’s name',
@@ -85,8 +85,8 @@ test('a field that the server refuses reopens the form with its message', async 
   failRoute('post', SUBMIT_ROUTE, 422, { fields: { 'formData.phone': 'Enter a valid phone number' } });
   await renderRegistration();
 
-  await press('Continue');
-  await press('Submit entry');
+  await pressControl('Continue');
+  await pressControl('Submit entry');
   await screen.findByLabelText('Phone number');
 
   expect(screen.getByText('Enter a valid phone number')).toBeOnTheScreen();
@@ -95,7 +95,7 @@ test('a field that the server refuses reopens the form with its message', async 
 test('a double tap sends one idempotency key', async () => {
   const requests = serveRoute('post', SUBMIT_ROUTE, buildEntry());
   await renderRegistration();
-  await press('Continue');
+  await pressControl('Continue');
   const submitButton = await screen.findByRole('button', { name: 'Submit entry' });
 
   fireEvent.press(submitButton);
@@ -108,12 +108,12 @@ test('a double tap sends one idempotency key', async () => {
 test('a second partner replaces the first', async () => {
   const requests = serveRoute('post', SUBMIT_ROUTE, buildEntry());
   await renderRegistration([DOUBLES]);
-  await press('Continue');
+  await pressControl('Continue');
 
-  await press(/Theo Marsh/, 'radio');
-  await press(/Dan Osei/, 'radio');
-  await press('Review entry');
-  await press('Submit entry');
+  await pressControl(/Theo Marsh/, 'radio');
+  await pressControl(/Dan Osei/, 'radio');
+  await pressControl('Review entry');
+  await pressControl('Submit entry');
   await screen.findByText('Entry submitted');
 
   expect(requests[0].body.invitees).toEqual([{ playerId: 'player-dan' }]);
@@ -122,7 +122,7 @@ test('a second partner replaces the first', async () => {
 test('a player who is already entered cannot be picked', async () => {
   await renderRegistration([DOUBLES]);
 
-  await press('Continue');
+  await pressControl('Continue');
   await screen.findByText('Already entered');
 
   expect(screen.queryByRole('radio', { name: /Omar Aziz/ })).toBeNull();
@@ -130,20 +130,20 @@ test('a player who is already entered cannot be picked', async () => {
 
 test('a 3v3 entry needs two teammates', async () => {
   await renderRegistration([buildCategory({ discipline: '3v3' })]);
-  await press('Continue');
+  await pressControl('Continue');
 
-  await press(/Theo Marsh/, 'checkbox');
-  await press('Review entry');
+  await pressControl(/Theo Marsh/, 'checkbox');
+  await pressControl('Review entry');
 
   expect(screen.getByText('Pick 1 more teammate')).toBeOnTheScreen();
 });
 
 test('offline, Submit shows a message instead of sending the entry', async () => {
   await renderRegistration();
-  await press('Continue');
+  await pressControl('Continue');
 
   await setNetworkConnected(false);
-  await press('Submit entry');
+  await pressControl('Submit entry');
 
   expect(screen.getByText('You’re offline. Reconnect to do this.')).toBeOnTheScreen();
 });
@@ -152,7 +152,7 @@ test('the draft survives closing the flow', async () => {
   await renderRegistration();
   fireEvent.changeText(await screen.findByLabelText('Club (optional)'), 'Lakeside BC');
 
-  await press('Close');
+  await pressControl('Close');
   act(() => router.push(REGISTRATION_PATH));
 
   expect(await screen.findByDisplayValue('Lakeside BC')).toBeOnTheScreen();
@@ -164,7 +164,7 @@ test('signing out discards the draft', async () => {
   fireEvent.changeText(await screen.findByLabelText('Club (optional)'), 'Lakeside BC');
 
   act(() => router.push('/settings'));
-  await press('Sign out');
+  await pressControl('Sign out');
   fireEvent.press(screen.getByLabelText('Sign out'));
 
   await waitFor(() => expect(useRegistrationDrafts.getState()).toEqual({}));

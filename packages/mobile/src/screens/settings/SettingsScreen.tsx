@@ -41,6 +41,12 @@ export function SettingsScreen() {
               trailing={null}
               onPress={() => guardWrite(confirmSignOut)}
             />
+            <ListRow
+              icon="delete"
+              title="Delete account"
+              titleColor="danger"
+              onPress={() => guardWrite(() => router.push('/settings/delete-account'))}
+            />
           </RowGroup>
         )}
 
