@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Without it, Android 12 and later may delay a reminder.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
@@ -51,6 +53,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     '@react-native-community/datetimepicker',
   ],
   extra: {

@@ -3,6 +3,7 @@ import { createSocket } from '@featherline/shared';
 import type { Services } from '@/services/types';
 import { showToast } from '@/store/toast';
 
+import { FakePushService } from '../FakePushService';
 import { previewLocation } from './location';
 import { previewPhotoPicker } from './photoPicker';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
@@ -16,6 +17,10 @@ const API_PORT_OFFSET = -2;
 
 /** Browser stand-ins for the device. The preview talks to the real development server. */
 export function createPreviewServices(): Services {
+  // Global, so that the console and the end-to-end tests can script it.
+  const pushService = new FakePushService();
+  Object.assign(globalThis, { pushService });
+
   return {
     apiUrl: `http://${location.hostname}:${Number(location.port) + API_PORT_OFFSET}`,
     createSocket,
@@ -26,6 +31,7 @@ export function createPreviewServices(): Services {
     },
     crashReporter: { reportError: (error) => console.warn('Crash report:', error) },
     location: previewLocation,
+    pushService,
     photoPicker: previewPhotoPicker,
     async shareLink({ url }) {
       await navigator.clipboard.writeText(url);

@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import type { PinMapProps, Services } from '@/services/types';
 
+import { FakePushService } from '../FakePushService';
 import { createFakeSocket } from './fakeSocket';
 import { API_URL } from './memoryServer';
 
@@ -27,6 +28,7 @@ export function createFakeServices(initialToken: string | null): Services {
     },
     crashReporter: { reportError: jest.fn() },
     location: { getCoordinates: jest.fn().mockResolvedValue(null) },
+    pushService: new FakePushService(),
     photoPicker: { pickPhotos: jest.fn(async () => [{ uri: 'file:///photo.jpg', file: new Blob(['photo']) }]) },
     shareLink: jest.fn().mockResolvedValue(undefined),
     WebView: (props) => <View aria-label={props.title} {...props} />,

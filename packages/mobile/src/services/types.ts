@@ -1,6 +1,8 @@
 import type { SocketFactory } from '@featherline/shared';
 import type { ComponentType } from 'react';
 
+import type { PushService } from './pushService';
+
 export interface TokenStorage {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
@@ -70,6 +72,7 @@ export interface Services {
   tokenStorage: TokenStorage;
   crashReporter: CrashReporter;
   location: LocationService;
+  pushService: PushService;
   photoPicker: PhotoPicker;
   shareLink(link: { title: string; url: string }): Promise<void>;
   WebView: ComponentType<WebViewProps>;

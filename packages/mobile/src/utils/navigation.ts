@@ -11,6 +11,10 @@ export function openTab(href: string): void {
   else router.navigate(href);
 }
 
+export function openEvent(eventId: string): void {
+  router.push(`/events/${eventId}`);
+}
+
 export function openMatch(matchId: string): void {
   router.push(`/matches/${matchId}`);
 }

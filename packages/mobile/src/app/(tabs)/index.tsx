@@ -1,5 +1,1 @@
-import { Redirect } from 'expo-router';
-
-export default function IndexRoute() {
-  return <Redirect href="/events" />;
-}
+export { DiscoverScreen as default } from '@/screens/discover/DiscoverScreen';

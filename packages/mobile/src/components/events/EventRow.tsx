@@ -18,10 +18,17 @@ interface EventRowProps {
   event: EventSummary;
   isSelected?: boolean;
   isEntered?: boolean;
+  hasChevron?: boolean;
   onOpen: (eventId: string) => void;
 }
 
-export const EventRow = memo(function EventRow({ event, isSelected, isEntered, onOpen }: EventRowProps) {
+export const EventRow = memo(function EventRow({
+  event,
+  isSelected,
+  isEntered,
+  hasChevron = true,
+  onOpen,
+}: EventRowProps) {
   return (
     <RowContainer isHighlighted={isSelected} onPress={() => onOpen(event.id)}>
       <Row gap="md">
@@ -37,7 +44,7 @@ export const EventRow = memo(function EventRow({ event, isSelected, isEntered, o
           </Text>
           <EventTags event={event} isEntered={isEntered} />
         </Column>
-        <Icon name="forward" />
+        {hasChevron && <Icon name="forward" />}
       </Row>
     </RowContainer>
   );

@@ -13,6 +13,7 @@ import { realtimeConnection } from '@/queries/queryClient';
 import { getServices } from '@/services/registry';
 import { useAuthStore } from '@/store/auth';
 
+import { PushNotifications } from './PushNotifications';
 import { Sidebar } from './Sidebar';
 
 export function RootNavigator() {
@@ -36,6 +37,7 @@ export function RootNavigator() {
           <Stack.Screen name="sign-in" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
       </View>
+      <PushNotifications />
     </SafeAreaView>
   );
 }

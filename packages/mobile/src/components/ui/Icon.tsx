@@ -17,6 +17,7 @@ const GLYPHS = {
   cancel: 'close-circle-outline',
   chart: 'chart-bar',
   check: 'check-bold',
+  checkAll: 'check-all',
   checked: 'check-circle',
   clipboard: 'clipboard-text-outline',
   clock: 'clock-outline',

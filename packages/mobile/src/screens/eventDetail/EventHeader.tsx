@@ -1,6 +1,8 @@
 import { type EventResponse, formatCount, formatDateRange, joinDetails } from '@featherline/shared';
+import { useContext } from 'react';
 
 import { formatEventPhase } from '@/components/events/eventLabels';
+import { FollowButton, FollowStar } from '@/components/follows/FollowButton';
 import {
   CollapsibleHeader,
   Column,
@@ -13,6 +15,7 @@ import {
   Tag,
   Text,
 } from '@/components/ui';
+import { IsScrolledContext } from '@/components/ui/screenContext';
 import { radii } from '@/constants/theme';
 import { shareAppPath } from '@/utils/share';
 
@@ -24,17 +27,21 @@ interface EventHeaderProps {
 }
 
 export function EventHeader({ event, isLoading, isCompact }: EventHeaderProps) {
-  const shareButton = event && (
-    <IconButton
-      icon="share"
-      accessibilityLabel="Share"
-      onPress={() => shareAppPath(`/events/${event.id}`, event.name)}
-    />
+  const isHeroHidden = useContext(IsScrolledContext) || isCompact;
+  const actions = event && (
+    <>
+      {isHeroHidden && <FollowStar target={{ ...event, type: 'event' }} />}
+      <IconButton
+        icon="share"
+        accessibilityLabel="Share"
+        onPress={() => shareAppPath(`/events/${event.id}`, event.name)}
+      />
+    </>
   );
 
   return (
     <>
-      <NavigationBar title={isCompact ? event?.name : undefined} scrolledTitle={event?.name} actions={shareButton} />
+      <NavigationBar title={isCompact ? event?.name : undefined} scrolledTitle={event?.name} actions={actions} />
       {isLoading && !isCompact && (
         <HeaderContent>
           <Skeleton height={134} radius={radii.card} />
@@ -70,6 +77,7 @@ function EventHero({ event }: { event: EventResponse }) {
             {sizeLabel && `\n${sizeLabel}`}
           </Text>
         </Column>
+        <FollowButton isCompact variant="onBrand" target={{ ...event, type: 'event' }} />
       </Row>
     </HeroCard>
   );

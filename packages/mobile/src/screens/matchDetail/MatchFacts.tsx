@@ -13,6 +13,9 @@ import { router } from 'expo-router';
 
 import { ListRow, RowGroup } from '@/components/ui';
 import { useEstimatesQuery } from '@/queries/matchDay';
+import { getMatchComparison } from '@/screens/headToHead/comparison';
+
+import { HeadToHeadRow } from './HeadToHeadRow';
 
 export function MatchFacts({ match }: { match: MatchResponse }) {
   const { court, startedAt, finishedAt, eventName, sessionTitle } = match;
@@ -20,6 +23,7 @@ export function MatchFacts({ match }: { match: MatchResponse }) {
   const isUpcoming = match.status === 'scheduled';
   const estimates = useEstimatesQuery(isUpcoming ? match.eventId : null).data?.estimates;
   const estimate = estimates?.find(({ matchId }) => matchId === match.id);
+  const comparison = getMatchComparison(match);
 
   return (
     <RowGroup>
@@ -28,6 +32,8 @@ export function MatchFacts({ match }: { match: MatchResponse }) {
       {estimate && <ListRow icon="waiting" title="Expected" value={formatEstimatedStart(estimate, match.timeZone)} />}
       {durationMinutes > 0 && <ListRow icon="waiting" title="Duration" value={`${durationMinutes} min`} />}
       <ListRow icon="scoreboard" title="Scoring" value={formatScoring(match.scoring)} />
+      {/* The key refetches the tally when this match's result changes. */}
+      {comparison && <HeadToHeadRow key={match.winner} comparison={comparison} />}
       {eventName && <ListRow icon="trophy" title={eventName} onPress={() => router.push(`/events/${match.eventId}`)} />}
       {sessionTitle && (
         <ListRow icon="shuttle" title={sessionTitle} onPress={() => router.push(`/sessions/${match.sessionId}`)} />

@@ -11,6 +11,7 @@ export function MeLinks() {
   return (
     <RowGroup>
       {isSignedIn && <ListRow icon="calendar" title="My matches" onPress={() => router.push('/me/matches')} />}
+      {isSignedIn && <ListRow icon="star" title="Following" onPress={() => router.push('/me/following')} />}
       <ListRow
         icon="clipboard"
         title="Organise a tournament"

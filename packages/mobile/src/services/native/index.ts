@@ -8,6 +8,7 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { isMapAvailable, NativePinMap } from './NativePinMap';
 import { NativeWebView } from './NativeWebView';
 import { nativePhotoPicker } from './photoPicker';
+import { createNativePushService } from './pushService';
 import { shareLink } from './shareLink';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -18,6 +19,7 @@ export function createNativeServices(): Services {
     tokenStorage: secureTokenStorage,
     crashReporter: createCrashReporter(),
     location: nativeLocation,
+    pushService: createNativePushService(),
     photoPicker: nativePhotoPicker,
     shareLink,
     WebView: NativeWebView,

@@ -1,4 +1,5 @@
 import type { CategoryResponse, DrawResponse, EventResponse } from '@featherline/shared';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,7 @@ const STAGE_LABELS = { qualifying: 'Qualifying', knockout: 'Main draw' };
 
 export function DrawsTab({ event }: { event: EventResponse }) {
   const categories = event.categories.filter((category) => category.hasPublishedDraw);
-  const [categoryId, setCategoryId] = useState<string>();
+  const [categoryId, setCategoryId] = useState(useLocalSearchParams<{ categoryId?: string }>().categoryId);
   const selectedCategory = categories.find(({ id }) => id === categoryId) ?? categories[0];
 
   return (

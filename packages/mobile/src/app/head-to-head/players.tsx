@@ -1,0 +1,1 @@
+export { SidePickerScreen as default } from '@/screens/headToHead/SidePickerScreen';

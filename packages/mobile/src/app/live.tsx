@@ -1,0 +1,1 @@
+export { LiveMatchesScreen as default } from '@/screens/discover/LiveMatchesScreen';

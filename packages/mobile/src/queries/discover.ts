@@ -1,0 +1,67 @@
+/** Room `live` carries every rally of every tournament, so these queries run only while their screen has the focus. */
+
+import { api, CURSOR_PAGINATION, flattenPages, useRoom, useSocketEvent } from '@featherline/shared';
+import { useIsFocused } from 'expo-router';
+import { useRef } from 'react';
+import { useThrottledCallback } from 'use-debounce';
+
+import { removeDuplicateIds } from '@/utils/lists';
+
+import { queryClient } from './queryClient';
+
+const PAGE_REQUEST = { params: { query: { limit: 20 } } };
+const REFETCH_THROTTLE_MS = 2000;
+const DISCOVER_PATHS = [
+  '/feed',
+  '/matches/live',
+  '/matches/recent',
+  '/me/next-match',
+  '/me/notifications/unread-count',
+];
+
+export function refetchDiscover(): Promise<void> {
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => DISCOVER_PATHS.includes(String(queryKey[1])) });
+}
+
+export function refetchFeed(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['get', '/feed'] });
+}
+
+function refetchLiveMatches(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['get', '/matches/live'] });
+}
+
+export function useFeedQuery() {
+  useSocketEvent('feed:item', useThrottledCallback(refetchFeed, REFETCH_THROTTLE_MS));
+  return api.useInfiniteQuery('get', '/feed', PAGE_REQUEST, { ...CURSOR_PAGINATION, enabled: useIsFocused() });
+}
+
+export function useRecentResultsQuery() {
+  return api.useInfiniteQuery('get', '/matches/recent', PAGE_REQUEST, {
+    ...CURSOR_PAGINATION,
+    enabled: useIsFocused(),
+  });
+}
+
+/** Scores are patched in the cache; the list is refetched only when a match starts or stops being live. */
+export function useLiveMatches() {
+  const isFocused = useIsFocused();
+  const query = api.useInfiniteQuery('get', '/matches/live', PAGE_REQUEST, {
+    ...CURSOR_PAGINATION,
+    enabled: isFocused,
+  });
+  const matches = removeDuplicateIds(flattenPages(query.data)).filter((match) => match.status === 'live');
+  const scheduleRefetch = useThrottledCallback(refetchLiveMatches, REFETCH_THROTTLE_MS, { leading: false });
+  // Includes the matches on pages that are not loaded, whose rallies would otherwise each cause a refetch.
+  const announcedLiveIds = useRef(new Set<string>());
+
+  useRoom(isFocused ? 'live' : null);
+  useSocketEvent('match:update', ({ matchId, status }) => {
+    const wasLive = announcedLiveIds.current.delete(matchId) || matches.some(({ id }) => id === matchId);
+    const isLive = status === 'live';
+    if (isLive) announcedLiveIds.current.add(matchId);
+    if (isLive !== wasLive) void scheduleRefetch();
+  });
+
+  return { query, matches, totalCount: query.data?.pages[0]?.totalCount ?? 0 };
+}

@@ -1,0 +1,85 @@
+import type { MatchResponse } from '@featherline/shared';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { MatchListSkeleton } from '@/components/matches/MatchListSkeleton';
+import { MatchRow } from '@/components/matches/MatchRow';
+import { Card, Icon, QueryState, Row, Section, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useLiveMatches } from '@/queries/discover';
+
+import type { MatchListProps } from './MatchPanes';
+
+const MAX_CARD_COUNT = 10;
+const CARD_GAP = 10;
+const NEXT_CARD_VISIBLE_WIDTH = 36;
+
+export function LiveStrip({ onOpen }: MatchListProps) {
+  const { query, matches, totalCount } = useLiveMatches();
+  const showAllAction = {
+    label: `All ${totalCount}`,
+    accessibilityLabel: `All ${totalCount} live now`,
+    onPress: () => router.push('/live'),
+  };
+
+  return (
+    <Section title="Live now" action={totalCount > 1 ? showAllAction : undefined}>
+      <QueryState
+        isInline
+        query={query}
+        skeleton={<MatchListSkeleton rowCount={1} />}
+        errorTitle="Couldn’t load live matches"
+      >
+        {() =>
+          matches.length > 0 ? (
+            <MatchCarousel matches={matches.slice(0, MAX_CARD_COUNT)} onOpen={onOpen} />
+          ) : (
+            <NoLiveMatches />
+          )
+        }
+      </QueryState>
+    </Section>
+  );
+}
+
+function MatchCarousel({ matches, onOpen }: MatchListProps & { matches: MatchResponse[] }) {
+  const [stripWidth, setStripWidth] = useState(useWindowDimensions().width);
+  const cardWidth = stripWidth - spacing.lg - (matches.length > 1 ? CARD_GAP + NEXT_CARD_VISIBLE_WIDTH : spacing.lg);
+
+  return (
+    <ScrollView
+      horizontal
+      testID="live-strip"
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={cardWidth + CARD_GAP}
+      decelerationRate="fast"
+      onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
+      style={styles.strip}
+      contentContainerStyle={styles.cards}
+    >
+      {matches.map((match) => (
+        <Card key={match.id} style={[styles.card, { width: cardWidth }]}>
+          <MatchRow match={match} onOpen={onOpen} />
+        </Card>
+      ))}
+    </ScrollView>
+  );
+}
+
+function NoLiveMatches() {
+  return (
+    <Card>
+      <Row gap="md">
+        <Icon name="scoreboard" />
+        <Text color="textMuted">Nobody is on court right now.</Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -spacing.lg },
+  cards: { gap: CARD_GAP, paddingHorizontal: spacing.lg },
+  card: { padding: 0 },
+});
