@@ -1,4 +1,11 @@
-import { mdiCogOutline, mdiShapeOutline, mdiTrophyOutline, mdiViewDashboardOutline } from '@mdi/js';
+import {
+  mdiAccountMultipleOutline,
+  mdiCogOutline,
+  mdiEarth,
+  mdiShapeOutline,
+  mdiTrophyOutline,
+  mdiViewDashboardOutline,
+} from '@mdi/js';
 import type { ComponentType } from 'react';
 
 export interface PageDefinition {
@@ -23,6 +30,13 @@ export const HOME_PAGES: (NavigationPage & { isForAdmins?: boolean })[] = [
     icon: mdiTrophyOutline,
     load: async () => (await import('./pages/home/HomePage')).HomePage,
   },
+  {
+    path: 'bwf-upload',
+    label: 'BWF upload',
+    icon: mdiEarth,
+    isForAdmins: true,
+    load: async () => (await import('./pages/bwfUpload/BwfUploadPage')).BwfUploadPage,
+  },
 ];
 
 /** The pages under `events/:eventId`, in sidebar order. */
@@ -38,6 +52,18 @@ export const EVENT_PAGES: (NavigationPage & { allowsScorers?: boolean })[] = [
     label: 'Categories',
     icon: mdiShapeOutline,
     load: async () => (await import('./pages/categories/CategoriesPage')).CategoriesPage,
+  },
+  {
+    path: 'entries',
+    label: 'Entries',
+    icon: mdiAccountMultipleOutline,
+    load: async () => (await import('./pages/entries/EntriesPage')).EntriesPage,
+    subpages: [
+      {
+        path: 'entries/import',
+        load: async () => (await import('./pages/entryImport/EntryImportPage')).EntryImportPage,
+      },
+    ],
   },
   {
     path: 'settings',

@@ -35,3 +35,11 @@ export function buildCategoryOptions(categories: { id: string; name: string }[],
   const options = categories.map(({ id, name }) => ({ value: id, label: name }));
   return blankLabel ? [{ value: '', label: blankLabel }, ...options] : options;
 }
+
+/** Returns what differs from `initialRequest`, so that a save keeps a co-organiser's changes to other fields. */
+export function pickChangedFields<Request extends object>(initialRequest: Request, request: Request): Partial<Request> {
+  const changes = Object.entries(request).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialRequest[name as keyof Request]),
+  );
+  return Object.fromEntries(changes) as Partial<Request>;
+}

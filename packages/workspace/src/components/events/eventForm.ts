@@ -27,13 +27,3 @@ export function buildEventRequest(values: EventFormValues): CreateEventRequest {
   const closesAt = values.registrationClosesAt && parseISO(values.registrationClosesAt, { in: tz(values.timeZone) });
   return { ...values, registrationClosesAt: closesAt ? new Date(closesAt.getTime()).toISOString() : null };
 }
-
-/** Returns only what differs from `initialValues`, so that a save keeps a co-organiser's changes to other fields. */
-export function buildEventChanges(
-  initialValues: EventFormValues,
-  values: EventFormValues,
-): Partial<CreateEventRequest> {
-  const initialRequest: Record<string, unknown> = buildEventRequest(initialValues);
-  const changes = Object.entries(buildEventRequest(values)).filter(([name, value]) => value !== initialRequest[name]);
-  return Object.fromEntries(changes);
-}

@@ -1,12 +1,12 @@
 import { Modal, type ModalProps } from '@mantine/core';
 
-import { useFocusRestoration } from '@/hooks/useFocusRestoration';
+import { useDialogProps } from '@/hooks/useDialogProps';
 import { useIsPhone } from '@/hooks/useIsPhone';
 
 /** A modal that is open while it is mounted. One with a `size` fills a phone's screen. */
-export function Dialog(props: Omit<ModalProps, 'opened'>) {
-  const isFullScreen = useIsPhone() && props.size !== undefined;
-  useFocusRestoration();
+export function Dialog({ onClose, closeOnEscape, ...modalProps }: Omit<ModalProps, 'opened'>) {
+  const isFullScreen = useIsPhone() && modalProps.size !== undefined;
+  const dialogProps = useDialogProps(onClose, closeOnEscape);
 
-  return <Modal opened fullScreen={isFullScreen} radius={isFullScreen ? 0 : 'xl'} {...props} />;
+  return <Modal {...dialogProps} fullScreen={isFullScreen} radius={isFullScreen ? 0 : 'xl'} {...modalProps} />;
 }

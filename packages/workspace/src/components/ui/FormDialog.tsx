@@ -1,5 +1,5 @@
 import { Button, Group, type ModalProps, Stack } from '@mantine/core';
-import { type ReactNode, type SyntheticEvent, useState } from 'react';
+import type { ReactNode, SyntheticEvent } from 'react';
 import { type FieldValues, type SubmitHandler, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { confirmDiscard } from '@/hooks/useDiscardWarning';
@@ -32,14 +32,9 @@ export function FormDialog<Values extends FieldValues>({
   children,
 }: FormDialogProps<Values>) {
   const { isDirty, errors } = useFormState({ control: form.control });
-  // Every open modal receives Escape, so this one ignores it while the confirmation is on top.
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function requestClose() {
-    if (!isDirty) return onClose();
-    setIsConfirming(true);
-    if (await confirmDiscard()) onClose();
-    setIsConfirming(false);
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   function submitForm(event: SyntheticEvent) {
@@ -49,7 +44,7 @@ export function FormDialog<Values extends FieldValues>({
   }
 
   return (
-    <Dialog title={title} size={size} closeOnEscape={!isConfirming} onClose={requestClose}>
+    <Dialog title={title} size={size} onClose={requestClose}>
       <form noValidate onSubmit={submitForm}>
         <Stack>
           {children}

@@ -4,6 +4,7 @@ export * from './ChipSelect';
 export * from './CopyField';
 export * from './Dialog';
 export * from './EmptyState';
+export * from './FileDropZone';
 export * from './FormDialog';
 export * from './Icon';
 export * from './IconButton';

@@ -3,8 +3,8 @@ import { Group, NativeSelect, Stack } from '@mantine/core';
 import { mdiHistory } from '@mdi/js';
 import { useState } from 'react';
 
-import { AuditList } from '@/components/auditLog/AuditList';
 import { AUDIT_ACTION_LABELS } from '@/components/auditLog/auditLabels';
+import { AuditList } from '@/components/auditLog/AuditList';
 import { EmptyState } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { buildCategoryOptions, buildOptions } from '@/utils/forms';

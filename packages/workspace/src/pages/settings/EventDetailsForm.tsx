@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { EventFields } from '@/components/events/EventFields';
-import { buildEventChanges, buildEventFormValues, type EventFormValues } from '@/components/events/eventForm';
+import { buildEventFormValues, buildEventRequest, type EventFormValues } from '@/components/events/eventForm';
 import { Banner, Section, Tag } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useUpdateEventMutation } from '@/queries/events';
 import { showToast } from '@/utils/feedback';
-import { bindField, buildSubmitCallbacks } from '@/utils/forms';
+import { bindField, buildSubmitCallbacks, pickChangedFields } from '@/utils/forms';
 
 // Without a maximum, the browser accepts a six-digit year.
 const MAX_DATE_TIME = '9999-12-31T23:59';
@@ -32,10 +32,8 @@ export function EventDetailsForm() {
   }
 
   function submitForm(values: EventFormValues) {
-    updateEvent.mutate(
-      { params: { path: { eventId: event.id } }, body: buildEventChanges(initialValues, values) },
-      buildSubmitCallbacks(form, handleSaved),
-    );
+    const body = pickChangedFields(buildEventRequest(initialValues), buildEventRequest(values));
+    updateEvent.mutate({ params: { path: { eventId: event.id } }, body }, buildSubmitCallbacks(form, handleSaved));
   }
 
   // The browser's own validation stays on: a half-typed closing time would otherwise be read as an empty one.
