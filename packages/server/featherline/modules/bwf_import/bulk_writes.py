@@ -22,7 +22,7 @@ from sqlalchemy import (
     select,
     tuple_,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 
 from featherline.core.database import db
 from featherline.core.models import Base
@@ -30,6 +30,14 @@ from featherline.core.models import Base
 Row = dict[str, Any]
 
 INSERT_ONLY_COLUMN_NAMES = {"published_at"}
+
+
+def insert_rows(model: type[Base], rows: Sequence[Row]) -> None:
+    """Faster than `upsert_rows` for rows that are known to be new."""
+    if rows:
+        db.session.execute(
+            build_insert_statement(model.__tablename__, tuple(rows[0])), {"rows": to_json(rows).decode()}
+        )
 
 
 def upsert_rows(model: type[Base], rows: Sequence[Row]) -> Sequence[UUID]:
@@ -41,7 +49,7 @@ def upsert_rows(model: type[Base], rows: Sequence[Row]) -> Sequence[UUID]:
 
 
 @cache
-def build_upsert_statement(table_name: str, column_names: tuple[str, ...]) -> Executable:
+def build_insert_statement(table_name: str, column_names: tuple[str, ...]) -> Insert:
     """The rows travel as one JSON parameter, which costs far less than a bound parameter for each value."""
     table = Base.metadata.tables[table_name]
     source = (
@@ -49,7 +57,13 @@ def build_upsert_statement(table_name: str, column_names: tuple[str, ...]) -> Ex
         .table_valued(*(column(name, table.c[name].type) for name in column_names))
         .render_derived(with_types=True)
     )
-    statement = insert(table).from_select(column_names, select(source))
+    return insert(table).from_select(column_names, select(source))
+
+
+@cache
+def build_upsert_statement(table_name: str, column_names: tuple[str, ...]) -> Executable:
+    table = Base.metadata.tables[table_name]
+    statement = build_insert_statement(table_name, column_names)
 
     names = [name for name in column_names if not table.c[name].primary_key and name not in INSERT_ONLY_COLUMN_NAMES]
     new_values: Row = {name: statement.excluded[name] for name in names}

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, delete, func, select
 
 from featherline.core.database import db
 from featherline.core.models import Base
-from featherline.modules.bwf_import.bulk_writes import Row, build_any_id, delete_other_rows, upsert_rows
+from featherline.modules.bwf_import.bulk_writes import Row, build_any_id, delete_other_rows, insert_rows, upsert_rows
 from featherline.modules.bwf_import.event_details import build_event_columns
 from featherline.modules.bwf_import.event_rows import build_event_rows
 from featherline.modules.bwf_import.match_rows import RowsByModel
@@ -22,6 +22,8 @@ from featherline.modules.matches.models import Match, MatchPlayer
 from featherline.modules.matches.service import emit_match_update
 from featherline.modules.players.models import Source
 from featherline.rules.scoring import MatchStatus
+
+MODELS_IN_DEPENDENCY_ORDER: list[type[Base]] = [Category, Entry, EntryMember, Draw, DrawSlot, Match]
 
 
 @dataclass
@@ -38,13 +40,13 @@ def lock_imports() -> None:
 def store_tournament(newer_snapshot: TournamentSnapshot, changes: ChangeSet) -> None:
     event_id = find_event_id(newer_snapshot) or uuid4()
     snapshot = load_snapshot(event_id)
-    had_matches = snapshot.has_matches
+    write_event_rows = update_event_rows if snapshot.has_matches else insert_event_rows
     snapshot.merge_snapshot(newer_snapshot)
 
     write_event(event_id, snapshot, changes)
     db.session.merge(StoredTournamentSnapshot(event_id=event_id, content=snapshot.serialize_content()))
     if newer_snapshot.has_matches:
-        write_event_rows(event_id, snapshot, changes, had_matches=had_matches)
+        write_event_rows(event_id, snapshot, changes)
 
 
 def load_snapshot(event_id: UUID) -> TournamentSnapshot:
@@ -71,24 +73,30 @@ def write_event(event_id: UUID, snapshot: TournamentSnapshot, changes: ChangeSet
     changes.event_ids.update(upsert_rows(Event, [{"id": event_id, **build_event_columns(snapshot)}]))
 
 
-def write_event_rows(event_id: UUID, snapshot: TournamentSnapshot, changes: ChangeSet, *, had_matches: bool) -> None:
+def insert_event_rows(event_id: UUID, snapshot: TournamentSnapshot, changes: ChangeSet) -> None:
     rows = build_event_rows(event_id, snapshot)
-    deleted_row_count = delete_stale_rows(event_id, rows) if had_matches else 0
-    models: list[type[Base]] = [Event, Category, Entry, EntryMember, Draw, DrawSlot, Match]
-    changed_ids = {model: upsert_rows(model, rows[model]) for model in models}
-    changed_ids[MatchPlayer] = upsert_match_players(event_id, rows[MatchPlayer])
+    for model in MODELS_IN_DEPENDENCY_ORDER:
+        insert_rows(model, rows[model])
+    insert_rows(MatchPlayer, add_activity_times(event_id, rows[MatchPlayer]))
+    changes.event_ids.add(event_id)
+
+
+def update_event_rows(event_id: UUID, snapshot: TournamentSnapshot, changes: ChangeSet) -> None:
+    rows = build_event_rows(event_id, snapshot)
+    deleted_row_count = delete_stale_rows(event_id, rows)
+    changed_ids = {model: upsert_rows(model, rows[model]) for model in MODELS_IN_DEPENDENCY_ORDER}
+    changed_ids[MatchPlayer] = upsert_rows(MatchPlayer, add_activity_times(event_id, rows[MatchPlayer]))
 
     if deleted_row_count or any(changed_ids.values()):
         changes.event_ids.add(event_id)
-    if had_matches:
-        changes.match_ids += changed_ids[Match]
+    changes.match_ids += changed_ids[Match]
 
 
-def upsert_match_players(event_id: UUID, rows: list[Row]) -> Sequence[UUID]:
-    """Each row repeats its match's `activity_at`, which PostgreSQL computes."""
+def add_activity_times(event_id: UUID, match_player_rows: list[Row]) -> list[Row]:
+    """Each row repeats its stored match's `activity_at`, which PostgreSQL computes."""
     matches = db.session.execute(select(Match.id, Match.activity_at).where(Match.event_id == event_id))
     activity_times = {match.id: match.activity_at for match in matches}
-    return upsert_rows(MatchPlayer, [row | {"activity_at": activity_times[row["match_id"]]} for row in rows])
+    return [row | {"activity_at": activity_times[row["match_id"]]} for row in match_player_rows]
 
 
 def delete_stale_rows(event_id: UUID, rows: RowsByModel) -> int:
@@ -125,7 +133,7 @@ def update_event_statuses() -> None:
 
     has_live_match = Event.id.in_(select(Match.event_id).where(Match.status == MatchStatus.LIVE))
     for event_id in db.session.scalars(select_event_ids.where(has_live_match)).all():
-        write_event_rows(event_id, load_snapshot(event_id), changes, had_matches=True)
+        update_event_rows(event_id, load_snapshot(event_id), changes)
     publish_changes(changes)
 
 

@@ -75,6 +75,10 @@ class SideRecord(Record):
         return "+".join(sorted(player.id for player in self.players)) or self.team_name or ""
 
 
+# A side that is not known yet can be null.
+OptionalSide = Annotated[SideRecord, BeforeValidator(lambda value: value or {})]
+
+
 class GameRecord(Record):
     home: Count | None = None
     away: Count | None = None
@@ -94,8 +98,8 @@ class MatchRecord(Record):
     match_type_id: Count | None = None
     match_type_value: Text | None = None
 
-    team_a: Annotated[SideRecord, Field(alias="team1")]
-    team_b: Annotated[SideRecord, Field(alias="team2")]
+    team_a: Annotated[OptionalSide, Field(alias="team1")]
+    team_b: Annotated[OptionalSide, Field(alias="team2")]
     seed_a: Annotated[Seed, Field(alias="team1seed")] = None
     seed_b: Annotated[Seed, Field(alias="team2seed")] = None
 

@@ -34,6 +34,10 @@ def test_id_type_does_not_change_content(match_id):
     assert parse_json([build_match(id=match_id)]) == parse_json([build_match(id=12)])
 
 
+def test_null_side_is_read_as_empty_side():
+    assert parse_json([build_match(team2=None)]) == parse_json([build_match(team2={"players": []})])
+
+
 def test_draw_list_is_accepted_without_warning():
     assert parse_json({"results": [{"value": "1", "text": "MS", "type": 0, "size": 32}]}).warnings == []
 
