@@ -1,8 +1,10 @@
 import {
   mdiAccountMultipleOutline,
+  mdiBadminton,
   mdiCogOutline,
   mdiEarth,
   mdiShapeOutline,
+  mdiTournament,
   mdiTrophyOutline,
   mdiViewDashboardOutline,
 } from '@mdi/js';
@@ -64,6 +66,19 @@ export const EVENT_PAGES: (NavigationPage & { allowsScorers?: boolean })[] = [
         load: async () => (await import('./pages/entryImport/EntryImportPage')).EntryImportPage,
       },
     ],
+  },
+  {
+    path: 'draws',
+    label: 'Draws',
+    icon: mdiTournament,
+    load: async () => (await import('./pages/draws/DrawsPage')).DrawsPage,
+  },
+  {
+    path: 'matches',
+    label: 'Matches',
+    icon: mdiBadminton,
+    allowsScorers: true,
+    load: async () => (await import('./pages/matches/MatchesPage')).MatchesPage,
   },
   {
     path: 'settings',

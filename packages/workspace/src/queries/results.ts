@@ -1,11 +1,11 @@
 import { api } from '@featherline/shared';
 
-const meta = { hasInlineError: true };
+import { INLINE_ERROR } from './mutationOptions';
 
 export function useSaveResultMutation() {
-  return api.useMutation('put', '/organiser/matches/{matchId}/result', { meta });
+  return api.useMutation('put', '/organiser/matches/{matchId}/result', INLINE_ERROR);
 }
 
 export function useClearResultMutation() {
-  return api.useMutation('delete', '/organiser/matches/{matchId}/result', { meta });
+  return api.useMutation('delete', '/organiser/matches/{matchId}/result', INLINE_ERROR);
 }

@@ -3,7 +3,6 @@ import {
   type BracketRound,
   buildBracketRounds,
   type DrawResponse,
-  type DrawSlotResponse,
   findChampion,
   type MatchResponse,
 } from '@featherline/shared';
@@ -13,7 +12,7 @@ import { MatchCard } from '@/components/matches/MatchCard';
 import { SideLabel } from '@/components/matches/SideLabel';
 
 import classes from './Bracket.module.css';
-import { getFeederSlots, getSlotSide } from './slots';
+import { getFeederSlots, getSlotSide, listSlots, type LocatedSlot } from './slots';
 
 interface BracketProps {
   draw: DrawResponse;
@@ -23,7 +22,7 @@ interface BracketProps {
   highlightedEntryId?: string | null;
   onSelectMatch?: (match: MatchResponse) => void;
   /** Replaces each first-round card, given its two slots. */
-  renderSlots?: (slots: DrawSlotResponse[]) => ReactNode;
+  renderSlots?: (slots: LocatedSlot[]) => ReactNode;
 }
 
 /** A knockout tree. It does not scroll by itself; `--bracket-column-width` sets a round's minimum width. */
@@ -34,11 +33,12 @@ export function Bracket({
   onSelectMatch,
   renderSlots,
 }: BracketProps) {
+  const drawSlots = listSlots(draw);
   const pathEntryId = highlightedEntryId ?? findChampion(draw)?.entryId;
   const thirdPlaceMatch = draw.matches.find((match) => match.id === draw.thirdPlaceMatchId);
 
   function renderCard({ match, position }: BracketCell, roundNumber: number) {
-    const slots = getFeederSlots(draw.slots, position);
+    const slots = getFeederSlots(drawSlots, position);
     if (renderSlots && roundNumber === 1) return renderSlots(slots);
     return match ? <MatchCard match={match} onSelect={onSelectMatch} /> : <ByeCard slots={slots} />;
   }
@@ -70,7 +70,7 @@ export function Bracket({
   );
 }
 
-function ByeCard({ slots }: { slots: DrawSlotResponse[] }) {
+function ByeCard({ slots }: { slots: LocatedSlot[] }) {
   return (
     <div className={classes.bye}>
       {slots.map((slot) => (

@@ -62,10 +62,3 @@
   min-width: 8rem;
   text-align: start;
 }
-
-.note {
-  margin-top: 3px;
-  color: var(--color-textMuted);
-  font-size: 0.75rem;
-  font-weight: 500;
-}

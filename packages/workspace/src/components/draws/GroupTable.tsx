@@ -46,8 +46,12 @@ function StandingRow({ standing, hasRubbers }: { standing: StandingResponse; has
     <tr data-qualified={standing.isQualified}>
       <td className={classes.rank}>{standing.rank}</td>
       <th scope="row" className={classes.entry}>
-        <SideLabel side={getEntrySide(standing)} isWinner={standing.isQualified} isMuted={standing.isExcluded} />
-        {note !== '' && <div className={classes.note}>{note}</div>}
+        <SideLabel
+          side={getEntrySide(standing)}
+          isWinner={standing.isQualified}
+          isMuted={standing.isExcluded}
+          detail={note}
+        />
       </th>
       <td>
         {standing.won}–{standing.lost}

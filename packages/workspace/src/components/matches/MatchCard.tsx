@@ -8,7 +8,7 @@ interface MatchCardProps {
   match: MatchResponse;
   /** Precedes the time and court. */
   caption?: string;
-  /** Makes the card a button. */
+  /** Makes the card a button once both sides are known. */
   onSelect?: (match: MatchResponse) => void;
 }
 
@@ -25,12 +25,16 @@ export function MatchCard({ match, caption, onSelect }: MatchCardProps) {
     </>
   );
 
-  if (!onSelect) return <div className={classes.card}>{content}</div>;
+  if (!onSelect || !hasBothSides(match)) return <div className={classes.card}>{content}</div>;
   return (
     <UnstyledButton className={classes.card} aria-label={describeMatch(match)} onClick={() => onSelect(match)}>
       {content}
     </UnstyledButton>
   );
+}
+
+export function hasBothSides(match: MatchResponse): boolean {
+  return match.entryAId !== null && match.entryBId !== null;
 }
 
 /** "Sat 9 Jan, 9:30 · Court 2", or an empty string when neither is set. */

@@ -53,7 +53,12 @@
   overflow-wrap: anywhere;
 }
 
-.seed {
+.detail {
+  display: block;
+}
+
+.seed,
+.detail {
   color: var(--color-textMuted);
   font-size: 0.75rem;
   font-weight: 500;

@@ -6,10 +6,12 @@ interface SideLabelProps {
   side: MatchSide;
   isWinner?: boolean;
   isMuted?: boolean;
+  /** A second line, such as the club. */
+  detail?: string;
 }
 
 /** The avatars, names and seed of a player, a pair or a team. */
-export function SideLabel({ side, isWinner = false, isMuted = false }: SideLabelProps) {
+export function SideLabel({ side, isWinner = false, isMuted = false, detail }: SideLabelProps) {
   const names = side.label && side.entryId ? [side.label] : side.players.map((player) => player.name);
 
   return (
@@ -27,6 +29,7 @@ export function SideLabel({ side, isWinner = false, isMuted = false }: SideLabel
             &nbsp;{side.seed}
           </span>
         )}
+        {detail && <span className={classes.detail}>{detail}</span>}
       </span>
     </span>
   );

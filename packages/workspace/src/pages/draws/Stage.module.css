@@ -1,0 +1,26 @@
+.controls:empty {
+  display: none;
+}
+
+/* The padding leaves room for a focus ring, which the scroll container would clip. */
+.scroller {
+  overflow-x: auto;
+  margin: -4px;
+  padding: 4px;
+}
+
+.groups {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(32rem, 100%), 1fr));
+  gap: 24px 20px;
+}
+
+.groups[data-editing='true'] {
+  grid-template-columns: repeat(auto-fill, minmax(min(20rem, 100%), 1fr));
+}
+
+.matches {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr));
+  gap: 8px;
+}
