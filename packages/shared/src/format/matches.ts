@@ -3,6 +3,7 @@ import { isPast } from 'date-fns/isPast';
 import type { GameResponse, MatchResponse, PlayerSummary, ScoringResponse, Side } from '../api/schema.generated';
 import { getOpponent, getPoints } from '../scoring/scoring';
 import { formatDateTime, formatShortDate, formatTime, getCalendarDate } from './dates';
+import { MATCH_STATUSES, type TonedLabel } from './labels';
 
 export interface MatchSide {
   players: PlayerSummary[];
@@ -28,6 +29,12 @@ export function isMatchComplete(match: Pick<MatchResponse, 'status'>): boolean {
 /** Whether a session ended or was cancelled with `match` still open. Such a match reads "Not finished". */
 export function isMatchAbandoned({ status, sessionEndAt }: MatchResponse): boolean {
   return status === 'live' && sessionEndAt !== null && isPast(sessionEndAt);
+}
+
+export function getMatchStatusLabel(match: MatchResponse): TonedLabel {
+  if (isMatchAbandoned(match)) return { label: 'Not finished', tone: 'neutral' };
+  if (isMatchComplete(match) && !match.winner) return { label: 'Not played', tone: 'neutral' };
+  return MATCH_STATUSES[match.status];
 }
 
 export function includesPlayer(match: MatchResponse, playerId: string | undefined): boolean {

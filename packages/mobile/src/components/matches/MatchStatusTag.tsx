@@ -1,11 +1,10 @@
-import { isMatchAbandoned, MATCH_STATUSES, type MatchResponse } from '@featherline/shared';
+import { getMatchStatusLabel, MATCH_STATUSES, type MatchResponse } from '@featherline/shared';
 
 import { LiveTag, Tag } from '@/components/ui';
 
-/** Renders nothing for a scheduled or finished match, whose score already says so. */
-export function MatchStatusTag({ match }: { match: MatchResponse }) {
-  const { status } = match;
-  if (status === 'scheduled' || status === 'finished') return null;
-  if (isMatchAbandoned(match)) return <Tag label="Not finished" />;
-  return status === 'live' ? <LiveTag /> : <Tag {...MATCH_STATUSES[status]} />;
+/** Unless `isAlwaysShown`, renders nothing for a scheduled or finished match, whose score already says so. */
+export function MatchStatusTag({ match, isAlwaysShown }: { match: MatchResponse; isAlwaysShown?: boolean }) {
+  const statusLabel = getMatchStatusLabel(match);
+  if (!isAlwaysShown && [MATCH_STATUSES.scheduled, MATCH_STATUSES.finished].includes(statusLabel)) return null;
+  return statusLabel === MATCH_STATUSES.live ? <LiveTag /> : <Tag {...statusLabel} />;
 }

@@ -54,3 +54,12 @@ test('offline, the loaded list stays under the banner', async () => {
 
   expect(screen.getAllByText(/^Offline|Riverside Open/)).toHaveLength(2);
 });
+
+test('without a filter, only three upcoming events are listed', async () => {
+  const events = ['a', 'b', 'c', 'd'].map((id) => buildEvent({ id, status: 'registration_closed' }));
+  serveRoute('get', '/events', buildPage(...events));
+
+  await renderApp('/events');
+
+  expect(await screen.findAllByText('Riverside Open')).toHaveLength(3);
+});

@@ -2,7 +2,6 @@ import { flattenPages } from '@featherline/shared';
 import { router } from 'expo-router';
 
 import { isEntryCurrent } from '@/components/entries/entryLabels';
-import { getEventSectionTitle } from '@/components/events/eventLabels';
 import { EventRow } from '@/components/events/EventRow';
 import {
   Button,
@@ -20,8 +19,8 @@ import { useEventsQuery } from '@/queries/events';
 import { useOwnEntriesQuery } from '@/queries/personalArea';
 import { EventDetailScreen } from '@/screens/eventDetail/EventDetailScreen';
 import { countEventFilters, resetEventFilters, useEventFilters } from '@/store/eventFilters';
-import { groupIntoSections } from '@/utils/sections';
 
+import { buildEventSections } from './eventSections';
 import { EventsHeader } from './EventsHeader';
 
 export function EventsScreen() {
@@ -57,7 +56,9 @@ function EventList({ selectedId, onOpen }: { selectedId?: string; onOpen: (event
         {(data) => (
           <CardList
             query={eventsQuery}
-            sections={groupIntoSections(flattenPages(data), getEventSectionTitle)}
+            sections={buildEventSections(flattenPages(data), {
+              isAbridged: !query && !filters.status && !filters.dateFrom,
+            })}
             renderItem={(event) => (
               <EventRow
                 event={event}

@@ -2,7 +2,6 @@ import {
   countGamesWon,
   formatGames,
   getMatchSide,
-  MATCH_STATUSES,
   type MatchResponse,
   type RallyLogResponse,
   type Side,
@@ -12,7 +11,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { MatchStatusTag } from '@/components/matches/MatchStatusTag';
 import { isGameInPlay, SideScoreLine } from '@/components/matches/SideScoreLine';
-import { Column, Row, RowContainer, RowGroup, Tag, Text } from '@/components/ui';
+import { Column, Row, RowContainer, RowGroup, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
 import { LineUp } from './LineUp';
@@ -54,13 +53,12 @@ export function Scoreboard({ match, rallyLog }: { match: MatchResponse; rallyLog
 }
 
 function Headline({ match }: { match: MatchResponse }) {
-  const isLive = match.status === 'live';
   return (
     <Column align="center" gap="xs" style={{ paddingTop: spacing.sm }}>
       <Text variant="display" isNumeric aria-live="polite" color={match.games.length > 0 ? 'text' : 'textMuted'}>
         {formatHeadlineScore(match)}
       </Text>
-      {isLive ? <MatchStatusTag match={match} /> : <Tag {...MATCH_STATUSES[match.status]} />}
+      <MatchStatusTag match={match} isAlwaysShown />
       {isGameInPlay(match, match.games.length - 1) && match.discipline !== 'team' && (
         <Text variant="caption" color="textMuted">
           Game {match.games.length}

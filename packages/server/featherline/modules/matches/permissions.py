@@ -16,6 +16,8 @@ def can_view_match(match_id: UUID, user_id: UUID | None) -> bool:
         return False
     if match.event_id is None:
         return True
+    if match.tie_id:
+        return can_view_match(match.tie_id, user_id)
     if not match.is_published:
         return find_staff_role(match.event_id, user_id) is not None
     return can_view_event(match.event_id, user_id)

@@ -48,3 +48,10 @@ def test_team_tie_has_teams_score_and_rubbers(client):
     [body] = client.get(f"/events/{category.event_id}/team-ties").json["items"]
 
     assert (body["teamA"], body["scoreA"], body["matchIds"]) == ("Harbour", 1, [str(rubber.id)])
+
+
+def test_unplayed_rubber_is_visible_with_its_tie(client):
+    tie = MatchFactory(category__discipline=Discipline.TEAM, sides=([], []))
+    rubber = MatchFactory(category=tie.category, discipline=Discipline.MS, tie_id=tie.id, is_published=False)
+
+    assert client.get(f"/matches/{rubber.id}").status_code == 200
