@@ -74,7 +74,7 @@ function PlayerFields({ form, index, hasNamesake, onRemove }: PlayerFieldsProps)
       <Stack gap="xs">
         <Group gap={4} wrap="nowrap" align="flex-end">
           <PlayerPicker
-            ref={nameField.ref}
+            {...nameField}
             label={label}
             placeholder="Full name"
             flex={1}
