@@ -49,7 +49,7 @@ export const test = baseTest.extend({
   /** Saves `screenshots/<variant>/<name>.png`, once nothing is loading unless `isLoading` is set. */
   captureScreen: async ({ page, textScale }, provide, testInfo) => {
     await provide(async (name: string, { isLoading = false } = {}) => {
-      await page.locator('#root > *').filter({ visible: true }).first().waitFor();
+      await page.locator('#root > *, body > main').filter({ visible: true }).first().waitFor();
       await page.waitForTimeout(LAYOUT_SETTLE_MS);
       if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
       await page.evaluate(() => document.fonts.ready);

@@ -8,6 +8,7 @@ export * from './draws/bracket';
 export * from './draws/standings';
 export * from './format/dates';
 export * from './format/estimates';
+export * from './format/flags';
 export * from './format/labels';
 export * from './format/matches';
 export * from './format/text';

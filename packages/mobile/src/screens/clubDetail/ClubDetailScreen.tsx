@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ClubLogo } from '@/components/clubs/ClubLogo';
+import { ModerationButton } from '@/components/moderation/ModerationButton';
 import {
   CollapsibleHeader,
   Column,
@@ -69,6 +70,7 @@ function ClubHeader({ club }: { club: ClubResponse }) {
         accessibilityLabel="Share"
         onPress={() => shareAppPath(`/clubs/${club.id}`, club.name)}
       />
+      {club.myMembership !== 'admin' && <ModerationButton subjectType="club" subjectId={club.id} />}
     </>
   );
 

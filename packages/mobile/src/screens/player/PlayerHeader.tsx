@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FollowButton } from '@/components/follows/FollowButton';
+import { ModerationButton } from '@/components/moderation/ModerationButton';
 import {
   Avatar,
   Button,
@@ -29,11 +30,16 @@ const MIN_BUTTON_WIDTH = 160;
 
 export function PlayerHeader({ player, isLoading }: { player: PlayerResponse | undefined; isLoading: boolean }) {
   const actions = player && (
-    <IconButton
-      icon="share"
-      accessibilityLabel="Share"
-      onPress={() => shareAppPath(`/players/${player.id}`, player.name)}
-    />
+    <>
+      <IconButton
+        icon="share"
+        accessibilityLabel="Share"
+        onPress={() => shareAppPath(`/players/${player.id}`, player.name)}
+      />
+      {player.source === 'platform' && !player.anonymised && (
+        <ModerationButton subjectType="player" subjectId={player.id} author={player.userId ? player : undefined} />
+      )}
+    </>
   );
 
   return (

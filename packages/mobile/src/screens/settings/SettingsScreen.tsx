@@ -1,9 +1,12 @@
+import { resolveApiUrl } from '@featherline/shared';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import { Linking } from 'react-native';
 
 import { Avatar, ListRow, NavigationBar, RowGroup, Screen, ScrollContent, Text } from '@/components/ui';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
 import { useProfileQuery, useSignOutMutation } from '@/queries/account';
+import { reportError } from '@/services/registry';
 import { openSignIn, useIsSignedIn } from '@/store/auth';
 import { requestConfirmation } from '@/store/confirmation';
 import { openTab } from '@/utils/navigation';
@@ -31,6 +34,10 @@ export function SettingsScreen() {
 
         <RowGroup>
           <ListRow icon="theme" title="Appearance" subtitle="The theme and text size follow your system settings." />
+          {isSignedIn && (
+            <ListRow icon="block" title="Blocked people" onPress={() => router.push('/settings/blocked')} />
+          )}
+          <ListRow role="link" icon="lock" title="Privacy" onPress={openPrivacyPage} />
         </RowGroup>
 
         {isSignedIn && (
@@ -56,6 +63,10 @@ export function SettingsScreen() {
       </ScrollContent>
     </Screen>
   );
+}
+
+function openPrivacyPage(): void {
+  Linking.openURL(resolveApiUrl('/privacy')).catch(reportError);
 }
 
 function EditProfileRow() {

@@ -1,4 +1,4 @@
-import { Outlet } from 'react-router';
+import { Outlet, useMatch } from 'react-router';
 
 import { NamePage } from '@/pages/signIn/NamePage';
 import { SignInPage } from '@/pages/signIn/SignInPage';
@@ -12,5 +12,7 @@ export function RequireSignIn() {
 }
 
 function RequireDisplayName() {
-  return useProfileQuery().data?.displayName === null ? <NamePage /> : <Outlet />;
+  // Someone who was only ever invited by email can delete that account without first giving a name.
+  const isAccountPage = useMatch('/account') !== null;
+  return useProfileQuery().data?.displayName === null && !isAccountPage ? <NamePage /> : <Outlet />;
 }
