@@ -5,6 +5,9 @@ import { Text, type TextProps } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { openPlayer } from '@/utils/navigation';
 
+// What fits beside three games on a bracket's card.
+const MAX_FULL_NAME_LENGTH = 14;
+
 interface SideNameProps {
   side: MatchSide;
   isWinner?: boolean;
@@ -41,7 +44,7 @@ export function SideName({ side, isWinner, isLoser, hasPlayerLinks }: SideNamePr
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
       <Text {...textProps}>
-        {player.shortName ?? player.name}
+        {(player.name.length > MAX_FULL_NAME_LENGTH && player.shortName) || player.name}
         {index === 0 && seed}
       </Text>
     </Pressable>
