@@ -7,28 +7,22 @@ import { useThrottledCallback } from 'use-debounce';
 
 import { removeDuplicateIds } from '@/utils/lists';
 
-import { queryClient } from './queryClient';
+import { refetchPaths } from './queryClient';
 
 const PAGE_REQUEST = { params: { query: { limit: 20 } } };
 const REFETCH_THROTTLE_MS = 2000;
-const DISCOVER_PATHS = [
-  '/feed',
-  '/matches/live',
-  '/matches/recent',
-  '/me/next-match',
-  '/me/notifications/unread-count',
-];
 
 export function refetchDiscover(): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => DISCOVER_PATHS.includes(String(queryKey[1])) });
+  return refetchPaths('/feed', '/matches/live', '/matches/recent', '/me/next-match', '/me/notifications/unread-count');
 }
 
 export function refetchFeed(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['get', '/feed'] });
+  return refetchPaths('/feed');
 }
 
-function refetchLiveMatches(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['get', '/matches/live'] });
+/** A match that leaves the first list usually enters the second. */
+function refetchLiveAndRecentMatches(): Promise<void> {
+  return refetchPaths('/matches/live', '/matches/recent');
 }
 
 export function useFeedQuery() {
@@ -51,7 +45,7 @@ export function useLiveMatches() {
     enabled: isFocused,
   });
   const matches = removeDuplicateIds(flattenPages(query.data)).filter((match) => match.status === 'live');
-  const scheduleRefetch = useThrottledCallback(refetchLiveMatches, REFETCH_THROTTLE_MS, { leading: false });
+  const scheduleRefetch = useThrottledCallback(refetchLiveAndRecentMatches, REFETCH_THROTTLE_MS, { leading: false });
   // Includes the matches on pages that are not loaded, whose rallies would otherwise each cause a refetch.
   const announcedLiveIds = useRef(new Set<string>());
 

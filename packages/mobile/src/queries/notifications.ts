@@ -1,14 +1,11 @@
 import { api, CURSOR_PAGINATION, type NotificationResponse } from '@featherline/shared';
 
-import { queryClient } from './queryClient';
+import { queryClient, refetchPaths } from './queryClient';
 
 const READ_OPTIONS = { meta: { skipInvalidation: true }, onSuccess: refetchInbox };
 
-export async function refetchInbox(): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: ['get', '/me/notifications'] }),
-    queryClient.invalidateQueries({ queryKey: ['get', '/me/notifications/unread-count'] }),
-  ]);
+export function refetchInbox(): Promise<void> {
+  return refetchPaths('/me/notifications', '/me/notifications/unread-count');
 }
 
 export function fetchNotification(notificationId: string): Promise<NotificationResponse> {

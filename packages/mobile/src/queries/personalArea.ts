@@ -2,7 +2,7 @@ import { api, CURSOR_PAGINATION, type MatchPeriod, MAX_PAGE_SIZE, useSocketEvent
 
 import { useIsSignedIn } from '@/store/auth';
 
-import { queryClient } from './queryClient';
+import { refetchPaths } from './queryClient';
 
 const PERSONAL_PATHS = ['/me', '/me/todos', '/me/entries', '/me/matches', '/entries/{entryId}'];
 
@@ -26,7 +26,7 @@ export function useOwnMatchesQuery(period: MatchPeriod) {
 }
 
 export function refetchPersonalData(): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => PERSONAL_PATHS.includes(String(queryKey[1])) });
+  return refetchPaths(...PERSONAL_PATHS);
 }
 
 /** Keeps the profile, entries and to-dos current when someone else changes them. */

@@ -40,6 +40,11 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
   dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.skipPersistence },
 };
 
+/** Refetches the queries of the given path templates, such as `/entries/{entryId}`, whatever their parameters. */
+export function refetchPaths(...paths: string[]): Promise<void> {
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => paths.includes(String(queryKey[1])) });
+}
+
 export function clearCachedData(): void {
   void queryClient.resetQueries();
   void persistOptions.persister.removeClient();

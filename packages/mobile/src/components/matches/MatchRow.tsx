@@ -37,7 +37,7 @@ export const MatchRow = memo(function MatchRow({ match, showsParent, timeLabel, 
       aria-label={describeMatch(match)}
       isHighlighted={isOwnMatch}
       onPress={() => onOpen(match.id)}
-      style={{ gap: 6 }}
+      style={{ flexGrow: 1, justifyContent: 'space-between', gap: 6 }}
     >
       <Row wrap style={{ rowGap: 2 }}>
         <CategoryTag match={match} />

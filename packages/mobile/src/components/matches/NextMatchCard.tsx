@@ -12,7 +12,7 @@ import {
   useSocketEvent,
 } from '@featherline/shared';
 
-import { HeroCard, ListRow, Row, RowGroup, ScalePressable, Tag, Text, TextButton } from '@/components/ui';
+import { HeroCard, RetryRow, Row, ScalePressable, Tag, Text } from '@/components/ui';
 import { useProfileQuery } from '@/queries/account';
 import { useNextMatchQuery } from '@/queries/matchDay';
 import { openMatch } from '@/utils/navigation';
@@ -28,15 +28,7 @@ export function NextMatchCard() {
   useSocketEvent('event:update', (update) => update.eventId === eventId && nextMatchQuery.refetch());
 
   if (nextMatchQuery.isLoadingError) {
-    return (
-      <RowGroup>
-        <ListRow
-          icon="error"
-          title="Couldn’t load your next match"
-          trailing={<TextButton label="Retry" onPress={nextMatchQuery.refetch} />}
-        />
-      </RowGroup>
-    );
+    return <RetryRow title="Couldn’t load your next match" onRetry={nextMatchQuery.refetch} />;
   }
   return nextMatch && <NextMatchHero nextMatch={nextMatch} />;
 }

@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './Button';
+import { RowGroup } from './Card';
 import { EmptyState } from './EmptyState';
+import { ListRow } from './ListRow';
 import { ScrollContent } from './ScrollContent';
+import { TextButton } from './Section';
 
 interface QueryResult<Data> {
   data: Data | undefined;
@@ -61,4 +64,13 @@ export function QueryFallback<Data>({ query, skeleton, errorTitle }: FallbackPro
 
 export function RetryButton({ onPress }: { onPress: () => void }) {
   return <Button variant="secondary" icon="retry" label="Retry" onPress={onPress} />;
+}
+
+/** The error of a section too small for an `EmptyState`. */
+export function RetryRow({ title, onRetry }: { title: string; onRetry: () => void }) {
+  return (
+    <RowGroup>
+      <ListRow icon="error" title={title} trailing={<TextButton label="Retry" onPress={onRetry} />} />
+    </RowGroup>
+  );
 }

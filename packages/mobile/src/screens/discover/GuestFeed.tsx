@@ -23,7 +23,7 @@ export function GuestFeed({ onOpen }: MatchListProps) {
             <ListRow
               leading={<IconDisc icon="star" />}
               title="Follow players"
-              subtitle="Get their scores and results in your own feed."
+              subtitle="Get their scores in your own feed."
               onPress={() => router.push('/search')}
             />
           </RowGroup>

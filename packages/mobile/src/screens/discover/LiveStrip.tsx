@@ -1,11 +1,11 @@
 import type { MatchResponse } from '@featherline/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MatchListSkeleton } from '@/components/matches/MatchListSkeleton';
 import { MatchRow } from '@/components/matches/MatchRow';
-import { Card, Icon, QueryState, Row, Section, Text } from '@/components/ui';
+import { Card, Icon, type IconName, RetryRow, Row, Section, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLiveMatches } from '@/queries/discover';
 
@@ -17,6 +17,8 @@ const NEXT_CARD_VISIBLE_WIDTH = 36;
 
 export function LiveStrip({ onOpen }: MatchListProps) {
   const { query, matches, totalCount } = useLiveMatches();
+  // Oldest first, so that a match that starts does not displace the card in view.
+  const shownMatches = matches.slice(0, MAX_CARD_COUNT).reverse();
   const showAllAction = {
     label: `All ${totalCount}`,
     accessibilityLabel: `All ${totalCount} live now`,
@@ -25,20 +27,10 @@ export function LiveStrip({ onOpen }: MatchListProps) {
 
   return (
     <Section title="Live now" action={totalCount > 1 ? showAllAction : undefined}>
-      <QueryState
-        isInline
-        query={query}
-        skeleton={<MatchListSkeleton rowCount={1} />}
-        errorTitle="Couldn’t load live matches"
-      >
-        {() =>
-          matches.length > 0 ? (
-            <MatchCarousel matches={matches.slice(0, MAX_CARD_COUNT)} onOpen={onOpen} />
-          ) : (
-            <NoLiveMatches />
-          )
-        }
-      </QueryState>
+      {matches.length > 0 && <MatchCarousel matches={shownMatches} onOpen={onOpen} />}
+      {query.data && matches.length === 0 && <StatusCard icon="scoreboard" text="Nobody is on court right now." />}
+      {query.isLoadingError && <RetryRow title="Couldn’t load live matches" onRetry={query.refetch} />}
+      {query.isPending && <PendingStrip isOffline={query.isPaused} />}
     </Section>
   );
 }
@@ -67,12 +59,21 @@ function MatchCarousel({ matches, onOpen }: MatchListProps & { matches: MatchRes
   );
 }
 
-function NoLiveMatches() {
+function PendingStrip({ isOffline }: { isOffline: boolean }) {
+  if (isOffline) return <StatusCard icon="offline" text="Live scores will load when you reconnect." />;
+  return (
+    <View accessible role="progressbar" aria-label="Loading">
+      <MatchListSkeleton rowCount={1} />
+    </View>
+  );
+}
+
+function StatusCard({ icon, text }: { icon: IconName; text: string }) {
   return (
     <Card>
       <Row gap="md">
-        <Icon name="scoreboard" />
-        <Text color="textMuted">Nobody is on court right now.</Text>
+        <Icon name={icon} />
+        <Text color="textMuted">{text}</Text>
       </Row>
     </Card>
   );
