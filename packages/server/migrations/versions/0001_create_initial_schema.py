@@ -164,6 +164,7 @@ def upgrade() -> None:
         sa.Column("earliest_start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("progress_percent", sa.Integer(), nullable=False),
         sa.Column("result", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["event_id"], ["events.id"], name=op.f("fk_schedule_jobs_event_id"), ondelete="CASCADE"

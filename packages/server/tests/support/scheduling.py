@@ -65,6 +65,10 @@ class ScheduleClient:
     def publish_draft(self):
         return self.send_request("POST", "/publish")
 
+    def call_match(self, match):
+        body = {"version": match.version, "court": "Court 1"}
+        assert self.client.post(f"/organiser/matches/{match.id}/call", json=body, user=self.user).status_code == 200
+
     def run_job(self, **body):
         return self.send_job_request("GET", self.send_request("POST", "/jobs", body).json).json
 

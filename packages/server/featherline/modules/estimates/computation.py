@@ -13,7 +13,7 @@ from featherline.core.database import db
 from featherline.modules.draws.feeders import load_feeder_match_ids
 from featherline.modules.estimates.schemas import EventEstimatesResponse, StartEstimateResponse
 from featherline.modules.events.models import Category, Event, EventStatus
-from featherline.modules.match_desk.models import IS_CALL_ACTIVE, CourtCall
+from featherline.modules.matches.court_calls import IS_CALL_ACTIVE, CourtCall
 from featherline.modules.matches.models import Match, MatchPlayer
 from featherline.modules.matches.queries import IS_COURT_MATCH
 from featherline.modules.players.models import Source

@@ -10,7 +10,7 @@ from featherline.modules.accounts.models import User
 from featherline.modules.estimates.cache import get_estimates_by_match_id
 from featherline.modules.estimates.schemas import UpcomingMatch
 from featherline.modules.events.models import Event, EventStatus
-from featherline.modules.match_desk.models import IS_CALL_ACTIVE, CourtCall
+from featherline.modules.matches.court_calls import IS_CALL_ACTIVE, CourtCall
 from featherline.modules.matches.event_queries import UNSCHEDULED_SORT_TIME
 from featherline.modules.matches.models import Match
 from featherline.modules.matches.queries import load_match

@@ -8,8 +8,8 @@ from sqlalchemy import and_, or_, select
 
 from featherline.core.clock import get_current_time
 from featherline.core.database import db
-from featherline.modules.match_desk.models import IS_CALL_ACTIVE, CourtCall
 from featherline.modules.match_desk.schemas import UnavailabilityReason, UnavailablePlayer
+from featherline.modules.matches.court_calls import IS_CALL_ACTIVE, CourtCall
 from featherline.modules.matches.models import Match, MatchPlayer
 from featherline.modules.matches.queries import IS_COURT_MATCH
 from featherline.modules.players.models import Player

@@ -8,7 +8,6 @@ from featherline.core.clock import get_current_time
 from featherline.core.database import db
 from featherline.modules.events.models import Category, Event
 from featherline.modules.match_desk.availability import list_active_matches, load_unavailable_players
-from featherline.modules.match_desk.models import IS_CALL_ACTIVE, CourtCall
 from featherline.modules.match_desk.schemas import (
     CourtResponse,
     CourtState,
@@ -17,6 +16,7 @@ from featherline.modules.match_desk.schemas import (
     UnavailablePlayer,
     WaitingMatch,
 )
+from featherline.modules.matches.court_calls import IS_CALL_ACTIVE, CourtCall
 from featherline.modules.matches.models import Match, MatchPlayer
 from featherline.modules.matches.queries import IS_COURT_MATCH, load_matches
 from featherline.modules.matches.schemas import MatchResponse

@@ -9,8 +9,8 @@ from featherline.modules.accounts.models import User
 from featherline.modules.events.locking import emit_event_update
 from featherline.modules.events.models import Event
 from featherline.modules.match_desk.availability import list_active_matches, load_unavailable_players
-from featherline.modules.match_desk.models import CourtCall
 from featherline.modules.match_desk.schemas import CourtAssignmentRequest, UnavailabilityReason
+from featherline.modules.matches.court_calls import CourtCall
 from featherline.modules.matches.models import Match, MatchPlayer
 from featherline.modules.matches.service import match_status_changed
 from featherline.modules.notifications.models import Notification, NotificationKind

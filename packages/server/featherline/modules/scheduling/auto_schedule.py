@@ -25,6 +25,7 @@ from featherline.modules.scheduling.schemas import (
     ProposedAssignment,
     ScheduleBoardResponse,
     ScheduleJobRequest,
+    ScheduleJobResponse,
     ScheduleJobResult,
 )
 from featherline.modules.scheduling.settings import get_schedule_settings
@@ -50,6 +51,13 @@ def start_schedule_job(event_id: UUID, request: ScheduleJobRequest) -> ScheduleJ
     db.session.flush()
     enqueue_after_commit("scheduling.run_schedule_job", str(job.id))
     return job
+
+
+def build_job_response(job: ScheduleJob) -> ScheduleJobResponse:
+    response = ScheduleJobResponse.model_validate(job)
+    if job.has_timed_out:
+        response.status = ScheduleJobStatus.FAILED
+    return response
 
 
 def delete_schedule_job(event_id: UUID) -> None:
@@ -112,7 +120,7 @@ def get_job_result(job: ScheduleJob) -> ScheduleJobResult:
 
 
 def list_draft_changes(result: ScheduleJobResult, matches: list[BoardMatch]) -> list[DraftChange]:
-    """Skip the matches that were started, pinned or deleted after the job ran."""
+    """Skip the matches that were called, started, pinned or deleted after the job ran."""
     proposal_by_id = {proposal.match_id: proposal for proposal in result.assignments}
     return [
         DraftChange(match_id=match.id, scheduled_at=proposal.scheduled_at, court=proposal.court)

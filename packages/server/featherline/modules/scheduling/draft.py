@@ -12,6 +12,7 @@ from featherline.modules.events.locking import lock_event
 from featherline.modules.matches.models import Match
 from featherline.modules.matches.queries import IS_COURT_MATCH
 from featherline.modules.scheduling.models import DraftAssignment, MatchPin
+from featherline.modules.scheduling.queries import CALLED_AT
 from featherline.modules.scheduling.schemas import DraftChange
 from featherline.rules.scoring import MatchStatus
 
@@ -27,6 +28,8 @@ def change_draft(event_id: UUID, changes: Sequence[DraftChange]) -> None:
             raise InvalidFieldsError({f"changes.{index}.matchId": "This match is no longer in the event"})
         if match_by_id[change.match_id].status is not MatchStatus.SCHEDULED:
             raise ConflictError("match_started", "A match that has started can’t be moved")
+    if db.session.scalar(statement.where(CALLED_AT.is_not(None)).limit(1)):
+        raise ConflictError("match_called", "A match that has been called to court can’t be moved")
 
     db.session.execute(delete(DraftAssignment).where(DraftAssignment.match_id.in_(change_by_id)))
     for match_id, change in change_by_id.items():

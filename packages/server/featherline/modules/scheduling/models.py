@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -7,7 +7,10 @@ from sqlalchemy import ForeignKey, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from featherline.core.clock import get_current_time
 from featherline.core.models import Base, Entity
+
+JOB_PROGRESS_TIMEOUT = timedelta(seconds=60)
 
 
 class SavedScheduleSettings(Base):
@@ -59,3 +62,10 @@ class ScheduleJob(Entity):
     earliest_start_at: Mapped[datetime]
     progress_percent: Mapped[int] = mapped_column(default=0)
     result: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB)
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time, onupdate=get_current_time)
+
+    @property
+    def has_timed_out(self) -> bool:
+        """Whether no worker has started the job, or its worker has stopped reporting progress."""
+        is_pending = self.status in (ScheduleJobStatus.QUEUED, ScheduleJobStatus.RUNNING)
+        return is_pending and get_current_time() - self.updated_at > JOB_PROGRESS_TIMEOUT

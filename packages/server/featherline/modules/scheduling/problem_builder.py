@@ -60,7 +60,7 @@ def build_planned_assignment(match: BoardMatch, settings: ScheduleSettings) -> A
 def build_actual_assignment(match: BoardMatch, settings: ScheduleSettings) -> Assignment | None:
     """Return None for a score that was entered outside the playing days, as its times say nothing about the play."""
     duration, now = timedelta(minutes=match.duration_minutes), get_current_time()
-    start_at = match.started_at or (match.finished_at or now) - duration
+    start_at = match.started_at or match.called_at or (match.finished_at or now) - duration
     end_at = match.finished_at or max(start_at + duration, now)
     if {settings.get_local_date(start_at), settings.get_local_date(end_at)}.isdisjoint(
         day.date for day in settings.days

@@ -8,6 +8,7 @@ from sqlalchemy.orm import aliased
 from featherline.core.database import db
 from featherline.modules.draws.models import Draw, DrawType
 from featherline.modules.events.models import Category
+from featherline.modules.matches.court_calls import IS_CALL_ACTIVE, CourtCall
 from featherline.modules.matches.models import Match
 from featherline.modules.matches.queries import IS_COURT_MATCH, select_side_players
 from featherline.modules.scheduling.models import DraftAssignment, MatchPin
@@ -16,9 +17,12 @@ from featherline.rules.scoring import MatchStatus, Side
 
 Tie = aliased(Match)
 
+CALLED_AT = select(CourtCall.called_at).where(IS_CALL_ACTIVE).correlate(Match).scalar_subquery()
+
 HAS_DRAFT_CHANGE = and_(
     DraftAssignment.match_id.is_not(None),
     Match.status == MatchStatus.SCHEDULED,
+    CALLED_AT.is_(None),
     tuple_(DraftAssignment.scheduled_at, DraftAssignment.court).is_distinct_from(
         tuple_(Match.scheduled_at, Match.court)
     ),
@@ -40,6 +44,7 @@ SELECT_BOARD_MATCHES = (
         func.coalesce(Match.label_a, Tie.label_a).label("label_a"),
         func.coalesce(Match.label_b, Tie.label_b).label("label_b"),
         Match.status,
+        CALLED_AT.label("called_at"),
         Match.started_at,
         Match.finished_at,
         case((HAS_DRAFT_CHANGE, DraftAssignment.scheduled_at), else_=Match.scheduled_at).label("scheduled_at"),

@@ -100,7 +100,7 @@ def set_match_schedule(match_id: UUID, json: MatchScheduleRequest) -> MatchRespo
 @require_sign_in
 @api_endpoint(HTTPStatus.CREATED)
 def start_schedule_job(event_id: UUID, json: ScheduleJobRequest) -> ScheduleJobResponse:
-    return ScheduleJobResponse.model_validate(auto_schedule.start_schedule_job(get_managed_event(event_id).id, json))
+    return auto_schedule.build_job_response(auto_schedule.start_schedule_job(get_managed_event(event_id).id, json))
 
 
 @blueprint.get("/schedule-jobs/<uuid:job_id>")
@@ -108,7 +108,7 @@ def start_schedule_job(event_id: UUID, json: ScheduleJobRequest) -> ScheduleJobR
 @api_endpoint()
 def get_schedule_job(job_id: UUID) -> ScheduleJobResponse:
     _, job = get_managed_job(job_id)
-    return ScheduleJobResponse.model_validate(job)
+    return auto_schedule.build_job_response(job)
 
 
 @blueprint.get("/schedule-jobs/<uuid:job_id>/preview")

@@ -127,6 +127,7 @@ class BoardMatch(ResponseSchema):
     label_a: str | None
     label_b: str | None
     status: MatchStatus
+    called_at: datetime | None
     started_at: datetime | None
     finished_at: datetime | None
     duration_minutes: int
@@ -139,7 +140,8 @@ class BoardMatch(ResponseSchema):
 
     @property
     def has_started(self) -> bool:
-        return self.status is not MatchStatus.SCHEDULED
+        """A call to court counts as the start, since it occupies the court and the players."""
+        return self.status is not MatchStatus.SCHEDULED or self.called_at is not None
 
 
 class SuggestedSlot(ResponseSchema):

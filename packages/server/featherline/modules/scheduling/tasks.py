@@ -13,7 +13,7 @@ from featherline.modules.scheduling.models import ScheduleJob, ScheduleJobStatus
 @shared_task(name="scheduling.run_schedule_job")
 def run_schedule_job(job_id: str) -> None:
     job = db.session.get(ScheduleJob, UUID(job_id))
-    if job is None or job.result is not None:
+    if job is None or job.result is not None or job.has_timed_out:
         return
 
     def report_progress(fraction: float) -> None:

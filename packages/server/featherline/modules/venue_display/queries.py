@@ -8,8 +8,8 @@ from featherline.core.errors import NotFoundError
 from featherline.modules.estimates.cache import get_estimates_by_match_id
 from featherline.modules.estimates.schemas import UpcomingMatch
 from featherline.modules.events.models import Event
-from featherline.modules.match_desk.models import IS_CALL_ACTIVE, CourtCall
 from featherline.modules.match_desk.queries import load_courts
+from featherline.modules.matches.court_calls import IS_CALL_ACTIVE, CourtCall
 from featherline.modules.matches.models import Match
 from featherline.modules.matches.queries import load_matches
 from featherline.modules.players.models import Source

@@ -1,15 +1,17 @@
-from datetime import date
+from datetime import date, timedelta
 from unittest.mock import Mock
 
 import pytest
 from celery.exceptions import Ignore
 
+from featherline.core.clock import get_current_time
 from featherline.core.database import commit_transaction
 from featherline.modules.events.models import CategoryFormat
 from featherline.modules.scheduling import auto_schedule
 from featherline.modules.scheduling.match_specs import build_match_specs
+from featherline.modules.scheduling.models import ScheduleJobStatus
 from featherline.modules.scheduling.queries import load_board_matches
-from featherline.modules.scheduling.tasks import run_schedule_job
+from featherline.modules.scheduling.tasks import run_schedule_job, update_job
 from featherline.rules.disciplines import Discipline
 from tests.support.factories import UserFactory
 from tests.support.scheduling import (
@@ -28,6 +30,16 @@ TEAM_CATEGORY = {"discipline": Discipline.TEAM, "rubbers": ["MS", "WS", "XD"]}
 def queued_job(schedule, monkeypatch):
     monkeypatch.setattr(auto_schedule, "enqueue_after_commit", Mock())
     return schedule.run_job()
+
+
+@pytest.fixture
+def published_schedule(schedule, time_machine):
+    """Matches on one court at 09:00, 09:30 and 10:30, none of which has started by 12:00."""
+    schedule.save_settings(courtNames=["Court 1"])
+    schedule.apply_new_job()
+    schedule.publish_draft()
+    time_machine.move_to(build_datetime("12:00"), tick=False)
+    return schedule
 
 
 def list_utc_times(board):
@@ -101,15 +113,40 @@ def test_pinned_match_stays(schedule, drawn):
     assert list_utc_times(schedule.apply_new_job()) == ["09:00", "11:00", "11:50"]
 
 
-def test_rerun_starts_now_and_leaves_a_live_match_on_its_court(schedule, drawn, time_machine):
-    schedule.save_settings(courtNames=["Court 1"])
-    schedule.apply_new_job()
-    schedule.publish_draft()
-    time_machine.move_to(build_datetime("12:00"), tick=False)
+def test_rerun_starts_now_and_leaves_a_live_match_on_its_court(published_schedule, drawn, time_machine):
     drawn.start_match(drawn.get_match(1, 1))
     time_machine.move_to(build_datetime("12:10"), tick=False)
 
-    assert list_utc_times(schedule.apply_new_job()) == ["09:00", "12:30", "13:30"]
+    assert list_utc_times(published_schedule.apply_new_job()) == ["09:00", "12:30", "13:30"]
+
+
+def test_rerun_leaves_a_called_match_on_its_court(published_schedule, drawn, time_machine):
+    published_schedule.call_match(drawn.get_match(1, 1))
+    time_machine.move_to(build_datetime("12:10"), tick=False)
+
+    assert list_utc_times(published_schedule.apply_new_job()) == ["09:00", "12:30", "13:30"]
+
+
+def test_apply_skips_a_match_that_was_called_after_the_run(published_schedule, drawn):
+    job = published_schedule.run_job()
+    published_schedule.call_match(drawn.get_match(1, 1))
+
+    assert list_utc_times(published_schedule.send_job_request("POST", job, "/apply").json)[0] == "09:00"
+
+
+def test_publish_skips_a_match_that_was_called_after_the_apply(published_schedule, drawn):
+    published_schedule.apply_new_job()
+    published_schedule.call_match(drawn.get_match(1, 1))
+
+    assert list_utc_times(published_schedule.publish_draft().json)[0] == "09:00"
+
+
+def test_called_match_cannot_be_moved_in_the_draft(published_schedule, drawn):
+    published_schedule.call_match(drawn.get_match(1, 1))
+
+    response = published_schedule.change_draft(build_change(drawn.get_match(1, 1), "15:00"))
+
+    assert (response.status_code, response.json["code"]) == (409, "match_called")
 
 
 def test_rest_is_elapsed_time_on_the_day_of_a_clock_change(client):
@@ -141,6 +178,29 @@ def test_new_settings_delete_the_preview(schedule):
 
 def test_queued_job_cannot_be_applied(schedule, queued_job):
     assert schedule.send_job_request("POST", queued_job, "/apply").json["code"] == "schedule_not_ready"
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected_status"), [(30, "queued"), (61, "failed")])
+def test_job_without_a_worker_times_out(schedule, queued_job, time_machine, elapsed_seconds, expected_status):
+    time_machine.move_to(get_current_time() + timedelta(seconds=elapsed_seconds))
+
+    assert schedule.send_job_request("GET", queued_job).json["status"] == expected_status
+
+
+def test_progress_report_resets_the_timeout(schedule, queued_job, time_machine):
+    time_machine.move_to(get_current_time() + timedelta(seconds=40))
+    update_job(queued_job["id"], status=ScheduleJobStatus.RUNNING)
+    time_machine.shift(timedelta(seconds=40))
+
+    assert schedule.send_job_request("GET", queued_job).json["status"] == "running"
+
+
+def test_queued_job_does_not_block_the_next_job(schedule, queued_job):
+    next_job = schedule.run_job()
+
+    run_schedule_job(next_job["id"])
+
+    assert schedule.send_job_request("GET", next_job).json["status"] == "ready"
 
 
 def test_job_that_raises_is_marked_as_failed(schedule, queued_job, monkeypatch):
