@@ -13,13 +13,17 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before any navigation, reload or closing of the tab while `isDirty`. A page can have only one. */
-export function useDiscardWarning(isDirty: boolean): void {
-  const blocker = useBlocker(isDirty);
-
+/** Asks before a reload or closing of the tab while `isDirty`. */
+export function useUnloadWarning(isDirty: boolean): void {
   useBeforeUnload((event) => {
     if (isDirty) event.preventDefault();
   });
+}
+
+/** Asks before any navigation, reload or closing of the tab while `isDirty`. A page can have only one. */
+export function useDiscardWarning(isDirty: boolean): void {
+  const blocker = useBlocker(isDirty);
+  useUnloadWarning(isDirty);
 
   useEffect(() => {
     if (blocker.state !== 'blocked') return;

@@ -3,7 +3,6 @@ import { keepPreviousData } from '@tanstack/react-query';
 
 import { AWAIT_REFETCH, INLINE_ERROR } from './mutationOptions';
 
-const SUGGESTION_LIMIT = 8;
 const MIN_SEARCH_LENGTH = 2;
 
 export type EntryQuery = NonNullable<paths['/organiser/events/{eventId}/entries']['get']['parameters']['query']>;
@@ -25,7 +24,7 @@ export function useEntrantSearchQuery(eventId: string, query: string) {
   return api.useQuery(
     'get',
     '/organiser/events/{eventId}/entrants',
-    { params: { path: { eventId }, query: { query, limit: SUGGESTION_LIMIT } } },
+    { params: { path: { eventId }, query: { query } } },
     { enabled: query.length >= MIN_SEARCH_LENGTH },
   );
 }

@@ -15,6 +15,7 @@ h1 {
   font-size: 1.25rem;
   font-weight: 700;
   line-height: 1.3;
+  overflow-wrap: anywhere;
 }
 
 .mantine-Chip-label {
@@ -35,10 +36,22 @@ h1 {
   --input-bd: var(--color-borderStrong);
 }
 
+.mantine-Overlay-root {
+  background: var(--color-scrim);
+}
+
+.mantine-ActionIcon-root[data-variant='subtle']:disabled:not([data-loading]) {
+  background: transparent;
+  opacity: 0.6;
+}
+
 /* A thumb needs 44 pixels, and iOS zooms in on an input whose text is under 16. */
 @media (pointer: coarse) {
   .mantine-Button-root,
   .mantine-ActionIcon-root,
+  .mantine-Menu-item,
+  .mantine-Modal-close,
+  .mantine-Drawer-close,
   .mantine-Input-input {
     min-width: 44px;
     min-height: 44px;

@@ -64,6 +64,8 @@ function buildSchemeVariables(colors: Colors): Record<string, string> {
     '--mantine-color-dimmed': colors.textMuted,
     '--mantine-color-placeholder': colors.textMuted,
     '--mantine-color-error': colors.danger,
+    '--mantine-color-disabled': colors.surfaceMuted,
+    '--mantine-color-disabled-color': colors.borderStrong,
     '--mantine-color-anchor': colors.primary,
     '--mantine-color-default': colors.surface,
     '--mantine-color-default-hover': colors.surfaceMuted,

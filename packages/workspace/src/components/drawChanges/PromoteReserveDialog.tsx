@@ -11,8 +11,8 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { formatSlotName, getSlotKey, getSlotReference, listSlots, type LocatedSlot } from '@/components/draws/slots';
+import { AddEntryDialog } from '@/components/entries/AddEntryDialog';
 import { FormDialog, Icon, QueryState, RowListSkeleton } from '@/components/ui';
-import { AddEntryDialog } from '@/pages/entries/forms/AddEntryDialog';
 import { usePromoteReserveMutation, usePromotionPreviewQuery, useReservesQuery } from '@/queries/drawChanges';
 import { useManagedDrawsQuery } from '@/queries/draws';
 

@@ -7,8 +7,10 @@ import type { Ref } from 'react';
 import { Icon, RowText } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useEntrantSearchQuery, usePlayerSearchQuery } from '@/queries/entries';
+import { matchesSearchQuery } from '@/utils/search';
 
 const SEARCH_DELAY_MS = 200;
+const MAX_SUGGESTION_COUNT = 20;
 
 /** `playerId` is null for a name that was typed rather than chosen. */
 export interface PlayerChoice {
@@ -69,7 +71,7 @@ function usePlayerSuggestions(searchText: string) {
   const players = usePlayerSearchQuery(searchText).data?.items ?? [];
   const otherAccounts = players.filter(({ id, userId }) => userId && !entrants.some(({ player }) => player.id === id));
 
-  return [
+  const suggestions = [
     ...entrants.map(({ player, formData, hasAccount }) => ({
       ...player,
       detail: joinDetails(
@@ -84,4 +86,6 @@ function usePlayerSuggestions(searchText: string) {
       detail: joinDetails('Has the app', player.clubName, 'gets an invite'),
     })),
   ];
+  // The server's search also matches clubs.
+  return suggestions.filter(({ name }) => matchesSearchQuery(name, searchText)).slice(0, MAX_SUGGESTION_COUNT);
 }

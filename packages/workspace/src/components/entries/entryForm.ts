@@ -8,8 +8,8 @@ import {
   type ManagedEntryResponse,
 } from '@featherline/shared';
 
-import { listOpenInvites } from '@/components/entries/entryLabels';
-import type { PlayerChoice } from '@/components/entries/PlayerPicker';
+import { listOpenInvites } from './entryLabels';
+import type { PlayerChoice } from './PlayerPicker';
 
 /** A team can have more. */
 export const MIN_PLAYER_COUNTS: Record<Discipline, number> = { MS: 1, WS: 1, MD: 2, WD: 2, XD: 2, '3v3': 3, team: 3 };

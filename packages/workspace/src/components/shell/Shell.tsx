@@ -1,10 +1,11 @@
-import { ActionIcon, AppShell, Burger, Group, Stack, Text, Tooltip } from '@mantine/core';
+import { AppShell, Burger, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiLogout } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { Link, NavLink } from 'react-router';
+import { Link, NavLink, ScrollRestoration } from 'react-router';
 
-import { Icon, Logo } from '@/components/ui';
+import { Icon, IconButton, Logo } from '@/components/ui';
+import { useIsPhone } from '@/hooks/useIsPhone';
 import type { NavigationPage } from '@/pageDefinitions';
 import { useProfileQuery, useSignOutMutation } from '@/queries/account';
 
@@ -18,6 +19,7 @@ interface ShellProps {
 /** The sidebar on a laptop, and a header with a menu at phone width. */
 export function Shell({ links, children }: ShellProps) {
   const [isMenuOpen, menu] = useDisclosure();
+  const isPhone = useIsPhone();
 
   return (
     <AppShell
@@ -31,7 +33,7 @@ export function Shell({ links, children }: ShellProps) {
         </Group>
       </AppShell.Header>
 
-      <AppShell.Navbar className={classes.navbar}>
+      <AppShell.Navbar className={classes.navbar} inert={isPhone && !isMenuOpen}>
         <Link to="/" className={classes.logo}>
           <Logo />
         </Link>
@@ -47,6 +49,7 @@ export function Shell({ links, children }: ShellProps) {
       </AppShell.Navbar>
 
       <AppShell.Main>{children}</AppShell.Main>
+      <ScrollRestoration />
     </AppShell>
   );
 }
@@ -60,17 +63,7 @@ function AccountRow() {
       <Text size="sm" fw={600} truncate>
         {profile?.displayName}
       </Text>
-      <Tooltip label="Sign out">
-        <ActionIcon
-          aria-label="Sign out"
-          variant="subtle"
-          size="lg"
-          loading={signOut.isPending}
-          onClick={() => signOut.mutate({})}
-        >
-          <Icon path={mdiLogout} size={20} />
-        </ActionIcon>
-      </Tooltip>
+      <IconButton label="Sign out" icon={mdiLogout} loading={signOut.isPending} onClick={() => signOut.mutate({})} />
     </Group>
   );
 }

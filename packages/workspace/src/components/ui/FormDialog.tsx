@@ -2,7 +2,7 @@ import { Button, Group, type ModalProps, Stack } from '@mantine/core';
 import type { ReactNode, SyntheticEvent } from 'react';
 import { type FieldValues, type SubmitHandler, type UseFormReturn, useFormState } from 'react-hook-form';
 
-import { confirmDiscard } from '@/hooks/useDiscardWarning';
+import { confirmDiscard, useUnloadWarning } from '@/hooks/useDiscardWarning';
 
 import { Banner } from './Banner';
 import { Dialog } from './Dialog';
@@ -32,6 +32,7 @@ export function FormDialog<Values extends FieldValues>({
   children,
 }: FormDialogProps<Values>) {
   const { isDirty, errors } = useFormState({ control: form.control });
+  useUnloadWarning(isDirty);
 
   async function requestClose() {
     if (!isDirty || (await confirmDiscard())) onClose();

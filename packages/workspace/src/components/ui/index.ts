@@ -1,3 +1,4 @@
+export * from './ActionBar';
 export * from './ActionMenu';
 export * from './Banner';
 export * from './ChipSelect';

@@ -37,7 +37,7 @@ export function CategoryRow({ category, onEdit, onMoveUp, onMoveDown }: Category
   return (
     <Group role="group" aria-label={name} gap={4}>
       <Group flex="1 1 22rem" gap={6}>
-        <Group w={{ base: '100%', sm: 120 }}>
+        <Group w={{ base: '100%', sm: 96 }}>
           <CategoryTag name={name} discipline={discipline} />
         </Group>
         <RowText

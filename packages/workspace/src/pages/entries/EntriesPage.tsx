@@ -4,6 +4,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { mdiAccountMultipleOutline, mdiMagnify, mdiPlus, mdiShapeOutline, mdiTrayArrowUp } from '@mdi/js';
 import { Link, useSearchParams } from 'react-router';
 
+import { AddEntryDialog } from '@/components/entries/AddEntryDialog';
 import { ExportMenu } from '@/components/events/ExportMenu';
 import { EmptyState, Icon, Page, QueryState, RowListSkeleton } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
@@ -12,7 +13,6 @@ import { useSearchParameter, useUpdateSearchParameters } from '@/hooks/useSearch
 import { EntryDrawer } from './detail/EntryDrawer';
 import { EntryFilterBar } from './EntryFilterBar';
 import { CLEARED_FILTERS, parseEntryFilters } from './entryFilters';
-import { AddEntryDialog } from './forms/AddEntryDialog';
 import { EntryList } from './table/EntryList';
 import { EntryListFooter } from './table/EntryListFooter';
 import { useEntryPage } from './useEntryPage';

@@ -42,7 +42,7 @@ export function RowPreviewItem({
         {category && <CategoryTag name={category.name} discipline={category.discipline} />}
         <Tag {...outcome} />
       </Group>
-      {row.message && (
+      {row.message && row.outcome !== 'question' && (
         <Text fz={13} fw={500} c={getColor(tones[outcome.tone].foreground)}>
           {row.message}
         </Text>

@@ -3,6 +3,7 @@ import { Pagination, SimpleGrid, Stack } from '@mantine/core';
 import { useState } from 'react';
 
 import { Banner, ChipSelect, RowList, StatCard } from '@/components/ui';
+import { usePagedItems } from '@/hooks/usePagedItems';
 import { buildOptions } from '@/utils/forms';
 
 import type { ImportOptionsProps } from './importOptions';
@@ -11,20 +12,21 @@ import { ROW_OUTCOMES, RowPreviewItem } from './RowPreviewItem';
 const PAGE_SIZE = 25;
 
 export function RowPreviews({ report, ...optionsProps }: ImportOptionsProps & { report: EntryImportReport }) {
-  const [view, setView] = useState<{ outcome: RowOutcome | null; pageNumber: number }>({
-    outcome: null,
-    pageNumber: 1,
-  });
+  const [selectedOutcome, setSelectedOutcome] = useState<RowOutcome | null>(null);
   const { outcomeCounts, sheets } = report;
 
   const outcomeOptions = buildOptions(ROW_OUTCOMES)
     .filter(({ value }) => outcomeCounts[value])
     .map(({ value, label }) => ({ value, label: `${label} · ${outcomeCounts[value]}` }));
-  // A correction can leave the chosen outcome or page without rows.
-  const outcome = view.outcome && outcomeCounts[view.outcome] ? view.outcome : null;
+  // A correction can leave the chosen outcome without rows.
+  const outcome = selectedOutcome && outcomeCounts[selectedOutcome] ? selectedOutcome : null;
   const rows = report.rows.filter((row) => !outcome || row.outcome === outcome);
-  const pageCount = Math.ceil(rows.length / PAGE_SIZE);
-  const pageNumber = Math.min(view.pageNumber, pageCount);
+  const { pageItems, pagination } = usePagedItems(rows, PAGE_SIZE);
+
+  function selectOutcome(value: RowOutcome | null) {
+    setSelectedOutcome(value);
+    pagination.onChange(1);
+  }
 
   return (
     <Stack gap="sm">
@@ -35,10 +37,10 @@ export function RowPreviews({ report, ...optionsProps }: ImportOptionsProps & { 
             label="Filter rows"
             options={[{ value: null, label: 'All rows' }, ...outcomeOptions]}
             value={outcome}
-            onChange={(value) => setView({ outcome: value, pageNumber: 1 })}
+            onChange={selectOutcome}
           />
           <RowList>
-            {rows.slice((pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE).map((row) => (
+            {pageItems.map((row) => (
               <RowPreviewItem
                 key={`${row.sheetIndex}:${row.rowNumber}:${row.categoryLabel}`}
                 row={row}
@@ -49,13 +51,7 @@ export function RowPreviews({ report, ...optionsProps }: ImportOptionsProps & { 
               />
             ))}
           </RowList>
-          <Pagination
-            total={pageCount}
-            value={pageNumber}
-            hideWithOnePage
-            withControls={false}
-            onChange={(value) => setView({ outcome, pageNumber: value })}
-          />
+          <Pagination {...pagination} />
         </>
       )}
     </Stack>

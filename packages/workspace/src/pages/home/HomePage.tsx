@@ -1,4 +1,4 @@
-import { Button, Stack } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiPlus } from '@mdi/js';
 
@@ -21,14 +21,13 @@ export function HomePage() {
 
   return (
     <Page title="Tournaments" caption="Organiser workspace" actions={createButton}>
-      <Stack maw={960}>
-        <PagedList
-          query={eventsQuery}
-          errorTitle="Couldn’t load your tournaments"
-          emptyState={<WelcomeCard onCreate={dialog.open} />}
-          renderItem={(event) => <EventRow key={event.id} event={event} />}
-        />
-      </Stack>
+      <PagedList
+        query={eventsQuery}
+        errorTitle="Couldn’t load your tournaments"
+        emptyState={<WelcomeCard onCreate={dialog.open} />}
+        renderItem={(event) => <EventRow key={event.id} event={event} />}
+      />
+
       {isDialogOpen && <NewEventDialog onClose={dialog.close} />}
     </Page>
   );

@@ -30,7 +30,7 @@ function CategoryProgressRow({ category }: { category: CategoryOverview }) {
     <Link to={`../entries?category=${category.id}`}>
       <Group gap={8}>
         <Group flex="3 1 18rem" gap={8}>
-          <Group miw={52}>
+          <Group miw={{ sm: 84 }}>
             <CategoryTag name={category.name} discipline={category.discipline} />
           </Group>
           <Text fz={13} c="dimmed">

@@ -17,7 +17,7 @@ export function AuditLogTab() {
   const [categoryId, setCategoryId] = useState('');
 
   return (
-    <Stack maw={960}>
+    <Stack>
       <Group gap={8} grow maw={440}>
         <NativeSelect
           aria-label="Kind of change"

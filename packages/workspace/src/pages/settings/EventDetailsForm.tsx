@@ -1,11 +1,11 @@
 import type { ManagedEventResponse } from '@featherline/shared';
-import { Button, Card, Checkbox, Group, Stack, Textarea, TextInput } from '@mantine/core';
+import { Button, Card, Checkbox, Stack, Textarea, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { EventFields } from '@/components/events/EventFields';
 import { buildEventFormValues, buildEventRequest, type EventFormValues } from '@/components/events/eventForm';
-import { Banner, Section, Tag } from '@/components/ui';
+import { ActionBar, Banner, Section } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useUpdateEventMutation } from '@/queries/events';
@@ -73,14 +73,11 @@ export function EventDetailsForm() {
       </Section>
       <Banner tone="danger" message={errors.root?.message} />
       {isDirty && (
-        <Card pos="sticky" bottom={16} padding="sm" shadow="md">
-          <Group justify="space-between">
-            <Tag label="Unsaved changes" tone="warning" />
-            <Button type="submit" loading={updateEvent.isPending}>
-              Save changes
-            </Button>
-          </Group>
-        </Card>
+        <ActionBar label="Unsaved changes">
+          <Button type="submit" loading={updateEvent.isPending}>
+            Save changes
+          </Button>
+        </ActionBar>
       )}
     </Stack>
   );

@@ -14,7 +14,12 @@ export function SignInCard({ title, message, onSubmit, children }: SignInCardPro
   return (
     <Center component="main" mih="90dvh" p="md">
       <Stack w="100%" maw={400} gap="lg" align="center">
-        <Logo />
+        <Stack gap={0} align="center">
+          <Logo />
+          <Text size="sm" fw={500} c="dimmed">
+            Organiser workspace
+          </Text>
+        </Stack>
         <Card component="form" noValidate w="100%" padding="xl" onSubmit={onSubmit}>
           <Stack>
             <Stack gap={6}>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton, RowText } from '@/components/ui';
 
-import { EditEntrantDialog } from '../forms/EditEntrantDialog';
+import { EditEntrantDialog } from './EditEntrantDialog';
 
 export function MemberCard({ entryId, member }: { entryId: string; member: ManagedMemberResponse }) {
   const [isDialogOpen, dialog] = useDisclosure();

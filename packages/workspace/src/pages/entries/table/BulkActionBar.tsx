@@ -1,8 +1,7 @@
 import type { ManagedEntryResponse } from '@featherline/shared';
-import { Card, Group, Text } from '@mantine/core';
 import { mdiCashCheck, mdiCashRemove, mdiClose } from '@mdi/js';
 
-import { ActionMenu } from '@/components/ui';
+import { ActionBar, ActionMenu } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useMarkEntriesPaidMutation } from '@/queries/entries';
 
@@ -28,22 +27,9 @@ export function BulkActionBar({ entries, onClear }: { entries: ManagedEntryRespo
   ];
 
   return (
-    <Card
-      role="group"
-      aria-label="Selected entries"
-      pos="sticky"
-      bottom={16}
-      padding="sm"
-      shadow="md"
-      style={{ zIndex: 2 }}
-    >
-      <Group gap={8}>
-        <Text size="sm" fw={700} mr="auto">
-          {entries.length} selected
-        </Text>
-        <ActionMenu label="More actions" actions={actions} />
-        <ReviewButtons entries={entries} onReviewed={onClear} />
-      </Group>
-    </Card>
+    <ActionBar label={`${entries.length} selected`}>
+      <ActionMenu label="More actions" actions={actions} />
+      <ReviewButtons entries={entries} onReviewed={onClear} />
+    </ActionBar>
   );
 }

@@ -4,6 +4,7 @@ import { Link, useSearchParams } from 'react-router';
 
 import { formatEntryName, isEntryActive } from '@/components/entries/entryLabels';
 import { Tag } from '@/components/ui';
+import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useSetPaidMarkMutation } from '@/queries/entries';
 
 import classes from './EntryList.module.css';
@@ -35,9 +36,13 @@ export function EntryLink({ entry }: EntryProps) {
 }
 
 export function EntryStatusTags({ entry }: EntryProps) {
+  const category = useManagedEvent().categories.find(({ id }) => id === entry.categoryId);
+  const isReserve = entry.status === 'approved' && category?.hasPublishedDraw && !entry.isInPublishedDraw;
+
   return (
     <span className={classes.tags}>
       <Tag {...ENTRY_STATUSES[entry.status]} />
+      {isReserve && <Tag label="Reserve" />}
       {entry.hasGenderMismatch && isEntryActive(entry) && <Tag label="Gender mismatch" tone="warning" />}
     </span>
   );

@@ -4,18 +4,19 @@ import { useDidUpdate } from '@mantine/hooks';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { EntryFields } from '@/components/entries/EntryFields';
+import { Banner, FormDialog } from '@/components/ui';
+import { useManagedEvent } from '@/hooks/useManagedEvent';
+import { useAddEntryMutation } from '@/queries/entries';
+import { buildSubmitCallbacks } from '@/utils/forms';
+
+import { EntryFields } from './EntryFields';
 import {
   buildBlankEntryValues,
   buildEntryRequest,
   type EntryFormValues,
   isNamesakeError,
   resizePlayers,
-} from '@/components/entries/entryForm';
-import { Banner, FormDialog } from '@/components/ui';
-import { useManagedEvent } from '@/hooks/useManagedEvent';
-import { useAddEntryMutation } from '@/queries/entries';
-import { buildSubmitCallbacks } from '@/utils/forms';
+} from './entryForm';
 
 interface AddEntryDialogProps {
   initialCategory: CategoryResponse;
