@@ -3,6 +3,7 @@ import {
   mdiBadminton,
   mdiCogOutline,
   mdiEarth,
+  mdiScoreboardOutline,
   mdiShapeOutline,
   mdiTournament,
   mdiTrophyOutline,
@@ -81,6 +82,13 @@ export const EVENT_PAGES: (NavigationPage & { allowsScorers?: boolean })[] = [
     load: async () => (await import('./pages/matches/MatchesPage')).MatchesPage,
   },
   {
+    path: 'match-desk',
+    label: 'Match desk',
+    icon: mdiScoreboardOutline,
+    allowsScorers: true,
+    load: async () => (await import('./pages/matchDesk/MatchDeskPage')).MatchDeskPage,
+  },
+  {
     path: 'settings',
     label: 'Settings',
     icon: mdiCogOutline,
@@ -89,6 +97,13 @@ export const EVENT_PAGES: (NavigationPage & { allowsScorers?: boolean })[] = [
 ];
 
 /** Pages that need sign-in and have no sidebar. */
-export const FULL_SCREEN_PAGES: PageDefinition[] = [];
+export const FULL_SCREEN_PAGES: PageDefinition[] = [
+  { path: 'umpire/:matchId', load: async () => (await import('./pages/umpirePad/UmpirePadPage')).UmpirePadPage },
+];
 
-export const PUBLIC_PAGES: PageDefinition[] = [];
+export const PUBLIC_PAGES: PageDefinition[] = [
+  {
+    path: 'display/:eventId',
+    load: async () => (await import('./pages/venueDisplay/VenueDisplayPage')).VenueDisplayPage,
+  },
+];

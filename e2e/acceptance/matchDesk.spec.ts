@@ -1,0 +1,96 @@
+import { WORKSPACE_URL } from '../support/addresses';
+import { expect, test } from '../support/fixtures';
+import { createDrawnEvent, openMatchDesk, saveResult, updateScheduleSettings } from '../support/matchDay';
+import { createUser, storeSession } from '../support/users';
+import { createBusyHall, HALL_SCREEN } from '../support/venueDisplay';
+
+const ENTRY_NAMES = ['Ann Lowe', 'Bea Marr', 'Cleo Nash'];
+const WON_GAME = { a: 21, b: 15 };
+
+test('a scorer lands on the match desk', async ({ page }) => {
+  const { event, organiser } = await createDrawnEvent(ENTRY_NAMES);
+  const scorer = await createUser('Sam Reed');
+  await organiser.api.post(`/organiser/events/${event.id}/staff`, { email: scorer.email, role: 'scorer' });
+  await storeSession(page, scorer);
+
+  await page.goto(`${WORKSPACE_URL}/events/${event.id}`);
+
+  await expect(page.getByRole('button', { name: 'Call to Court 1' })).toBeVisible();
+});
+
+test('the venue display follows a call, a start and a result at the desk', async ({ page, openSecondPage }) => {
+  const tournament = await createDrawnEvent(ENTRY_NAMES);
+  const [match] = tournament.matches;
+  const displayPage = await openSecondPage({ viewport: HALL_SCREEN });
+  await displayPage.goto(`${WORKSPACE_URL}/display/${tournament.event.id}`);
+  const displayedCourt = displayPage.getByRole('region', { name: 'Court 1' });
+  await expect(displayedCourt).toContainText('Free');
+  const { court } = await openMatchDesk(page, tournament);
+
+  await court.getByRole('button', { name: 'Call to Court 1' }).click();
+  await expect(displayedCourt).toContainText('Go to court now');
+  await expect(displayedCourt).toContainText(match.sideA[0].name);
+
+  await court.getByRole('button', { name: 'Start' }).click();
+  await expect(displayedCourt).toContainText('LIVE');
+
+  await court.getByRole('button', { name: 'Result' }).click();
+  await expect(page.getByRole('dialog').getByRole('textbox').first()).toBeFocused();
+  await page.keyboard.type('21152118\n');
+  await expect(displayedCourt).toContainText('Free');
+  expect((await tournament.organiser.api.get(`/matches/${match.id}`)).games).toEqual([WON_GAME, { a: 21, b: 18 }]);
+});
+
+test('a called player’s other matches wait until the call is undone', async ({ page }) => {
+  const { court, queue } = await openMatchDesk(page, await createDrawnEvent(ENTRY_NAMES, { format: 'groups' }));
+
+  await court.getByRole('button', { name: 'Call to Court 1' }).click();
+  await queue.getByRole('radio', { name: 'Waiting for players · 2' }).check();
+  await expect(queue.getByText('has been called to Court 1')).toHaveCount(2);
+
+  await court.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('menuitem', { name: 'Undo call' }).click();
+  await expect(queue.getByText('Ready · 3')).toBeVisible();
+});
+
+test('calling a resting player needs a confirmation', async ({ page }) => {
+  const tournament = await createDrawnEvent(ENTRY_NAMES);
+  const [semiFinal] = tournament.matches;
+  await updateScheduleSettings(tournament, { restMinutes: 30 });
+  await saveResult(tournament, semiFinal.id, { status: 'finished', games: [WON_GAME, WON_GAME] });
+  const { court, queue } = await openMatchDesk(page, tournament);
+
+  await queue.getByRole('radio', { name: 'Waiting for players · 1' }).check();
+  await expect(queue).toContainText(`${semiFinal.sideA[0].name} is resting until`);
+  await queue.getByRole('button', { name: 'Call' }).click();
+  await page.getByRole('menuitem', { name: 'Court 1' }).click();
+  await page.getByRole('button', { name: 'Call anyway' }).click();
+
+  await expect(court).toContainText('Called');
+});
+
+test('the desk opens the pad and shows its score', async ({ page }) => {
+  const { court } = await openMatchDesk(page, await createDrawnEvent(ENTRY_NAMES.slice(0, 2)));
+  await court.getByRole('button', { name: 'Call to Court 1' }).click();
+
+  await court.getByRole('button', { name: 'Umpire pad' }).click();
+  await page.getByRole('link', { name: 'Open on this device' }).click();
+  await page.getByRole('button', { name: 'Start match' }).click();
+  await page.getByRole('button', { name: 'Point to Ann Lowe' }).click();
+  await page.getByRole('link', { name: 'Match desk' }).click();
+
+  await expect(court).toContainText('Ann Lowe1');
+});
+
+test('the venue display fits 24 busy courts on a hall screen', async ({ page }) => {
+  const { event } = await createBusyHall(24);
+  await page.setViewportSize(HALL_SCREEN);
+
+  await page.goto(`${WORKSPACE_URL}/display/${event.id}`);
+
+  await expect(page.getByRole('region', { name: 'Court 24' })).toBeInViewport({ ratio: 1 });
+  const overflowCount = await page
+    .locator('html, section')
+    .evaluateAll((elements) => elements.filter((element) => element.scrollHeight > element.clientHeight).length);
+  expect(overflowCount).toBe(0);
+});

@@ -1,0 +1,92 @@
+import { test } from '../../support/fixtures';
+import { blockOrganiserApi, createDrawnEvent, openUmpirePad, saveResult, startUmpiring } from '../../support/matchDay';
+import { VIEWPORTS } from '../../support/viewports';
+
+const LANDSCAPE_PHONE = { width: 844, height: 340 };
+const DOUBLES_ENTRIES = ['Ann Lowe / Omar Holt', 'Bea Marr / Luca Quinn'];
+const DOUBLES_CATEGORY = { name: 'XD A', discipline: 'XD', scoring: { gameTarget: 15, pointCap: 21, bestOf: 3 } };
+
+const createDoublesEvent = () => createDrawnEvent(DOUBLES_ENTRIES, DOUBLES_CATEGORY);
+
+// The pad is made for a phone, so the laptop's variant shows it on a phone in landscape.
+test.beforeEach(async ({ page, viewport }) => {
+  if (viewport.width === VIEWPORTS.laptop.width) await page.setViewportSize(LANDSCAPE_PHONE);
+});
+
+test('umpire pad through a match', async ({ page, context, captureScreen }) => {
+  const pad = await openUmpirePad(page, await createDoublesEvent());
+  await captureScreen('pad-toss');
+
+  await pad.clickButton('Start match');
+  await pad.scoreRallies('ABABBAABAAA');
+  await captureScreen('pad-scoring');
+
+  await pad.scoreRallies('A');
+  await captureScreen('pad-interval');
+
+  await pad.clickButton('Resume play');
+  await context.setOffline(true);
+  await pad.scoreRallies('A'.repeat(6));
+  await captureScreen('pad-game-point-offline');
+
+  await context.setOffline(false);
+  await pad.scoreRallies('A');
+  await captureScreen('pad-between-games');
+
+  await pad.clickButton('Start game 2');
+  await pad.scoreRallies(`BB${'A'.repeat(8)}`);
+  await pad.clickButton('Resume play');
+  await pad.scoreRallies('A'.repeat(7));
+  await captureScreen('pad-finished');
+});
+
+test('umpire pad after a change at the desk', async ({ page, captureScreen }) => {
+  const tournament = await createDoublesEvent();
+  const pad = await startUmpiring(page, tournament, 'AB');
+  await blockOrganiserApi(page);
+  await pad.scoreRallies('AAA');
+  await saveResult(tournament, pad.match.id, { status: 'live', games: [{ a: 3, b: 2 }] });
+  await page.unrouteAll();
+  await page.getByText('Which score is right?').waitFor();
+  await captureScreen('pad-conflict');
+
+  await pad.clickButton('Use the saved score');
+  await pad.clickButton('Discard');
+  await captureScreen('pad-continue');
+
+  await pad.selectMenuItem('Retirement or walkover');
+  await page.getByRole('dialog').getByRole('radio').first().click();
+  await captureScreen('pad-retirement');
+
+  await pad.clickButton('End the match');
+  await captureScreen('pad-retired');
+});
+
+test('umpire pad on a second device, in 3v3', async ({ page, openSecondPage, captureScreen }) => {
+  const entryNames = [
+    'Ann Lowe / Omar Holt / Alexandria Featherstonehaugh-Cholmondley',
+    'Bea Marr / Luca Quinn / Jo Tan',
+  ];
+  const tournament = await createDrawnEvent(entryNames, { name: 'Triples', discipline: '3v3' });
+  await startUmpiring(await openSecondPage(), tournament, 'ABA');
+  const pad = await openUmpirePad(page, tournament);
+  await captureScreen('pad-takeover');
+
+  await pad.clickButton('Take over scoring');
+  await captureScreen('pad-3v3');
+});
+
+test('umpire pad loading, error and unknown players', async ({ page, captureScreen }) => {
+  const { organiser, matches } = await createDrawnEvent(['Ann Lowe', 'Bea Marr', 'Cleo Nash']);
+  await page.route('**/umpire-pad', () => undefined);
+  await openUmpirePad(page, { organiser, matches: matches.slice(-1) });
+  await captureScreen('pad-loading', { isLoading: true });
+
+  await blockOrganiserApi(page);
+  await page.reload();
+  await captureScreen('pad-error');
+
+  await page.unrouteAll();
+  await page.reload();
+  await captureScreen('pad-unknown-players');
+});

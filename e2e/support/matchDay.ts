@@ -1,0 +1,75 @@
+import { expect, type Page } from '@playwright/test';
+
+import { WORKSPACE_URL } from './addresses';
+import { addEntries, createOpenEvent, publishDraws } from './events';
+import { storeSession } from './users';
+
+/** Creates an event in play with one drawn category, and returns it with the category's `matches`. */
+export async function createDrawnEvent(entryNames: string[], category = {}) {
+  const tournament = await createOpenEvent({ category });
+  await addEntries(tournament, entryNames);
+  const draws = await publishDraws(tournament);
+  return { ...tournament, matches: draws.flatMap((draw) => draw.matches) };
+}
+
+export async function updateScheduleSettings({ organiser, event }, changes: object) {
+  const path = `/organiser/events/${event.id}/schedule/settings`;
+  const { courtNames, restMinutes } = await organiser.api.get(path);
+  const days = [{ date: event.startDate, startTime: '00:00', endTime: '00:00' }];
+  await organiser.api.put(path, { courtNames, restMinutes, days, ...changes });
+}
+
+/** Writes a result or a running score as the match desk would. */
+export async function saveResult({ organiser }, matchId: string, result: object) {
+  const { version } = await organiser.api.get(`/matches/${matchId}`);
+  await organiser.api.put(`/organiser/matches/${matchId}/result`, { version, ...result });
+}
+
+/** Opens the match desk as the event's organiser, and returns the first court's card and the queue. */
+export async function openMatchDesk(page: Page, { event, organiser }) {
+  await storeSession(page, organiser);
+  await page.goto(`${WORKSPACE_URL}/events/${event.id}/match-desk`);
+  return { court: page.getByRole('article', { name: 'Court 1' }), queue: page.getByRole('region', { name: 'Queue' }) };
+}
+
+/** Opens the umpire pad of the event's first match as its organiser, and returns the pad's page object. */
+export async function openUmpirePad(page: Page, { organiser, matches: [match] }) {
+  await storeSession(page, organiser);
+  await page.goto(`${WORKSPACE_URL}/umpire/${match.id}`);
+
+  const clickButton = (name: string) => page.getByRole('button', { name }).click();
+  const getPointButton = (side: string) =>
+    page.getByRole('button', { name: `Point to ${match[`side${side}`][0].name}` });
+
+  return {
+    match,
+    score: page.getByRole('status', { name: 'Score, server first' }),
+    clickButton,
+    getPointButton,
+    waitUntilSent: () => expect(page.getByText('Score sent')).toBeVisible(),
+
+    /** `rallyWinners` has one letter for each rally, such as "AAB". */
+    async scoreRallies(rallyWinners: string) {
+      for (const side of rallyWinners) await getPointButton(side).click();
+    },
+
+    async selectMenuItem(name: string) {
+      await clickButton('More actions');
+      await page.getByRole('menuitem', { name }).click();
+    },
+  };
+}
+
+/** Opens the pad, starts the match with side A serving, and sends the rallies of `rallyWinners`. */
+export async function startUmpiring(page: Page, tournament, rallyWinners = '') {
+  const pad = await openUmpirePad(page, tournament);
+  await pad.clickButton('Start match');
+  await pad.scoreRallies(rallyWinners);
+  await pad.waitUntilSent();
+  return pad;
+}
+
+/** Makes the organiser's API unreachable for `page`, while the workspace itself still loads. */
+export function blockOrganiserApi(page: Page) {
+  return page.route('**/organiser/**', (route) => route.abort());
+}

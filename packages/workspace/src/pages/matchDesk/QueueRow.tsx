@@ -1,0 +1,63 @@
+import { joinDetails, type WaitingMatch } from '@featherline/shared';
+import { Button, Group, Stack, Text } from '@mantine/core';
+import { mdiAccountGroupOutline, mdiBadminton, mdiBullhornOutline, mdiChevronDown, mdiTimerSand } from '@mdi/js';
+
+import { MatchSummary } from '@/components/matches/MatchSummary';
+import { ActionMenu, Icon } from '@/components/ui';
+import { getColor } from '@/theme/theme';
+
+import type { DeskMatchProps } from './deskControls';
+import { formatPairing, formatPlannedStart, formatUnavailability } from './deskLabels';
+import { useMatchActions } from './useMatchActions';
+
+const REASON_ICONS = { on_court: mdiBadminton, called: mdiBullhornOutline, resting: mdiTimerSand };
+
+export function QueueRow({ match, unavailablePlayers, isLineupMissing, controls }: WaitingMatch & DeskMatchProps) {
+  const { isPending, dialogActions, callToCourt } = useMatchActions({ match, controls });
+  const isCallable = !isLineupMissing && unavailablePlayers.every((player) => player.reason === 'resting');
+  const openTie = () => controls.openDialog('tie', match);
+
+  const callActions = controls.freeCourtNames.map((courtName) => ({
+    label: courtName === match.court ? `${courtName} (as scheduled)` : courtName,
+    icon: mdiBullhornOutline,
+    onClick: () => callToCourt(courtName),
+  }));
+  const callButton = (
+    <Button variant="light" size="xs" rightSection={<Icon path={mdiChevronDown} size={16} />} loading={isPending}>
+      Call
+    </Button>
+  );
+
+  return (
+    <Stack component="article" aria-label={formatPairing(match)} gap={6}>
+      <MatchSummary match={match} />
+      {unavailablePlayers.map((player) => (
+        <Group key={player.playerId} gap={10} pl={2} wrap="nowrap" c={getColor('warning')}>
+          <Icon path={REASON_ICONS[player.reason]} size={16} />
+          <Text fz={13} fw={500}>
+            {player.name} {formatUnavailability(player, match.timeZone)}
+          </Text>
+        </Group>
+      ))}
+
+      <Group gap={4} wrap="nowrap">
+        <Text size="xs" fw={500} c="dimmed" flex={1}>
+          {joinDetails(formatPlannedStart(match), match.court) || 'Not scheduled'}
+        </Text>
+        {isLineupMissing && (
+          <Button variant="light" size="xs" onClick={openTie}>
+            Line-up needed
+          </Button>
+        )}
+        {isCallable && callActions.length > 0 && <ActionMenu label="Call" target={callButton} actions={callActions} />}
+        <ActionMenu
+          label="More actions"
+          actions={[
+            ...dialogActions,
+            match.tieId !== null && { label: 'Team tie', icon: mdiAccountGroupOutline, onClick: openTie },
+          ]}
+        />
+      </Group>
+    </Stack>
+  );
+}

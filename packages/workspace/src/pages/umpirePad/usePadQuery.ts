@@ -1,0 +1,35 @@
+import { ApiError, useRoom } from '@featherline/shared';
+import { useEffect } from 'react';
+
+import { useUmpirePadQuery } from '@/queries/umpirePad';
+import { applySnapshot, hasUnsentChanges, isSavePending, type PadState } from '@/rules/padState';
+import { startPadSync } from '@/store/padSync';
+import { loadPadStore, storePad, useUmpirePadStore } from '@/store/umpirePads';
+
+/** While a save is pending, a higher `matchVersion` is usually the pad's own write, announced before its response. */
+function hasUnseenWrite(pad: PadState, matchVersion: number): boolean {
+  return !isSavePending(pad) && matchVersion > (pad.conflict?.rallyLog.version ?? pad.saved.version);
+}
+
+/** The stored pad, kept in step with the server, in the shape that `QueryState` takes. */
+export function usePadQuery(matchId: string) {
+  const pad = useUmpirePadStore((state) => state.pads[matchId]);
+  const { data: snapshot, error, isPaused, refetch } = useUmpirePadQuery(matchId);
+  useRoom(`match:${matchId}`);
+  useEffect(() => startPadSync(), []);
+
+  useEffect(() => {
+    if (!snapshot) return;
+    const { pads, deviceId } = loadPadStore();
+    storePad(applySnapshot(pads[matchId], snapshot, deviceId));
+  }, [matchId, snapshot]);
+
+  // `match:update` patches the snapshot's match but not its log.
+  const unseenVersion = pad && snapshot && hasUnseenWrite(pad, snapshot.match.version) ? snapshot.match.version : null;
+  useEffect(() => {
+    if (unseenVersion !== null) void refetch();
+  }, [unseenVersion, refetch]);
+
+  const isRefused = error instanceof ApiError && !error.isTransient;
+  return { data: pad && isRefused && !hasUnsentChanges(pad) ? undefined : pad, error, isPaused, refetch };
+}

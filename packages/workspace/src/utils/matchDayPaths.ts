@@ -1,0 +1,9 @@
+import type { MatchResponse } from '@featherline/shared';
+
+export function getMatchDeskPath({ eventId }: MatchResponse): string {
+  return `/events/${eventId}/match-desk`;
+}
+
+export function getUmpirePadPath({ id }: MatchResponse): string {
+  return `/umpire/${id}`;
+}
