@@ -18,7 +18,7 @@ function scaleText(page: Page, textScale: number) {
     for (const { element, fontSize } of sizedElements) {
       element.dataset.isScaled = 'true';
       Object.assign(element.style, {
-        fontSize: `${Math.min(fontSize * scale, Math.max(fontSize, 42))}px`,
+        fontSize: `${fontSize * (fontSize >= 20 ? Math.min(scale, 1.6) : scale)}px`,
         lineHeight: '1.3',
       });
     }
@@ -48,6 +48,9 @@ export const test = baseTest.extend({
 
   /** Saves `screenshots/<variant>/<name>.png`, once nothing is loading unless `isLoading` is set. */
   captureScreen: async ({ page, textScale }, provide, testInfo) => {
+    if (textScale !== 1) {
+      await page.addInitScript((scale) => localStorage.setItem('featherline.preview-font-scale', scale), textScale);
+    }
     await provide(async (name: string, { isLoading = false } = {}) => {
       await page.locator('#root > *, body > main').filter({ visible: true }).first().waitFor();
       await page.waitForTimeout(LAYOUT_SETTLE_MS);

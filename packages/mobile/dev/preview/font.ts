@@ -4,6 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { Asset } from 'expo-asset';
+import { Dimensions } from 'react-native';
 
 const FONTS_BY_WEIGHT = {
   400: Inter_400Regular,
@@ -24,4 +25,7 @@ export function installPreviewFont(): void {
   const style = document.createElement('style');
   style.textContent = 'body :is([dir], input, textarea) { font-family: Inter, sans-serif; }';
   document.head.append(style);
+
+  // A browser has no font scale. The large-text screenshots set one, for the layouts that depend on it.
+  Dimensions.get('window').fontScale = Number(localStorage.getItem('featherline.preview-font-scale') ?? 1);
 }

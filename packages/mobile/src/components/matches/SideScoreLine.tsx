@@ -6,12 +6,16 @@ import {
   type MatchResponse,
   type Side,
 } from '@featherline/shared';
+import { useWindowDimensions } from 'react-native';
 
 import { Column, Icon, Row } from '@/components/ui';
 
 import { GamePoints } from './GamePoints';
 import { SideAvatars } from './SideAvatars';
 import { SideName } from './SideName';
+
+// With less room for the name, as at a large font scale, the points move to a line of their own.
+const MIN_NAME_WIDTH = 84;
 
 interface SideScoreLineProps {
   match: MatchResponse;
@@ -22,13 +26,14 @@ interface SideScoreLineProps {
 
 /** One side of a match: avatars, names, the winner's tick and the points of each game. */
 export function SideScoreLine({ match, side, hasPlayerLinks }: SideScoreLineProps) {
+  const { fontScale } = useWindowDimensions();
   const matchSide = getMatchSide(match, side);
   const isWinner = match.winner === side;
 
   return (
-    <Row style={{ gap: 6 }}>
+    <Row wrap justify="flex-end" style={{ gap: 6 }}>
       <SideAvatars side={matchSide} />
-      <Column fill>
+      <Column fill style={{ minWidth: MIN_NAME_WIDTH * Math.min(fontScale, 2) }}>
         <SideName
           side={matchSide}
           isWinner={isWinner}
@@ -36,8 +41,12 @@ export function SideScoreLine({ match, side, hasPlayerLinks }: SideScoreLineProp
           hasPlayerLinks={hasPlayerLinks}
         />
       </Column>
-      {isWinner && <Icon name="check" size={14} color="primary" />}
       <Row style={{ gap: 1 }}>
+        {isWinner && (
+          <Column style={{ marginRight: 5 }}>
+            <Icon name="check" size={14} color="primary" />
+          </Column>
+        )}
         {match.games.map((game, gameIndex) => (
           <GamePoints
             key={`${match.id}-${gameIndex}`}

@@ -53,7 +53,12 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,9 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 
 import { typography, useColors } from '@/constants/theme';
 
+// As in the platforms' own type scales, text that is already large grows less than body text.
+const MAX_HEADING_SCALE = 1.6;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -21,5 +24,12 @@ export function Text({ variant = 'body', color = 'text', weight, align, isNumeri
     ...(weight && { fontWeight: weight }),
     ...(isNumeric && { fontVariant: ['tabular-nums'] }),
   };
-  return <NativeText style={[textStyle, style]} {...props} />;
+  const isHeading = typography[variant].fontSize >= typography.heading.fontSize && !isNumeric;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : undefined}
+      style={[textStyle, style]}
+      {...props}
+    />
+  );
 }
