@@ -1,8 +1,10 @@
 import {
+  mdiAccountCircleOutline,
   mdiAccountMultipleOutline,
   mdiBadminton,
   mdiCogOutline,
   mdiEarth,
+  mdiFlagOutline,
   mdiScoreboardOutline,
   mdiShapeOutline,
   mdiTournament,
@@ -39,6 +41,19 @@ export const HOME_PAGES: (NavigationPage & { isForAdmins?: boolean })[] = [
     icon: mdiEarth,
     isForAdmins: true,
     load: async () => (await import('./pages/bwfUpload/BwfUploadPage')).BwfUploadPage,
+  },
+  {
+    path: 'moderation',
+    label: 'Moderation',
+    icon: mdiFlagOutline,
+    isForAdmins: true,
+    load: async () => (await import('./pages/moderation/ModerationPage')).ModerationPage,
+  },
+  {
+    path: 'account',
+    label: 'Account',
+    icon: mdiAccountCircleOutline,
+    load: async () => (await import('./pages/account/AccountPage')).AccountPage,
   },
 ];
 
