@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+
+import { API_URL, WORKSPACE_URL } from '../support/addresses';
+import { guestApi } from '../support/api';
+import { createOpenEvent } from '../support/events';
+import { expect, test } from '../support/fixtures';
+import { createUser, generateEmail, getSeedUser, requestSession, storeSession } from '../support/users';
+
+const generateName = (prefix: string) => `${prefix} ${randomUUID().slice(0, 6)}`;
+
+async function openModeration(page) {
+  await storeSession(page, getSeedUser('olivia'));
+  await page.goto(`${WORKSPACE_URL}/moderation`);
+}
+
+test('a club reported in the app is removed by an admin in the workspace', async ({ page, openSecondPage }) => {
+  const [reporter, founder] = await Promise.all([createUser('Nora Finch'), createUser('Ivo Marek')]);
+  const club = await founder.api.post('/clubs', { name: generateName('Cheap Rackets'), city: 'Leeds' });
+  await storeSession(page, reporter);
+
+  await page.goto(`/clubs/${club.id}`);
+  await page.getByRole('button', { name: 'Club options' }).click();
+  await page.getByRole('button', { name: 'Report club' }).click();
+  await page.getByRole('radio', { name: 'Spam or scam' }).click();
+  await page.getByLabel('Note (optional)').fill('It only advertises a shop.');
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('A moderator will review it')).toBeVisible();
+
+  const adminPage = await openSecondPage();
+  await openModeration(adminPage);
+  const flaggedClub = adminPage.getByRole('article', { name: club.name });
+  await expect(flaggedClub).toContainText('It only advertises a shop.');
+  await flaggedClub.getByRole('button', { name: 'Remove club' }).click();
+  await adminPage.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+
+  await expect(flaggedClub).toHaveCount(0);
+  await expect(guestApi.get(`/clubs/${club.id}`)).rejects.toThrow(/returned 404/);
+});
+
+test('the privacy page leads to account deletion, which names the affected tournament', async ({ page }) => {
+  const { organiser, event } = await createOpenEvent();
+  await storeSession(page, organiser);
+
+  await page.goto(`${API_URL}/privacy`);
+  await page.getByRole('link', { name: 'Delete my account on the web' }).click();
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByRole('region', { name: 'Tournaments you run' })).toContainText(event.name);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByRole('button', { name: 'Delete permanently' })).toBeDisabled();
+  await page.getByLabel('I understand that this can’t be undone').check();
+  await page.getByRole('button', { name: 'Delete permanently' }).click();
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  expect(await guestApi.get(`/players/${organiser.playerId}`)).toMatchObject({ name: 'Anonymous player' });
+});
+
+test('an account without a name reaches deletion without giving one', async ({ page }) => {
+  await storeSession(page, await requestSession(generateEmail()));
+
+  await page.goto(`${WORKSPACE_URL}/account`);
+
+  await expect(page.getByRole('region', { name: 'Signed in as' })).toContainText('@example.com');
+  await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();
+});
+
+test('an admin assigns an owner to a tournament whose owner deleted their account', async ({ page }) => {
+  const { organiser, event } = await createOpenEvent({ event: { name: generateName('Fellside Open') } });
+  const successor = await createUser('Nora Finch');
+  await organiser.api.delete('/me');
+
+  await openModeration(page);
+  await page.getByRole('article', { name: event.name }).getByRole('button', { name: 'Assign owner' }).click();
+  await page.getByLabel('Email address').fill(successor.email);
+  await page.getByRole('button', { name: 'Make owner' }).click();
+
+  await expect(page.getByRole('article', { name: event.name })).toHaveCount(0);
+  expect(await successor.api.get(`/organiser/events/${event.id}`)).toMatchObject({ role: 'owner' });
+});
