@@ -2,6 +2,7 @@ import { api, CURSOR_PAGINATION, type EntryDetailResponse, hasErrorStatus } from
 import { useQuery } from '@tanstack/react-query';
 
 import { useIsSignedIn } from '@/store/auth';
+import { requestPushPermission } from '@/store/push';
 import { showToast } from '@/store/toast';
 import { playSuccessHaptic } from '@/utils/haptics';
 
@@ -75,6 +76,7 @@ export function useAcceptInviteMutation() {
       cacheEntry(entry);
       playSuccessHaptic();
       showToast(`You’ve joined the ${entry.categoryName} entry`);
+      requestPushPermission();
     },
   });
 }

@@ -1,8 +1,8 @@
-import { type EntryDetailResponse, type EntryStatus, formatCount } from '@featherline/shared';
+import type { EntryDetailResponse, EntryStatus } from '@featherline/shared';
 
 import { Card, Column, type EmptyStateProps, IconDisc, type IconName, Row, Text } from '@/components/ui';
 
-import { formatTimeLeft, getEntryStatusLabel, getOpenInvites } from './entryLabels';
+import { formatInviteeName, formatTimeLeft, getEntryStatusLabel, getOpenInvites } from './entryLabels';
 
 const STATUS_ICONS: Record<EntryStatus, IconName> = {
   pending_partner: 'waiting',
@@ -45,7 +45,9 @@ function describeOpenInvites(entry: EntryDetailResponse): string {
   const invites = getOpenInvites(entry);
   const [oldestInvite] = invites;
   if (!oldestInvite) return 'The organiser reviews the entry once its line-up is complete.';
-  return `${formatCount(invites.length, 'invite')} to be accepted (${formatTimeLeft(oldestInvite)}). Then the organiser reviews the entry.`;
+
+  const subject = invites.length === 1 ? formatInviteeName(oldestInvite) : `${invites.length} players`;
+  return `No answer yet from ${subject} (${formatTimeLeft(oldestInvite)}).`;
 }
 
 function describeStatus(entry: EntryDetailResponse): string {

@@ -8,13 +8,12 @@ import {
   joinDetails,
   type MatchPeriod,
   type MatchResponse,
-  useRoom,
 } from '@featherline/shared';
 import { useState } from 'react';
 
 import { MatchListSkeleton } from '@/components/matches/MatchListSkeleton';
-import { MatchRow } from '@/components/matches/MatchRow';
 import { NextMatchCard } from '@/components/matches/NextMatchCard';
+import { SubscribedMatchRow } from '@/components/matches/SubscribedMatchRow';
 import {
   CardList,
   EmptyState,
@@ -81,9 +80,6 @@ function getSectionTitle(match: MatchResponse): string {
 }
 
 function OwnMatchRow({ match }: { match: MatchResponse }) {
-  const isComplete = isMatchComplete(match);
   const timeAndCourt = joinDetails(match.scheduledAt && formatTime(match.scheduledAt, match.timeZone), match.court);
-  useRoom(isComplete ? null : `match:${match.id}`);
-
-  return <MatchRow showsParent match={match} timeLabel={isComplete ? null : timeAndCourt} />;
+  return <SubscribedMatchRow match={match} timeLabel={isMatchComplete(match) ? null : timeAndCourt} />;
 }

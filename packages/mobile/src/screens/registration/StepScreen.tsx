@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, useWindowDimensions } from 'react-native';
 
 import {
   Button,
@@ -17,6 +17,9 @@ import {
 import { spacing } from '@/constants/theme';
 
 import type { RegistrationFlow } from './useRegistrationFlow';
+
+// Below this width, in units of text size, the full step label would crowd out the event's name.
+const MIN_FULL_LABEL_WIDTH = 340;
 
 interface StepScreenProps {
   flow: RegistrationFlow;
@@ -57,9 +60,11 @@ export function StepScreen({ flow, title, description, errorMessage, primaryButt
 }
 
 function StepHeader({ flow: { event, stepIndex, stepCount } }: { flow: RegistrationFlow }) {
+  const { width, fontScale } = useWindowDimensions();
+  const fullLabel = `Step ${stepIndex + 1} of ${stepCount}`;
   const stepLabel = (
-    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={{ paddingHorizontal: spacing.md }}>
-      Step {stepIndex + 1} of {stepCount}
+    <Text variant="caption" color="textMuted" aria-label={fullLabel} style={{ paddingHorizontal: spacing.md }}>
+      {width / fontScale < MIN_FULL_LABEL_WIDTH ? `${stepIndex + 1}/${stepCount}` : fullLabel}
     </Text>
   );
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { parseEntryForm } from '@/components/entries/entryForm';
 import { toInviteeRequest } from '@/components/entries/invitees';
 import { useSubmitEntryMutation } from '@/queries/entries';
+import { requestPushPermission } from '@/store/push';
 import {
   getDraftKey,
   type RegistrationDraft,
@@ -60,6 +61,7 @@ export function useRegistrationFlow(context: RegistrationContext, onSubmitted: (
           playSuccessHaptic();
           onSubmitted(entry.id);
           setRegistrationDraft(draftKey, undefined);
+          requestPushPermission();
         },
         onError: (error) => setRegistrationDraft(draftKey, { ...draft, step: getErrorStep(error) }),
       },

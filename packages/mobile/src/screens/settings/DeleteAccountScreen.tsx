@@ -59,7 +59,7 @@ function formatFinalWarning({ events, sessions, entries }: DeletionPreviewRespon
   const names = [...new Set([...events, ...sessions, ...entries].map(({ name }) => name))];
   if (names.length === 0) return 'This can’t be undone.';
 
-  const otherCount = names.length - MAX_NAMED_EFFECT_COUNT;
-  const suffix = otherCount > 0 ? ` and ${otherCount} more` : '';
-  return `This can’t be undone. It affects ${names.slice(0, MAX_NAMED_EFFECT_COUNT).join(', ')}${suffix}.`;
+  const lines = names.slice(0, MAX_NAMED_EFFECT_COUNT).map((name) => `• ${name}`);
+  if (names.length > lines.length) lines.push(`and ${names.length - lines.length} more`);
+  return ['This can’t be undone. It affects:', ...lines].join('\n');
 }

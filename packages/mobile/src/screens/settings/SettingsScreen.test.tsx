@@ -71,7 +71,7 @@ describe('account deletion', () => {
     expect(screen.getAllByText(/Riverside Open|Club night/).map((text) => text.props.children)).toEqual([
       'Riverside Open',
       'Club night',
-      'This can’t be undone. It affects Riverside Open, Club night.',
+      'This can’t be undone. It affects:\n• Riverside Open\n• Club night',
     ]);
   });
 
