@@ -18,7 +18,7 @@ import { useNextMatchQuery } from '@/queries/matchDay';
 import { openMatch } from '@/utils/navigation';
 
 /** Answers "When am I on?". Renders nothing for a user with no match to come. */
-export function NextMatchCard() {
+export function NextMatchCard({ onOpen = openMatch }: { onOpen?: (matchId: string) => void }) {
   const nextMatchQuery = useNextMatchQuery();
   const nextMatch = nextMatchQuery.data?.nextMatch;
   const eventId = nextMatch?.match.eventId;
@@ -30,17 +30,17 @@ export function NextMatchCard() {
   if (nextMatchQuery.isLoadingError) {
     return <RetryRow title="Couldn’t load your next match" onRetry={nextMatchQuery.refetch} />;
   }
-  return nextMatch && <NextMatchHero nextMatch={nextMatch} />;
+  return nextMatch && <NextMatchHero nextMatch={nextMatch} onPress={() => onOpen(nextMatch.match.id)} />;
 }
 
-function NextMatchHero({ nextMatch }: { nextMatch: UpcomingMatch }) {
+function NextMatchHero({ nextMatch, onPress }: { nextMatch: UpcomingMatch; onPress: () => void }) {
   const { match, estimate, calledAt } = nextMatch;
   const ownPlayerId = useProfileQuery().data?.playerId;
   const opponent = getMatchSide(match, match.sideA.some(({ id }) => id === ownPlayerId) ? 'B' : 'A');
   const isWaiting = match.status === 'scheduled' && !calledAt;
 
   return (
-    <ScalePressable onPress={() => openMatch(match.id)}>
+    <ScalePressable onPress={onPress}>
       <HeroCard>
         <Row>
           <Tag tone="brand" label="YOUR NEXT MATCH" />

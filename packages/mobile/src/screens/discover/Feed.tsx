@@ -38,7 +38,7 @@ export function Feed({ onOpen }: MatchListProps) {
       query={{ ...feedQuery, refetch: refreshFeed }}
       header={
         <Column gap="lg" style={{ paddingBottom: spacing.xs }}>
-          <NextMatchCard />
+          <NextMatchCard onOpen={onOpen} />
           <LiveStrip onOpen={onOpen} />
           {suggestions.isVisible && <FollowSuggestions hasFeedItems={items.length > 0} onShowFeed={suggestions.hide} />}
         </Column>

@@ -5,20 +5,27 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { MatchListSkeleton } from '@/components/matches/MatchListSkeleton';
 import { MatchRow } from '@/components/matches/MatchRow';
-import { Card, Icon, type IconName, RetryRow, Row, Section, Text } from '@/components/ui';
+import { Card, Icon, type IconName, RetryRow, Row, RowGroup, Section, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useLiveMatches } from '@/queries/discover';
 
 import type { MatchListProps } from './MatchPanes';
 
 const MAX_CARD_COUNT = 10;
+const MAX_STACKED_ROW_COUNT = 2;
 const CARD_GAP = 10;
 const NEXT_CARD_VISIBLE_WIDTH = 36;
+
+interface MatchLayoutProps extends MatchListProps {
+  matches: MatchResponse[];
+}
 
 export function LiveStrip({ onOpen }: MatchListProps) {
   const { query, matches, totalCount } = useLiveMatches();
   // Oldest first, so that a match that starts does not displace the card in view.
   const shownMatches = matches.slice(0, MAX_CARD_COUNT).reverse();
+  const MatchLayout = useIsNarrowLayout() ? MatchStack : MatchCarousel;
   const showAllAction = {
     label: `All ${totalCount}`,
     accessibilityLabel: `All ${totalCount} live now`,
@@ -27,7 +34,7 @@ export function LiveStrip({ onOpen }: MatchListProps) {
 
   return (
     <Section title="Live now" action={totalCount > 1 ? showAllAction : undefined}>
-      {matches.length > 0 && <MatchCarousel matches={shownMatches} onOpen={onOpen} />}
+      {matches.length > 0 && <MatchLayout matches={shownMatches} onOpen={onOpen} />}
       {query.data && matches.length === 0 && <StatusCard icon="scoreboard" text="Nobody is on court right now." />}
       {query.isLoadingError && <RetryRow title="Couldn’t load live matches" onRetry={query.refetch} />}
       {query.isPending && <PendingStrip isOffline={query.isPaused} />}
@@ -35,7 +42,7 @@ export function LiveStrip({ onOpen }: MatchListProps) {
   );
 }
 
-function MatchCarousel({ matches, onOpen }: MatchListProps & { matches: MatchResponse[] }) {
+function MatchCarousel({ matches, onOpen }: MatchLayoutProps) {
   const [stripWidth, setStripWidth] = useState(useWindowDimensions().width);
   const cardWidth = stripWidth - spacing.lg - (matches.length > 1 ? CARD_GAP + NEXT_CARD_VISIBLE_WIDTH : spacing.lg);
 
@@ -56,6 +63,16 @@ function MatchCarousel({ matches, onOpen }: MatchListProps & { matches: MatchRes
         </Card>
       ))}
     </ScrollView>
+  );
+}
+
+function MatchStack({ matches, onOpen }: MatchLayoutProps) {
+  return (
+    <RowGroup>
+      {matches.slice(0, MAX_STACKED_ROW_COUNT).map((match) => (
+        <MatchRow key={match.id} match={match} onOpen={onOpen} />
+      ))}
+    </RowGroup>
   );
 }
 

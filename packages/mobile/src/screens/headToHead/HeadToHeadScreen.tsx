@@ -1,4 +1,4 @@
-import { formatCount } from '@featherline/shared';
+import { formatCount, hasErrorStatus } from '@featherline/shared';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { MatchListSkeleton } from '@/components/matches/MatchListSkeleton';
@@ -67,22 +67,32 @@ function SharedMatches({ comparison }: { comparison: Comparison }) {
       header={<TallyCard comparison={comparison} totals={pages[0]} />}
       sections={[{ title: 'Shared matches', items: pages.flatMap((page) => page.matches) }]}
       renderItem={(match) => <SubscribedMatchRow match={match} />}
-      emptyState={
-        <QueryState
-          isInline
-          query={query}
-          skeleton={<MatchListSkeleton rowCount={2} />}
-          errorTitle="Couldn’t load this head-to-head"
-        >
-          {() => (
-            <EmptyState
-              icon="shuttle"
-              title="They haven’t met yet"
-              message="Matches between exactly these line-ups will appear here."
-            />
-          )}
-        </QueryState>
-      }
+      emptyState={<NoSharedMatches query={query} />}
     />
+  );
+}
+
+function NoSharedMatches({ query }: { query: ReturnType<typeof useHeadToHeadQuery> }) {
+  // A link can hold an unknown or malformed id, which no retry would fix.
+  if (hasErrorStatus(query.error, 404) || hasErrorStatus(query.error, 422)) {
+    return (
+      <EmptyState icon="search" title="Player not found" message="Change the line-ups to compare other players." />
+    );
+  }
+  return (
+    <QueryState
+      isInline
+      query={query}
+      skeleton={<MatchListSkeleton rowCount={2} />}
+      errorTitle="Couldn’t load this head-to-head"
+    >
+      {() => (
+        <EmptyState
+          icon="shuttle"
+          title="They haven’t met yet"
+          message="Matches between exactly these line-ups will appear here."
+        />
+      )}
+    </QueryState>
   );
 }

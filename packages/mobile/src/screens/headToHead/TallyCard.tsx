@@ -1,18 +1,16 @@
 import { formatCount, type HeadToHeadResponse } from '@featherline/shared';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components/ui';
 import { createStyles, radii, spacing } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { ComparedSide } from './ComparedSide';
 import type { Comparison } from './comparison';
 
-const MIN_SIDE_BY_SIDE_WIDTH = 330;
-
 export function TallyCard({ comparison, totals }: { comparison: Comparison; totals?: HeadToHeadResponse }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsNarrowLayout();
 
   return (
     <Card style={styles.card}>

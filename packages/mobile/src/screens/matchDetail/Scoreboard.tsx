@@ -7,20 +7,17 @@ import {
   type Side,
   SIDES,
 } from '@featherline/shared';
-import { useWindowDimensions } from 'react-native';
 
 import { MatchStatusTag } from '@/components/matches/MatchStatusTag';
 import { isGameInPlay, SideScoreLine } from '@/components/matches/SideScoreLine';
 import { Column, Row, RowContainer, RowGroup, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { LineUp } from './LineUp';
 
-const MIN_SIDE_BY_SIDE_WIDTH = 330;
-
 export function Scoreboard({ match, rallyLog }: { match: MatchResponse; rallyLog: RallyLogResponse | undefined }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsNarrowLayout();
   const Layout = isStacked ? Column : Row;
 
   function renderLineUp(side: Side) {

@@ -21,11 +21,13 @@ import {
   WriteButton,
 } from '@/components/ui';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useProfileQuery } from '@/queries/account';
 import { openHeadToHead } from '@/screens/headToHead/comparison';
 import { shareAppPath } from '@/utils/share';
 
 const AVATAR_SIZE = 68;
+const NARROW_AVATAR_SIZE = 44;
 const MIN_BUTTON_WIDTH = 160;
 
 export function PlayerHeader({ player, isLoading }: { player: PlayerResponse | undefined; isLoading: boolean }) {
@@ -57,11 +59,18 @@ export function PlayerHeader({ player, isLoading }: { player: PlayerResponse | u
 }
 
 function ProfileCard({ player }: { player: PlayerResponse }) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Row gap="md">
-      <Avatar subject={player} size={AVATAR_SIZE} />
+      <Avatar subject={player} size={isNarrow ? NARROW_AVATAR_SIZE : AVATAR_SIZE} />
       <Column fill gap="xs">
-        <Text variant="heading" weight="800" role="heading" maxFontSizeMultiplier={1.5} style={styles.name}>
+        <Text
+          variant={isNarrow ? 'section' : 'heading'}
+          weight="800"
+          role="heading"
+          maxFontSizeMultiplier={1.5}
+          style={!isNarrow && styles.name}
+        >
           {player.name}
         </Text>
         <Row wrap gap="xs">

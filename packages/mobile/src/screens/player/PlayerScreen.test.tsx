@@ -104,7 +104,7 @@ describe('Follow', () => {
 
     await pressButton(FOLLOW);
     fireEvent.changeText(await screen.findByLabelText('Email address'), 'mina@example.com');
-    await pressButton('Send code');
+    fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
     fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '482913');
 
     await waitFor(() => expect(follows.writeMethods).toEqual(['PUT']));
@@ -203,6 +203,14 @@ describe('Head-to-head', () => {
     const requests = await openHeadToHead();
 
     expect(requests.at(-1).query).toMatchObject({ sideA: 'player-mina', sideB: 'player-jon' });
+  });
+
+  test('explains a link with a malformed id', async () => {
+    failRoute('get', '/head-to-head', 422, { message: 'Input should be a valid UUID' });
+
+    await renderApp('/head-to-head?sideA=malformed&sideB=player-jon');
+
+    expect(await screen.findByText('Player not found')).toBeOnTheScreen();
   });
 
   test('swaps the sides', async () => {
