@@ -80,15 +80,13 @@ export async function uploadBwfFiles(page: Page) {
   const biography = { results: { id: 9100001, name_display: 'Quill VANTERPOOL', nationality: 'NED', bio_model: null } };
   const contentsByName = { 'player.json': JSON.stringify(biography), 'truncated.json': '{"results": [' };
 
-  await page
-    .getByLabel('Choose files')
-    .setInputFiles(
-      Object.entries(contentsByName).map(([name, content]) => ({
-        name,
-        mimeType: 'application/json',
-        buffer: Buffer.from(content),
-      })),
-    );
+  await page.getByLabel('Choose files').setInputFiles(
+    Object.entries(contentsByName).map(([name, content]) => ({
+      name,
+      mimeType: 'application/json',
+      buffer: Buffer.from(content),
+    })),
+  );
   await clickButton(page, 'Import 2 files');
   await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeVisible();
 }

@@ -16,7 +16,7 @@ export function useDialogProps(onClose: () => void, closeOnEscape = true) {
     ({ key, isComposing, target }) => {
       if (key !== 'Escape' || isComposing || !closeOnEscape || !(target instanceof Element)) return;
       const isOnlyDialog = document.querySelectorAll('[role="dialog"]').length === 1;
-      const hasOpenDropdown = target.getAttribute('data-mantine-stop-propagation') === 'true';
+      const hasOpenDropdown = target.closest('[data-mantine-stop-propagation="true"], [role="menu"]') !== null;
       if (!hasOpenDropdown && (isOnlyDialog || ref.current?.contains(target))) onClose();
     },
     CAPTURE_PHASE,

@@ -32,8 +32,11 @@ h1 {
   color: var(--color-onPrimary);
 }
 
-.mantine-Input-wrapper:not([data-error]) {
-  --input-bd: var(--color-borderStrong);
+/* In dark mode Mantine outlines cards and controls with the same shade, and a control needs more contrast. */
+.mantine-Input-wrapper,
+.mantine-Checkbox-input,
+.mantine-Radio-radio {
+  --mantine-color-dark-4: var(--color-borderStrong);
 }
 
 .mantine-Overlay-root {

@@ -8,3 +8,10 @@
 .body {
   padding: clamp(16px, 2vw, 20px);
 }
+
+/* Three buttons fit on one line. */
+@media (width < 48em) {
+  .header :global(.mantine-Button-root) {
+    padding-inline: 10px;
+  }
+}

@@ -1,8 +1,9 @@
-import { Button, Group, Input, Pill } from '@mantine/core';
+import { DISCIPLINES } from '@featherline/shared';
+import { Button, Input, Pill } from '@mantine/core';
 import { mdiPlus } from '@mdi/js';
 import { useController, type UseFormReturn } from 'react-hook-form';
 
-import { Icon } from '@/components/ui';
+import { ActionMenu, Icon } from '@/components/ui';
 
 import { type CategoryFormValues, type Rubber, STANDARD_DISCIPLINES } from './categoryForm';
 
@@ -18,7 +19,7 @@ export function RubbersField({ form }: { form: UseFormReturn<CategoryFormValues>
 
   return (
     <Input.Wrapper label="Rubbers in a tie, in order of play" labelElement="div" error={fieldState.error?.message}>
-      <Pill.Group size="lg" my={6}>
+      <Pill.Group size="lg" gap={6} my={6}>
         {rubbers.map((rubber, index) => (
           <Pill
             key={index}
@@ -31,21 +32,20 @@ export function RubbersField({ form }: { form: UseFormReturn<CategoryFormValues>
             {index + 1}. {rubber}
           </Pill>
         ))}
+        <ActionMenu
+          label="Add a rubber"
+          actions={RUBBER_CHOICES.map((rubber) => ({
+            label: DISCIPLINES[rubber].label,
+            icon: mdiPlus,
+            onClick: () => onChange([...rubbers, rubber]),
+          }))}
+          target={
+            <Button variant="light" size="xs" radius="xl" leftSection={<Icon path={mdiPlus} size={16} />}>
+              Add a rubber
+            </Button>
+          }
+        />
       </Pill.Group>
-      <Group gap={2}>
-        {RUBBER_CHOICES.map((rubber) => (
-          <Button
-            key={rubber}
-            aria-label={`Add ${rubber} rubber`}
-            variant="subtle"
-            size="compact-sm"
-            leftSection={<Icon path={mdiPlus} size={14} />}
-            onClick={() => onChange([...rubbers, rubber])}
-          >
-            {rubber}
-          </Button>
-        ))}
-      </Group>
     </Input.Wrapper>
   );
 }

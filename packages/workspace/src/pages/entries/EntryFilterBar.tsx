@@ -66,7 +66,7 @@ function FilterSelect({ parameterName, ...selectProps }: NativeSelectProps & { p
   return (
     <NativeSelect
       {...selectProps}
-      flex="1 1 9rem"
+      flex="1 1 8.5rem"
       miw={0}
       value={value ?? ''}
       onChange={(event) => setValue(event.currentTarget.value)}
@@ -84,9 +84,9 @@ function SearchInput() {
     <TextInput
       type="search"
       aria-label="Search entries"
-      placeholder="Player, team or club"
+      placeholder="Name or club"
       leftSection={<Icon path={mdiMagnify} />}
-      flex={{ base: '1 1 9rem', md: '4 1 9rem' }}
+      flex={{ base: '1 1 8.5rem', md: '4 1 8.5rem' }}
       value={pendingText ?? appliedText ?? ''}
       onChange={(event) => {
         setPendingText(event.currentTarget.value);

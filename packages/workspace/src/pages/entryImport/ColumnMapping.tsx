@@ -1,5 +1,5 @@
 import type { ColumnChoice, ColumnField, ColumnPreview, SheetPreview } from '@featherline/shared';
-import { Checkbox, Group, NativeSelect, Stack } from '@mantine/core';
+import { Box, Checkbox, Group, NativeSelect, Stack } from '@mantine/core';
 import { range } from '@mantine/hooks';
 import { useState } from 'react';
 
@@ -88,9 +88,11 @@ function ColumnRow({ column, onChange }: { column: ColumnPreview; onChange: (cho
   const title = heading || `Column ${choice.columnIndex + 1}`;
 
   return (
-    <Group wrap="nowrap" gap={8}>
-      <RowText title={title} detail={sample} />
-      <Group w={222} gap={4} wrap="nowrap">
+    <Group gap={4}>
+      <Box flex="1 1 7rem">
+        <RowText title={title} detail={sample} />
+      </Box>
+      <Group flex="1 1 14rem" miw={0} gap={4} wrap="nowrap">
         <NativeSelect
           aria-label={`Meaning of ${title}`}
           flex={1}

@@ -1,4 +1,4 @@
-import { type EntryImportReport, getErrorMessage } from '@featherline/shared';
+import { ApiError, type EntryImportReport, getErrorMessage } from '@featherline/shared';
 import { Button } from '@mantine/core';
 import { useState } from 'react';
 import { Link, Navigate } from 'react-router';
@@ -95,7 +95,7 @@ function ImportPreview({ upload, report, error, onPreview, onSelectFile }: Impor
     options: upload.options,
     onChange: (options) => onPreview({ ...upload, options }),
   };
-  const retryButton = (
+  const retryButton = error instanceof ApiError && error.isTransient && (
     <Button variant="default" size="compact-sm" onClick={() => onPreview(upload)}>
       Retry
     </Button>

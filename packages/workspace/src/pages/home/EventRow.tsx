@@ -1,7 +1,6 @@
 import {
   EVENT_STATUSES,
   formatCalendarDate,
-  formatCount,
   formatDateRange,
   joinDetails,
   type ManagedEventSummary,
@@ -18,11 +17,7 @@ import { getColor } from '@/theme/theme';
 export function EventRow({ event }: { event: ManagedEventSummary }) {
   const { foreground, background } =
     tones[event.status === 'draft' || event.status === 'finished' ? 'neutral' : 'brand'];
-  const detail = joinDetails(
-    formatDateRange(event.startDate, event.endDate),
-    event.venue,
-    formatCount(event.categoryCount, 'category', 'categories'),
-  );
+  const detail = joinDetails(formatDateRange(event.startDate, event.endDate), event.venue);
 
   return (
     <Link to={`/events/${event.id}`}>

@@ -70,6 +70,7 @@
   display: flex;
   flex-wrap: wrap;
   gap: 4px;
+  white-space: nowrap;
 }
 
 .checkbox {
@@ -92,4 +93,10 @@
   margin: 0;
   accent-color: var(--color-primary);
   cursor: inherit;
+}
+
+.checkbox input:not(:checked) {
+  appearance: none;
+  border: 1px solid var(--color-borderStrong);
+  border-radius: 3px;
 }

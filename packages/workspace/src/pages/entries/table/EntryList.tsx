@@ -1,9 +1,7 @@
 import type { ManagedEntryResponse } from '@featherline/shared';
-import { Card } from '@mantine/core';
+import { Card, useMatches } from '@mantine/core';
 import { useDidUpdate } from '@mantine/hooks';
 import { useTable } from '@tanstack/react-table';
-
-import { useIsPhone } from '@/hooks/useIsPhone';
 
 import { BulkActionBar } from './BulkActionBar';
 import { ENTRY_COLUMNS, ENTRY_TABLE_FEATURES } from './entryColumns';
@@ -19,7 +17,7 @@ interface EntryListProps {
 }
 
 export function EntryList({ entries, pageKey, isStale }: EntryListProps) {
-  const isPhone = useIsPhone();
+  const isWide = useMatches({ base: false, md: true }, { getInitialValueInEffect: false });
   const table = useTable({
     features: ENTRY_TABLE_FEATURES,
     columns: ENTRY_COLUMNS,
@@ -33,7 +31,7 @@ export function EntryList({ entries, pageKey, isStale }: EntryListProps) {
   return (
     <>
       <Card padding={0} aria-busy={isStale} className={classes.list}>
-        {isPhone ? <EntryCards table={table} /> : <EntryTable table={table} />}
+        {isWide ? <EntryTable table={table} /> : <EntryCards table={table} />}
       </Card>
       <BulkActionBar entries={selectedEntries} onClear={clearSelection} />
     </>
