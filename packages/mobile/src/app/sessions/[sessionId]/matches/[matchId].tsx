@@ -1,0 +1,1 @@
+export { EditMatchScreen as default } from '@/screens/sessionMatchForm/EditMatchScreen';

@@ -1,0 +1,1 @@
+export { ReportComposerScreen as default } from '@/screens/sessionReports/ReportComposerScreen';

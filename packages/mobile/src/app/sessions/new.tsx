@@ -1,0 +1,1 @@
+export { CreateSessionScreen as default } from '@/screens/sessionForm/CreateSessionScreen';

@@ -1,0 +1,60 @@
+import { formatCount, joinDetails } from '@featherline/shared';
+
+import { DetailLine } from '@/components/sessions/DetailLine';
+import { SessionDateTile } from '@/components/sessions/SessionDateTile';
+import { formatSessionTimes, listStatusTags } from '@/components/sessions/sessionLabels';
+import { isActivePhase } from '@/components/sessions/sessionPhase';
+import type { SessionProps } from '@/components/sessions/types';
+import { AvatarStack, CollapsibleHeader, Column, IconButton, NavigationBar, Row, Tag, Text } from '@/components/ui';
+import { shareAppPath } from '@/utils/share';
+
+import { HostMenu } from './HostMenu';
+
+const MAX_AVATAR_COUNT = 4;
+
+export function SessionHeader({ session, phase }: SessionProps) {
+  const actions = (
+    <>
+      <IconButton
+        icon="share"
+        accessibilityLabel="Share"
+        onPress={() => shareAppPath(`/sessions/${session.id}`, session.title)}
+      />
+      {session.myAttendance === 'hosting' && <HostMenu session={session} phase={phase} />}
+    </>
+  );
+
+  return (
+    <>
+      <NavigationBar scrolledTitle={session.title} actions={actions} />
+      <CollapsibleHeader>
+        <Row gap="md">
+          <SessionDateTile session={session} phase={phase} />
+          <Column fill>
+            <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
+              {session.title}
+            </Text>
+            <DetailLine icon="location" text={joinDetails(session.venue, formatSessionTimes(session))} />
+          </Column>
+        </Row>
+        <AttendanceLine session={session} phase={phase} />
+      </CollapsibleHeader>
+    </>
+  );
+}
+
+function AttendanceLine({ session, phase }: SessionProps) {
+  const { attendees, attendeeCount, capacity } = session;
+
+  return (
+    <Row wrap>
+      <AvatarStack subjects={attendees.slice(0, MAX_AVATAR_COUNT).map(({ player }) => player)} size={28} />
+      <Text variant="caption" color="textMuted" aria-live="polite" style={{ flexGrow: 1 }}>
+        {isActivePhase(phase) ? `${attendeeCount} of ${capacity} going` : formatCount(attendeeCount, 'player')}
+      </Text>
+      {listStatusTags(session, phase).map((tag) => (
+        <Tag key={tag.label} {...tag} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,71 @@
+import { flattenPages, formatCount, isMatchComplete, type SessionSummaryRow } from '@featherline/shared';
+import { useLocalSearchParams } from 'expo-router';
+
+import {
+  Avatar,
+  CardList,
+  ListRow,
+  ListSkeleton,
+  NavigationBar,
+  QueryState,
+  Row,
+  Screen,
+  StatTile,
+  Text,
+} from '@/components/ui';
+import { useProfileQuery } from '@/queries/account';
+import { useSessionMatchesQuery, useSessionSummaryQuery } from '@/queries/sessionMatches';
+import { useSessionUpdates } from '@/queries/sessions';
+
+export function SessionSummaryScreen() {
+  const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
+  const summaryQuery = useSessionSummaryQuery(sessionId);
+  useSessionUpdates(sessionId);
+
+  return (
+    <Screen header={<NavigationBar title="Session summary" />}>
+      <QueryState query={summaryQuery} skeleton={<ListSkeleton rowCount={6} />} errorTitle="Couldn’t load the summary">
+        {(data) => (
+          <CardList
+            query={summaryQuery}
+            header={<SessionTotals sessionId={sessionId} />}
+            sections={[{ title: 'Most wins', items: flattenPages(data).map((row) => ({ ...row, id: row.player.id })) }]}
+            renderItem={(row) => <SummaryRow row={row} />}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function SessionTotals({ sessionId }: { sessionId: string }) {
+  const matches = useSessionMatchesQuery(sessionId).data?.filter(isMatchComplete);
+  if (!matches) return null;
+
+  const pointCount = matches.flatMap(({ games }) => games).reduce((sum, { a, b }) => sum + a + b, 0);
+  return (
+    <Row wrap align="stretch">
+      <StatTile value={matches.length} label={matches.length === 1 ? 'Match finished' : 'Matches finished'} />
+      <StatTile value={pointCount} label="Points played" />
+    </Row>
+  );
+}
+
+function SummaryRow({ row: { player, played, won } }: { row: SessionSummaryRow }) {
+  const isOwnRow = useProfileQuery().data?.playerId === player.id;
+  return (
+    <ListRow
+      accessible
+      aria-label={`${player.name}, ${formatCount(won, 'win')} from ${played} played`}
+      isHighlighted={isOwnRow}
+      leading={<Avatar subject={player} />}
+      title={player.name}
+      subtitle={`${played} played`}
+      trailing={
+        <Text variant="heading" color={won > 0 ? 'text' : 'textMuted'} isNumeric>
+          {won}
+        </Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { Button, EmptyState } from '@/components/ui';
+import { useOwnSessionsQuery } from '@/queries/sessions';
+
+import { type SelectionProps, SessionList } from './SessionList';
+
+export function OwnSessions({ onBrowse, ...props }: SelectionProps & { onBrowse: () => void }) {
+  return (
+    <SessionList
+      {...props}
+      query={useOwnSessionsQuery()}
+      emptyState={
+        <EmptyState
+          icon="calendar"
+          title="No sessions yet"
+          message="Sessions you join or host will show here, past ones too."
+          action={<Button label="Find a session" onPress={onBrowse} />}
+        />
+      }
+    />
+  );
+}
