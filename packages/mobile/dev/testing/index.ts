@@ -7,3 +7,4 @@ export * from './fanBuilders';
 export * from './followRoutes';
 export * from './memoryServer';
 export * from './renderApp';
+export * from './sessionBuilders';
