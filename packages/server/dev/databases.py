@@ -31,11 +31,15 @@ def create_database_if_missing(database_url: str) -> None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
 
 
-def recreate_database(database_url: str) -> None:
+def drop_database(database_url: str) -> None:
     name = get_database_name(database_url)
     if not DISPOSABLE_NAME_PATTERN.fullmatch(name):
         raise ValueError(f"refusing to drop database {name!r}: its name must end in _test, _e2e or _benchmark")
 
     with connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name)))
+
+
+def recreate_database(database_url: str) -> None:
+    drop_database(database_url)
     create_database_if_missing(database_url)

@@ -1,9 +1,5 @@
-"""Real gunicorn instances on loopback ports, and Socket.IO clients for them."""
+"""Real gunicorn instances on loopback ports, Celery workers, and Socket.IO clients."""
 
-import os
-import socket
-import subprocess
-import sys
 from collections import defaultdict
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -12,7 +8,7 @@ from queue import Queue
 import requests
 import socketio
 
-from featherline.config import SERVER_DIRECTORY
+from dev.processes import run_gunicorn, run_python_module
 
 TIMEOUT_SECONDS = 60
 
@@ -33,25 +29,15 @@ class LiveServer:
 
 @contextmanager
 def run_live_server(**environment):
-    """Run the production command with one worker. `environment` overrides the test process's settings.
-
-    Gunicorn inherits a listening socket, so no other process can take the port and requests queue until it is ready.
-    """
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        # Gunicorn sets this too late for a connection that queued during start-up.
-        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
-        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        process = subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", "featherline.wsgi:app", "--bind", f"fd://{listener.fileno()}"],
-            cwd=SERVER_DIRECTORY,
-            env=os.environ | {"PUBLIC_URL": url, "WEB_CONCURRENCY": "1"} | environment,
-            pass_fds=[listener.fileno()],
-        )
-    try:
+    """Run the production command with one worker. `environment` overrides the test process's settings."""
+    with run_gunicorn(**{"WEB_CONCURRENCY": "1"} | environment) as (url, process):
         yield LiveServer(url, process)
-    finally:
-        process.terminate()
-        process.wait(TIMEOUT_SECONDS)
+
+
+def run_celery_worker(name="worker", **environment):
+    """Return a context manager for the process of a production worker that runs one task at a time."""
+    options = ["--concurrency", "1", "--hostname", f"{name}@test", "--without-mingle", "--without-gossip"]
+    return run_python_module(["celery", "--app", "featherline.worker", "--quiet", "worker", *options], environment)
 
 
 class SocketClient(socketio.Client):
