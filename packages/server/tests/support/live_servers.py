@@ -8,7 +8,7 @@ from queue import Queue
 import requests
 import socketio
 
-from dev.processes import run_gunicorn, run_python_module
+from dev.processes import Process, run_gunicorn, run_python_module
 
 TIMEOUT_SECONDS = 60
 
@@ -20,7 +20,7 @@ def build_token_headers(token):
 @dataclass(frozen=True)
 class LiveServer:
     url: str
-    process: subprocess.Popen
+    process: Process
 
     def send_request(self, method, path, token=None, **options):
         headers = build_token_headers(token)
