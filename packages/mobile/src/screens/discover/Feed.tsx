@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { MatchListSkeleton } from '@/components/matches/MatchListSkeleton';
 import { NextMatchCard } from '@/components/matches/NextMatchCard';
 import { SubscribedMatchRow } from '@/components/matches/SubscribedMatchRow';
-import { CardList, Column, QueryFallback } from '@/components/ui';
+import { CardList, Column, QueryFallback, Section } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useRecentAgeLabel } from '@/hooks/useRecentAgeLabel';
 import { refetchDiscover, useFeedQuery } from '@/queries/discover';
@@ -47,7 +47,9 @@ export function Feed({ onOpen }: MatchListProps) {
       renderItem={(item) => <FeedRow item={item} onOpen={onOpen} />}
       emptyState={
         !feedQuery.data && (
-          <QueryFallback query={feedQuery} skeleton={<MatchListSkeleton />} errorTitle="Couldn’t load your feed" />
+          <Section title="Following">
+            <QueryFallback query={feedQuery} skeleton={<MatchListSkeleton />} errorTitle="Couldn’t load your feed" />
+          </Section>
         )
       }
     />
