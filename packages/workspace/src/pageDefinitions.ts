@@ -2,9 +2,11 @@ import {
   mdiAccountCircleOutline,
   mdiAccountMultipleOutline,
   mdiBadminton,
+  mdiCalendarClockOutline,
   mdiCogOutline,
   mdiEarth,
   mdiFlagOutline,
+  mdiPrinterOutline,
   mdiScoreboardOutline,
   mdiShapeOutline,
   mdiTournament,
@@ -90,6 +92,22 @@ export const EVENT_PAGES: (NavigationPage & { allowsScorers?: boolean })[] = [
     load: async () => (await import('./pages/draws/DrawsPage')).DrawsPage,
   },
   {
+    path: 'schedule',
+    label: 'Schedule',
+    icon: mdiCalendarClockOutline,
+    load: async () => (await import('./pages/schedule/SchedulePage')).SchedulePage,
+    subpages: [
+      {
+        path: 'schedule/setup',
+        load: async () => (await import('./pages/schedule/setup/ScheduleSetupPage')).ScheduleSetupPage,
+      },
+      {
+        path: 'schedule/jobs/:jobId',
+        load: async () => (await import('./pages/schedule/autoSchedule/AutoSchedulePage')).AutoSchedulePage,
+      },
+    ],
+  },
+  {
     path: 'matches',
     label: 'Matches',
     icon: mdiBadminton,
@@ -102,6 +120,12 @@ export const EVENT_PAGES: (NavigationPage & { allowsScorers?: boolean })[] = [
     icon: mdiScoreboardOutline,
     allowsScorers: true,
     load: async () => (await import('./pages/matchDesk/MatchDeskPage')).MatchDeskPage,
+  },
+  {
+    path: 'print',
+    label: 'Print',
+    icon: mdiPrinterOutline,
+    load: async () => (await import('./pages/print/PrintPage')).PrintPage,
   },
   {
     path: 'settings',

@@ -86,4 +86,5 @@ class ConflictDescriber:
         )
 
     def format_time(self, minute: int) -> str:
-        return f"{convert_to_datetime(minute).astimezone(self.settings.time_zone):%H:%M}"
+        local_time = convert_to_datetime(minute).astimezone(self.settings.time_zone)
+        return f"{local_time.hour}:{local_time:%M}"

@@ -1,0 +1,84 @@
+import { applyServerErrors, type ScheduleSettingsResponse } from '@featherline/shared';
+import { Button, Card, Grid, Group, Stack, Text } from '@mantine/core';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Banner, QueryState } from '@/components/ui';
+import { useDiscardWarning } from '@/hooks/useDiscardWarning';
+import { useManagedEvent } from '@/hooks/useManagedEvent';
+import { useScheduleSettingsQuery } from '@/queries/matches';
+import { useSaveScheduleSetupMutation } from '@/queries/schedule';
+import { showToast } from '@/utils/feedback';
+
+import { CapacityPanel } from './CapacityPanel';
+import { CourtFields, DurationFields, HoursFields } from './SetupFields';
+import { buildSetupRequest, buildSetupValues, remapDayErrors, type SetupValues } from './setupForm';
+
+export function ScheduleSetup() {
+  const settingsQuery = useScheduleSettingsQuery(useManagedEvent().id);
+  // The form reads its initial values once, so it must not start from a cached response.
+  const data = settingsQuery.isFetchedAfterMount ? settingsQuery.data : undefined;
+
+  return (
+    <QueryState query={{ ...settingsQuery, data }} errorTitle="Couldn’t load the courts and hours">
+      {(settings) => (
+        <Grid gap="lg">
+          <Grid.Col span={{ base: 12, lg: 4 }} order={{ lg: 2 }}>
+            <CapacityPanel settings={settings} />
+          </Grid.Col>
+          <Grid.Col span={{ base: 12, lg: 8 }} order={{ lg: 1 }}>
+            <SetupForm settings={settings} />
+          </Grid.Col>
+        </Grid>
+      )}
+    </QueryState>
+  );
+}
+
+function SetupForm({ settings }: { settings: ScheduleSettingsResponse }) {
+  const event = useManagedEvent();
+  const [initialValues, setInitialValues] = useState(() => buildSetupValues(event, settings));
+  const form = useForm({ defaultValues: initialValues });
+  const { isDirty, errors } = form.formState;
+  const saveSetup = useSaveScheduleSetupMutation(event.id);
+  useDiscardWarning(isDirty);
+
+  function submitForm(values: SetupValues) {
+    if (!values.days.some((day) => day.hasPlay)) {
+      return form.setError('root', { message: 'Choose at least one day to play on' });
+    }
+    saveSetup.mutate(buildSetupRequest(initialValues, values), {
+      onSuccess() {
+        setInitialValues(values);
+        form.reset(values);
+        showToast('Courts and hours saved');
+      },
+      onError: (error) => applyServerErrors(form, remapDayErrors(error, values)),
+    });
+  }
+
+  return (
+    <form noValidate onSubmit={form.handleSubmit(submitForm)}>
+      <Stack gap="lg">
+        <CourtFields form={form} />
+        <HoursFields form={form} timeZone={settings.timeZone} />
+        <DurationFields form={form} />
+        {isDirty && (
+          <Card pos="sticky" bottom={16} padding="sm" shadow="md" style={{ zIndex: 2 }}>
+            <Stack gap="sm">
+              <Banner tone="danger" message={errors.root?.message} />
+              <Group justify="space-between" wrap="nowrap">
+                <Text size="sm" c="dimmed">
+                  Save to see whether it fits.
+                </Text>
+                <Button type="submit" flex="none" loading={saveSetup.isPending}>
+                  Save changes
+                </Button>
+              </Group>
+            </Stack>
+          </Card>
+        )}
+      </Stack>
+    </form>
+  );
+}
