@@ -4,7 +4,9 @@ import { API_URL, WORKSPACE_URL } from '../support/addresses';
 import { guestApi } from '../support/api';
 import { createOpenEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { createUser, generateEmail, getSeedUser, requestSession, storeSession } from '../support/users';
+import { createSession } from '../support/sessions';
+import { completeSignIn, createUser, generateEmail, getSeedUser, requestSession, storeSession } from '../support/users';
+import { VIEWPORTS } from '../support/viewports';
 
 const generateName = (prefix: string) => `${prefix} ${randomUUID().slice(0, 6)}`;
 
@@ -36,6 +38,40 @@ test('a club reported in the app is removed by an admin in the workspace', async
   await expect(flaggedClub).toHaveCount(0);
   await expect(guestApi.get(`/clubs/${club.id}`)).rejects.toThrow(/returned 404/);
 });
+
+test('a guest who reports a post returns to the form after signing in', async ({ page }) => {
+  const host = await createUser('Ivo Marek');
+  const session = await createSession(host);
+  await host.api.post(`/sessions/${session.id}/reports`, { text: 'Buy cheap rackets' });
+
+  await page.goto(`/sessions/${session.id}`);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await page.getByRole('button', { name: 'Post options' }).click();
+  await page.getByRole('button', { name: 'Report post' }).click();
+  await completeSignIn(page, generateEmail(), 'Nora Finch');
+  await page.getByRole('radio', { name: 'Spam or scam' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+
+  await expect(page.getByText('A moderator will review it')).toBeVisible();
+});
+
+for (const [device, pathPrefix] of Object.entries({ phone: '/sessions/', tablet: '/sessions?selected=' })) {
+  test(`blocking a host closes their session on a ${device}`, async ({ page }) => {
+    const [user, host] = await Promise.all([createUser('Nora Finch'), createUser('Ivo Marek')]);
+    const session = await createSession(host, { title: generateName('Late social') });
+    await page.setViewportSize(VIEWPORTS[device]);
+    await storeSession(page, user);
+
+    await page.goto(pathPrefix + session.id);
+    await page.getByRole('button', { name: 'Session options' }).click();
+    await page.getByRole('button', { name: 'Block Ivo Marek' }).click();
+    await page.getByRole('button', { name: 'Block', exact: true }).click();
+
+    await expect(page).not.toHaveURL(new RegExp(session.id));
+    await expect(page.getByText(session.title)).toHaveCount(0);
+    await expect(page.getByText('Couldn’t load this session')).toHaveCount(0);
+  });
+}
 
 test('the privacy page leads to account deletion, which names the affected tournament', async ({ page }) => {
   const { organiser, event } = await createOpenEvent();

@@ -1,5 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useContext } from 'react';
+
+import { DetailPaneContext } from '@/components/ui/screenContext';
+import { navigateBack } from '@/utils/navigation';
 
 import { useIsTablet } from './useIsTablet';
 
@@ -14,4 +17,9 @@ export function useDetailSelection(detailPath: string) {
   );
 
   return { selectedId: isTablet ? selected : undefined, openDetail };
+}
+
+/** For a detail screen: returns the function that leaves it, whether it fills the screen or the detail pane. */
+export function useCloseDetail(): () => void {
+  return useContext(DetailPaneContext) ? () => router.setParams({ selected: undefined }) : navigateBack;
 }

@@ -1,5 +1,6 @@
 import { formatCount, joinDetails } from '@featherline/shared';
 
+import { ModerationButton } from '@/components/moderation/ModerationButton';
 import { DetailLine } from '@/components/sessions/DetailLine';
 import { SessionDateTile } from '@/components/sessions/SessionDateTile';
 import { formatSessionTimes, listStatusTags } from '@/components/sessions/sessionLabels';
@@ -9,10 +10,13 @@ import { AvatarStack, CollapsibleHeader, Column, IconButton, NavigationBar, Row,
 import { shareAppPath } from '@/utils/share';
 
 import { HostMenu } from './HostMenu';
+import { useHostBlockedHandler } from './useHostBlockedHandler';
 
 const MAX_AVATAR_COUNT = 4;
 
 export function SessionHeader({ session, phase }: SessionProps) {
+  const handleHostBlocked = useHostBlockedHandler(session);
+  const host = session.attendees.find(({ userId }) => userId === session.hostId)?.player;
   const actions = (
     <>
       <IconButton
@@ -20,7 +24,11 @@ export function SessionHeader({ session, phase }: SessionProps) {
         accessibilityLabel="Share"
         onPress={() => shareAppPath(`/sessions/${session.id}`, session.title)}
       />
-      {session.myAttendance === 'hosting' && <HostMenu session={session} phase={phase} />}
+      {session.myAttendance === 'hosting' ? (
+        <HostMenu session={session} phase={phase} />
+      ) : (
+        <ModerationButton subjectType="session" subjectId={session.id} author={host} onBlocked={handleHostBlocked} />
+      )}
     </>
   );
 

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ModerationButton } from '@/components/moderation/ModerationButton';
 import { Avatar, CARD_PADDING, Column, IconButton, ListRow, ScalePressable, Text } from '@/components/ui';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
 import { useDeleteSessionReportMutation } from '@/queries/sessionReports';
@@ -15,14 +16,31 @@ import { PhotoViewer } from './PhotoViewer';
 // Three columns would leave a gap with these numbers of photos.
 const COLUMN_COUNTS_BY_PHOTO_COUNT: Partial<Record<number, number>> = { 1: 1, 2: 2, 4: 2 };
 
-export function ReportCard({ report, isOwnReport }: { report: SessionReportResponse; isOwnReport: boolean }) {
+interface ReportCardProps {
+  report: SessionReportResponse;
+  isOwnReport: boolean;
+  onAuthorBlocked?: () => void;
+}
+
+export function ReportCard({ report, isOwnReport, onAuthorBlocked }: ReportCardProps) {
   return (
     <>
       <ListRow
         leading={<Avatar subject={report.author} />}
         title={report.author.name}
         subtitle={formatDateTime(report.createdAt)}
-        trailing={isOwnReport && <DeleteReportButton reportId={report.id} />}
+        trailing={
+          isOwnReport ? (
+            <DeleteReportButton reportId={report.id} />
+          ) : (
+            <ModerationButton
+              subjectType="report"
+              subjectId={report.id}
+              author={report.author}
+              onBlocked={onAuthorBlocked}
+            />
+          )
+        }
       />
       <Column gap="md" style={styles.body}>
         {!!report.text && (

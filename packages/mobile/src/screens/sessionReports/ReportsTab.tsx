@@ -5,6 +5,7 @@ import type { SessionProps } from '@/components/sessions/types';
 import { Card, CardList, EmptyState, QueryState, Row, Skeleton, WriteButton } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import { useSessionReportsQuery } from '@/queries/sessionReports';
+import { useHostBlockedHandler } from '@/screens/sessionDetail/useHostBlockedHandler';
 
 import { ReportCard } from './ReportCard';
 
@@ -12,6 +13,7 @@ export function ReportsTab({ session, phase }: SessionProps) {
   const reportsQuery = useSessionReportsQuery(session.id);
   const reports = flattenPages(reportsQuery.data);
   const isHost = session.myAttendance === 'hosting';
+  const handleHostBlocked = useHostBlockedHandler(session);
 
   const composeButton = isHost && phase !== 'cancelled' && (
     <WriteButton
@@ -30,7 +32,9 @@ export function ReportsTab({ session, phase }: SessionProps) {
           query={reportsQuery}
           header={reports.length > 0 && composeButton}
           sections={[{ items: reports }]}
-          renderItem={(report) => <ReportCard key={report.id} report={report} isOwnReport={isHost} />}
+          renderItem={(report) => (
+            <ReportCard key={report.id} report={report} isOwnReport={isHost} onAuthorBlocked={handleHostBlocked} />
+          )}
           emptyState={
             <EmptyState
               icon="camera"
