@@ -22,6 +22,18 @@ test('reporting and blocking a player', async ({ page, captureScreen }) => {
   await captureScreen('moderation-report');
 });
 
+test('the options of a session and of its post', async ({ page, captureScreen }) => {
+  const { items } = await getSeedUser('mina').api.get('/me/sessions');
+  await page.goto(`/sessions/${items.findLast((session) => session.status === 'done').id}`);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await page.getByRole('button', { name: 'Post options' }).click();
+  await captureScreen('moderation-post-options');
+
+  await page.getByRole('button', { name: 'Close Post options' }).click();
+  await page.getByRole('button', { name: 'Session options' }).click();
+  await captureScreen('moderation-session-options');
+});
+
 test('blocked people', async ({ page, captureScreen }) => {
   await page.goto('/settings/blocked');
   await captureScreen('blocked-people-signed-out');
