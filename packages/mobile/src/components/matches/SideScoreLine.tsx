@@ -1,8 +1,9 @@
 import {
-  getGameWinner,
   getMatchSide,
   getOpponent,
   getPoints,
+  hasWonGame,
+  isGameInPlay,
   type MatchResponse,
   type Side,
 } from '@featherline/shared';
@@ -58,17 +59,4 @@ export function SideScoreLine({ match, side, hasPlayerLinks }: SideScoreLineProp
       </Row>
     </Row>
   );
-}
-
-export function isGameInPlay({ status, games, scoring }: MatchResponse, gameIndex: number): boolean {
-  const game = games[gameIndex];
-  return status === 'live' && gameIndex === games.length - 1 && game !== undefined && !getGameWinner(game, scoring);
-}
-
-function hasWonGame({ status, games, scoring }: MatchResponse, gameIndex: number, side: Side): boolean {
-  const game = games[gameIndex];
-  if (!game) return false;
-  // A tie's rubber count, or an irregular imported score, is no valid game but still has a leader.
-  if (status === 'finished') return getPoints(game, side) > getPoints(game, getOpponent(side));
-  return getGameWinner(game, scoring) === side;
 }

@@ -2,6 +2,7 @@ import {
   countGamesWon,
   formatGames,
   getMatchSide,
+  isGameInPlay,
   type MatchResponse,
   type RallyLogResponse,
   type Side,
@@ -9,7 +10,7 @@ import {
 } from '@featherline/shared';
 
 import { MatchStatusTag } from '@/components/matches/MatchStatusTag';
-import { isGameInPlay, SideScoreLine } from '@/components/matches/SideScoreLine';
+import { SideScoreLine } from '@/components/matches/SideScoreLine';
 import { Column, Row, RowContainer, RowGroup, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
