@@ -39,6 +39,18 @@ h1 {
   --mantine-color-dark-4: var(--color-borderStrong);
 }
 
+.mantine-SegmentedControl-root {
+  background: var(--color-surfaceMuted);
+}
+
+.mantine-SegmentedControl-root .mantine-SegmentedControl-label[data-active] {
+  --sc-label-color: var(--color-primary);
+}
+
+.mantine-SegmentedControl-root > * {
+  --sc-color: var(--color-surface);
+}
+
 .mantine-Overlay-root {
   background: var(--color-scrim);
 }
