@@ -8,7 +8,7 @@ import {
 } from '@featherline/shared';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { INLINE_ERROR } from './mutationOptions';
+import { AWAIT_REFETCH, INLINE_ERROR } from './mutationOptions';
 
 export type CategoryReference = Pick<CategoryResponse, 'id' | 'eventId'>;
 
@@ -62,7 +62,10 @@ function useDrawMutationOptions(category: CategoryReference) {
 }
 
 export function useSetSeedsMutation(category: CategoryReference) {
-  return api.useMutation('put', '/organiser/categories/{categoryId}/seeds', { scope: getMutationScope(category) });
+  return api.useMutation('put', '/organiser/categories/{categoryId}/seeds', {
+    ...AWAIT_REFETCH,
+    scope: getMutationScope(category),
+  });
 }
 
 export function useGenerateDrawsMutation(category: CategoryReference) {

@@ -1,5 +1,5 @@
 import { api, fetchAllPages, fetchClient } from '@featherline/shared';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { INLINE_ERROR } from './mutationOptions';
 
@@ -20,7 +20,12 @@ export function useRubbersQuery(eventId: string, tieId: string) {
 }
 
 export function useSetLineupMutation() {
-  return api.useMutation('put', '/organiser/matches/{matchId}/lineup', INLINE_ERROR);
+  const queryClient = useQueryClient();
+  return api.useMutation('put', '/organiser/matches/{matchId}/lineup', {
+    ...INLINE_ERROR,
+    // A line-up raises the rubber's version, which the result that follows must carry.
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['get', '/matches/{matchId}/rubbers'] }),
+  });
 }
 
 export function useScheduleMatchMutation() {

@@ -25,7 +25,7 @@ export function WithdrawEntryDialog({ entryId, entryName, onClose }: WithdrawEnt
   return (
     <ConfirmChangeDialog
       title={`Withdraw ${entryName}?`}
-      description="Earlier results stay, and every remaining opponent gets a walkover. This can’t be undone."
+      description="Every remaining opponent gets a walkover. Earlier results stay, but no longer count in an unfinished group. This can’t be undone."
       confirmLabel="Withdraw"
       isDestructive
       previewQuery={previewQuery}

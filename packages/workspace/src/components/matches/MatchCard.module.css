@@ -16,6 +16,7 @@ button.card:hover {
   background: var(--color-primarySurface);
 }
 
+.caption,
 .footer {
   display: flex;
   align-items: center;

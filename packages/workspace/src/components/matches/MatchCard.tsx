@@ -6,7 +6,6 @@ import { MatchSides, MatchStatusTag } from './MatchSummary';
 
 interface MatchCardProps {
   match: MatchResponse;
-  /** Precedes the time and court. */
   caption?: string;
   /** Makes the card a button once both sides are known. */
   onSelect?: (match: MatchResponse) => void;
@@ -14,9 +13,10 @@ interface MatchCardProps {
 
 /** A match within its draw, where the category needs no repeating. */
 export function MatchCard({ match, caption, onSelect }: MatchCardProps) {
-  const details = joinDetails(caption, !isMatchComplete(match) && formatTimeAndCourt(match));
+  const details = isMatchComplete(match) ? '' : formatTimeAndCourt(match);
   const content = (
     <>
+      {caption && <div className={classes.caption}>{caption}</div>}
       <MatchSides match={match} />
       <div className={classes.footer}>
         {details !== '' && <span>{details}</span>}

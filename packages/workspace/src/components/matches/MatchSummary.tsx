@@ -56,10 +56,12 @@ export function MatchSides({ match }: MatchProps) {
 
 function SideScoreLine({ match, side }: MatchProps & { side: Side }) {
   const isWinner = match.winner === side;
+  // A rubber carries its team's seed, which is not its players'.
+  const matchSide = { ...getMatchSide(match, side), ...(match.tieId !== null && { seed: null }) };
 
   return (
     <div className={classes.line}>
-      <SideLabel side={getMatchSide(match, side)} isWinner={isWinner} isMuted={match.winner === getOpponent(side)} />
+      <SideLabel side={matchSide} isWinner={isWinner} isMuted={match.winner === getOpponent(side)} />
       {isWinner && <Icon path={mdiCheck} size={15} color="primary" />}
       {match.games.map((game, gameIndex) => (
         // The key holds the points so that a changed score remounts, which replays its highlight.

@@ -53,6 +53,11 @@
   overflow-wrap: anywhere;
 }
 
+/* A pair wraps between its names before it wraps within one. */
+:where(.name) > span {
+  display: inline-block;
+}
+
 .detail {
   display: block;
 }

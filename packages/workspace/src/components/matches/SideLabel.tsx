@@ -1,4 +1,5 @@
 import { formatSideName, getAvatarColor, getInitial, type MatchSide } from '@featherline/shared';
+import { Fragment } from 'react';
 
 import classes from './SideLabel.module.css';
 
@@ -23,12 +24,19 @@ export function SideLabel({ side, isWinner = false, isMuted = false, detail }: S
         {names.length === 0 && <span />}
       </span>
       <span className={classes.name}>
-        {formatSideName(side)}
-        {side.seed !== null && (
-          <span className={classes.seed} title={`Seed ${side.seed}`}>
-            &nbsp;{side.seed}
-          </span>
-        )}
+        {names.slice(0, -1).map((name, index) => (
+          <Fragment key={index}>
+            <span>{name} /</span>{' '}
+          </Fragment>
+        ))}
+        <span>
+          {names.at(-1) ?? formatSideName(side)}
+          {side.seed !== null && (
+            <span className={classes.seed} title={`Seed ${side.seed}`}>
+              &nbsp;{side.seed}
+            </span>
+          )}
+        </span>
         {detail && <span className={classes.detail}>{detail}</span>}
       </span>
     </span>

@@ -1,15 +1,13 @@
 import type { MatchResponse } from '@featherline/shared';
 
-import { hasLineups } from '@/components/ties/lineupValues';
 import { TieDialog } from '@/components/ties/TieDialog';
 
 import { ResultDialog } from './ResultDialog';
+import { acceptsScores } from './resultValues';
 
 /** Opens the tie for a team tie or a rubber that lacks a line-up, and the result for any other match. */
 export function MatchDialog({ match, onClose }: { match: MatchResponse; onClose: () => void }) {
-  const opensTie = match.discipline === 'team' || (match.tieId !== null && !hasLineups(match));
-
-  if (opensTie && match.categoryId) {
+  if (!acceptsScores(match) && match.categoryId) {
     return <TieDialog categoryId={match.categoryId} tieId={match.tieId ?? match.id} onClose={onClose} />;
   }
   return <ResultDialog match={match} onClose={onClose} />;

@@ -59,9 +59,11 @@ export function ResultDialog({ match: initialMatch, onClose }: ResultDialogProps
               <Button variant="light" onClick={() => actions.loadMatch(conflictingMatch)}>
                 Keep theirs
               </Button>
-              <Button variant="light" onClick={() => actions.saveResult(conflictingMatch)}>
-                Save mine instead
-              </Button>
+              {hasSameSides(match, conflictingMatch) && (
+                <Button variant="light" onClick={() => actions.saveResult(conflictingMatch)}>
+                  Save mine instead
+                </Button>
+              )}
             </>
           ) : (
             <Button variant="light" onClick={() => setLaterMatch(conflictingMatch)}>
@@ -72,4 +74,8 @@ export function ResultDialog({ match: initialMatch, onClose }: ResultDialogProps
       )}
     </FormDialog>
   );
+}
+
+function hasSameSides(match: MatchResponse, otherMatch: MatchResponse): boolean {
+  return match.entryAId === otherMatch.entryAId && match.entryBId === otherMatch.entryBId;
 }

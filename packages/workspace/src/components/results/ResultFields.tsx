@@ -5,7 +5,7 @@ import type { FieldErrors } from 'react-hook-form';
 import { SideLabel } from '@/components/matches/SideLabel';
 import { getColor } from '@/theme/theme';
 
-import { getResultWinner, type ResultStatus, type ResultValues } from './resultValues';
+import { acceptsScores, getResultWinner, type ResultStatus, type ResultValues } from './resultValues';
 import { ScoreInputs } from './ScoreInputs';
 
 const STATUS_OPTIONS: { value: ResultStatus; label: string }[] = [
@@ -28,13 +28,15 @@ export function ResultFields({ match, values, errors, onChange }: ResultFieldsPr
 
   return (
     <>
-      {match.discipline !== 'team' && (
+      {acceptsScores(match) ? (
         <SegmentedControl
           aria-label="Outcome"
           data={STATUS_OPTIONS}
           value={values.status}
           onChange={(status) => onChange({ status })}
         />
+      ) : (
+        <Text size="sm">Record a walkover here. Scores go on each rubber, once both its line-ups are set.</Text>
       )}
 
       <SimpleGrid cols={2} spacing={8}>

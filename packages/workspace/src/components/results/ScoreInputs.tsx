@@ -8,7 +8,7 @@ import {
   SIDES,
 } from '@featherline/shared';
 import { Input, Text } from '@mantine/core';
-import { type KeyboardEvent, useId, useRef } from 'react';
+import { type KeyboardEvent, useEffect, useId, useRef } from 'react';
 
 import { type GameValues, isScoreComplete, parseGames } from './resultValues';
 import classes from './ScoreInputs.module.css';
@@ -28,6 +28,12 @@ export function ScoreInputs({ match, games, getGameError, onChange }: ScoreInput
   const errorIdPrefix = useId();
   const containerRef = useRef<HTMLDivElement>(null);
   const hasAutoAdvancedRef = useRef(false);
+
+  const invalidGameIndex = games.findIndex((_, gameIndex) => getGameError(gameIndex));
+  useEffect(() => {
+    hasAutoAdvancedRef.current = false;
+    containerRef.current?.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
+  }, [invalidGameIndex]);
 
   function focusInput(inputIndex: number) {
     containerRef.current?.querySelectorAll('input')[inputIndex]?.focus();

@@ -19,8 +19,14 @@ export interface ResultValues {
   forfeitingSide: Side | 'both' | '';
 }
 
+/** False for a team tie and for a rubber that lacks a line-up, which take only a walkover. */
+export function acceptsScores({ discipline, tieId, sideA, sideB }: MatchResponse): boolean {
+  return discipline !== 'team' && (!tieId || (sideA.length > 0 && sideB.length > 0));
+}
+
 /** A match in play opens as `finished`, since its final score is the usual next input. */
-export function buildResultValues({ status, games, winner, scoring, discipline }: MatchResponse): ResultValues {
+export function buildResultValues(match: MatchResponse): ResultValues {
+  const { status, games, winner, scoring } = match;
   const gameValues = Array.from({ length: scoring.bestOf }, (_, gameIndex) => ({
     a: String(games[gameIndex]?.a ?? ''),
     b: String(games[gameIndex]?.b ?? ''),
@@ -29,7 +35,7 @@ export function buildResultValues({ status, games, winner, scoring, discipline }
   if (status === 'walkover' || status === 'retired') {
     return { status, games: gameValues, forfeitingSide: winner ? getOpponent(winner) : 'both' };
   }
-  return { status: discipline === 'team' ? 'walkover' : 'finished', games: gameValues, forfeitingSide: '' };
+  return { status: acceptsScores(match) ? 'finished' : 'walkover', games: gameValues, forfeitingSide: '' };
 }
 
 function dropTrailingBlankGames(games: GameValues[]): GameValues[] {

@@ -1,6 +1,5 @@
 import {
   ApiError,
-  DISCIPLINES,
   type DrawSlotResponse,
   getErrorMessage,
   getMatchSide,
@@ -14,7 +13,13 @@ import { Controller, useForm } from 'react-hook-form';
 import { FormDialog } from '@/components/ui';
 import { useSetLineupMutation } from '@/queries/matches';
 
-import { buildLineupChanges, buildLineupValues, LINEUP_KEYS, type LineupValues } from './lineupValues';
+import {
+  buildLineupChanges,
+  buildLineupValues,
+  formatRubberName,
+  LINEUP_KEYS,
+  type LineupValues,
+} from './lineupValues';
 
 type LineupsByRubberId = Record<string, LineupValues>;
 
@@ -63,11 +68,7 @@ export function LineupsDialog({ rubbers, slots, onClose }: LineupsDialogProps) {
       onClose={onClose}
     >
       {rubbers.map((rubber) => (
-        <Fieldset
-          key={rubber.id}
-          variant="unstyled"
-          legend={`${rubber.position}. ${DISCIPLINES[rubber.discipline].label}`}
-        >
+        <Fieldset key={rubber.id} variant="unstyled" legend={<strong>{formatRubberName(rubber)}</strong>}>
           <SimpleGrid cols={2} spacing={8}>
             {SIDES.map((side) => (
               <Controller

@@ -1,10 +1,11 @@
-import { DISCIPLINES, type MatchResponse } from '@featherline/shared';
+import type { MatchResponse } from '@featherline/shared';
 import { Button, Card, Group, Stack } from '@mantine/core';
 import { useState } from 'react';
 
 import { MatchCard } from '@/components/matches/MatchCard';
 import { MatchSummary } from '@/components/matches/MatchSummary';
 import { ResultDialog } from '@/components/results/ResultDialog';
+import { acceptsScores } from '@/components/results/resultValues';
 import { Banner, Dialog, QueryState, Section } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useManagedDrawsQuery } from '@/queries/draws';
@@ -12,7 +13,7 @@ import { useRubbersQuery } from '@/queries/matches';
 import { getColor } from '@/theme/theme';
 
 import { LineupsDialog } from './LineupsDialog';
-import { hasLineups } from './lineupValues';
+import { formatRubberName } from './lineupValues';
 
 interface TieDialogProps {
   categoryId: string;
@@ -32,7 +33,7 @@ export function TieDialog({ categoryId, tieId, onClose }: TieDialogProps) {
   const tie = draw?.matches.find(({ id }) => id === tieId);
   const activeRubbers = rubbersQuery.data?.items.filter((rubber) => rubber.status !== 'walkover') ?? [];
   const canSetLineups = event.role !== 'scorer';
-  const needsLineups = !activeRubbers.every(hasLineups);
+  const needsLineups = !activeRubbers.every(acceptsScores);
 
   if (resultMatch) return <ResultDialog match={resultMatch} onClose={() => setResultMatch(undefined)} />;
   if (isEditingLineups && draw) {
@@ -72,7 +73,7 @@ export function TieDialog({ categoryId, tieId, onClose }: TieDialogProps) {
                     <MatchCard
                       key={rubber.id}
                       match={rubber}
-                      caption={`${rubber.position}. ${DISCIPLINES[rubber.discipline].label}`}
+                      caption={formatRubberName(rubber)}
                       onSelect={setResultMatch}
                     />
                   ))

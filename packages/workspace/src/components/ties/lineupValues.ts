@@ -1,4 +1,4 @@
-import type { MatchResponse, PlayerSummary, SetLineupRequest } from '@featherline/shared';
+import { DISCIPLINES, type MatchResponse, type PlayerSummary, type SetLineupRequest } from '@featherline/shared';
 
 import { MIN_PLAYER_COUNTS } from '@/components/entries/entryForm';
 
@@ -7,8 +7,8 @@ export const LINEUP_KEYS = { A: 'sideA', B: 'sideB' } as const;
 /** One player id for each position of a side; an empty string where none is selected. */
 export type LineupValues = Record<'sideA' | 'sideB', string[]>;
 
-export function hasLineups(rubber: MatchResponse): boolean {
-  return rubber.sideA.length > 0 && rubber.sideB.length > 0;
+export function formatRubberName({ position, discipline }: MatchResponse): string {
+  return `${position}. ${DISCIPLINES[discipline].label}`;
 }
 
 export function buildLineupValues({ discipline, sideA, sideB }: MatchResponse): LineupValues {

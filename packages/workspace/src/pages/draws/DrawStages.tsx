@@ -70,15 +70,15 @@ export function DrawStages({ category, drawPage, isEditing }: DrawStagesProps) {
           value={foundEntryId}
           onChange={setFoundEntryId}
         />
-      </Group>
 
-      <SlotEditor key={`${stage}/${isEditing}`} category={category} isPublished={isPublished}>
-        {knockout && stage === 'knockout' ? (
-          <KnockoutStage key={foundEntryId} draw={knockout} {...stageProps} />
-        ) : (
-          <GroupStage groups={groups} {...stageProps} />
-        )}
-      </SlotEditor>
+        <SlotEditor key={`${stage}/${isEditing}`} category={category} isPublished={isPublished}>
+          {knockout && stage === 'knockout' ? (
+            <KnockoutStage key={foundEntryId} draw={knockout} {...stageProps} />
+          ) : (
+            <GroupStage groups={groups} {...stageProps} />
+          )}
+        </SlotEditor>
+      </Group>
 
       {selectedMatch && <MatchDialog match={selectedMatch} onClose={() => setSelectedMatch(undefined)} />}
     </>

@@ -45,7 +45,11 @@ function CategoryDrawsPage({ category }: { category: CategoryResponse }) {
   const { items: draws = [], isPublished = false, isOutdated = false } = drawsQuery.data ?? {};
   const isSettingUp = draws.length === 0 || (mode === 'setup' && !isPublished);
   const isEditing = !isPublished || mode === 'edit';
-  const startSetup = () => setMode('setup');
+
+  function closeSetup() {
+    setMode(null);
+    window.scrollTo({ top: 0 });
+  }
 
   const actions = isPublished ? (
     <PublishedActions
@@ -54,7 +58,7 @@ function CategoryDrawsPage({ category }: { category: CategoryResponse }) {
       onToggleEditing={() => setMode(isEditing ? null : 'edit')}
     />
   ) : (
-    <DraftActions category={category} isOutdated={isOutdated} onRegenerate={startSetup} />
+    <DraftActions category={category} isOutdated={isOutdated} onRegenerate={() => setMode('setup')} />
   );
 
   return (
@@ -68,7 +72,7 @@ function CategoryDrawsPage({ category }: { category: CategoryResponse }) {
       <QueryState key={category.id} query={drawsQuery} skeleton={<DrawSkeleton />} errorTitle="Couldn’t load the draw">
         {(drawPage) =>
           isSettingUp ? (
-            <DrawSetup category={category} drawPage={drawPage} onClose={() => setMode(null)} />
+            <DrawSetup category={category} drawPage={drawPage} onClose={closeSetup} />
           ) : (
             <DrawStages category={category} drawPage={drawPage} isEditing={isEditing} />
           )

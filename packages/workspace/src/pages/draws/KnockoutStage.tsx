@@ -1,5 +1,5 @@
 import type { DrawResponse } from '@featherline/shared';
-import { Group, NativeSelect, SegmentedControl } from '@mantine/core';
+import { NativeSelect, SegmentedControl } from '@mantine/core';
 import { useEffect, useRef, useState } from 'react';
 
 import { Bracket } from '@/components/draws/Bracket';
@@ -33,24 +33,22 @@ export function KnockoutStage({ draw, isEditing, foundEntryId, onSelectMatch }: 
 
   return (
     <>
-      <Group gap="sm" className={classes.controls}>
-        {sections.length > 1 && (
-          <NativeSelect
-            aria-label="Part of the draw"
-            data={sections.map(({ name }, index) => ({ value: String(index), label: name }))}
-            value={String(sectionIndex)}
-            onChange={(event) => selectSection(Number(event.currentTarget.value))}
-          />
-        )}
-        {!isEditing && rounds.length > 2 && (
-          <SegmentedControl
-            aria-label="Show from round"
-            data={rounds.map(({ shortName }, index) => ({ value: index, label: shortName }))}
-            value={firstRoundIndex}
-            onChange={setFirstRoundIndex}
-          />
-        )}
-      </Group>
+      {sections.length > 1 && (
+        <NativeSelect
+          aria-label="Part of the draw"
+          data={sections.map(({ name }, index) => ({ value: String(index), label: name }))}
+          value={String(sectionIndex)}
+          onChange={(event) => selectSection(Number(event.currentTarget.value))}
+        />
+      )}
+      {!isEditing && rounds.length > 2 && (
+        <SegmentedControl
+          aria-label="Show from round"
+          data={rounds.map(({ shortName }, index) => ({ value: index, label: shortName }))}
+          value={firstRoundIndex}
+          onChange={setFirstRoundIndex}
+        />
+      )}
 
       <div ref={scrollerRef} className={classes.scroller}>
         <Bracket

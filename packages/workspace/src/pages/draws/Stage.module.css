@@ -1,9 +1,6 @@
-.controls:empty {
-  display: none;
-}
-
 /* The padding leaves room for a focus ring, which the scroll container would clip. */
 .scroller {
+  flex: 1 1 100%;
   overflow-x: auto;
   margin: -4px;
   padding: 4px;
@@ -11,6 +8,7 @@
 
 .groups {
   display: grid;
+  flex: 1 1 100%;
   grid-template-columns: repeat(auto-fit, minmax(min(32rem, 100%), 1fr));
   gap: 24px 20px;
 }

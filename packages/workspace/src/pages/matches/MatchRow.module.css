@@ -5,9 +5,9 @@
   gap: 8px;
 }
 
-@media (width >= 68em) {
+@media (width >= 75em) {
   .row {
-    grid-template: 'time heading sides actions' / 8.5rem minmax(0, 2fr) minmax(0, 3fr) 12rem;
+    grid-template: 'time heading sides actions' / 8.5rem 15rem minmax(0, 30rem) minmax(12rem, 1fr);
     column-gap: 20px;
   }
 }

@@ -5,7 +5,7 @@ import { memo } from 'react';
 
 import { hasBothSides } from '@/components/matches/MatchCard';
 import { MatchSides, MatchStatusTag } from '@/components/matches/MatchSummary';
-import { hasLineups } from '@/components/ties/lineupValues';
+import { acceptsScores } from '@/components/results/resultValues';
 import { CategoryTag, IconButton } from '@/components/ui';
 
 import classes from './MatchRow.module.css';
@@ -56,6 +56,6 @@ export const MatchRow = memo(function MatchRow({ match, onOpenResult, onOpenSche
 });
 
 function getResultActionLabel(match: MatchResponse): string {
-  if (match.tieId !== null && !hasLineups(match)) return 'Open tie';
+  if (!acceptsScores(match)) return 'Open tie';
   return isMatchComplete(match) ? 'Correct' : 'Enter result';
 }

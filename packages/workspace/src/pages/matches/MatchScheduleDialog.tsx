@@ -1,5 +1,5 @@
 import { type MatchResponse } from '@featherline/shared';
-import { Autocomplete, Card, SimpleGrid, Text, TextInput } from '@mantine/core';
+import { Autocomplete, Card, NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { Controller, useForm } from 'react-hook-form';
 
 import { MatchSummary } from '@/components/matches/MatchSummary';
@@ -9,12 +9,13 @@ import { useScheduleMatchMutation, useScheduleSettingsQuery } from '@/queries/ma
 import { getColor } from '@/theme/theme';
 import { buildSubmitCallbacks } from '@/utils/forms';
 
-import { buildScheduleRequest, buildScheduleValues, type ScheduleValues } from './scheduleValues';
+import { buildDateOptions, buildScheduleRequest, buildScheduleValues, type ScheduleValues } from './scheduleValues';
 
 export function MatchScheduleDialog({ match, onClose }: { match: MatchResponse; onClose: () => void }) {
   const event = useManagedEvent();
   const courtNames = useScheduleSettingsQuery(event.id).data?.courtNames;
-  const form = useForm({ defaultValues: buildScheduleValues(match, event) });
+  const defaultValues = buildScheduleValues(match, event);
+  const form = useForm({ defaultValues });
   const { errors } = form.formState;
   const scheduleMatch = useScheduleMatchMutation();
 
@@ -23,10 +24,6 @@ export function MatchScheduleDialog({ match, onClose }: { match: MatchResponse; 
       { params: { path: { matchId: match.id } }, body: buildScheduleRequest(values, event.timeZone) },
       buildSubmitCallbacks(form, onClose),
     );
-  }
-
-  function validateDate(date: string, { time }: ScheduleValues) {
-    return !time || (date >= event.startDate && date <= event.endDate) || 'Choose a day of the tournament';
   }
 
   return (
@@ -42,14 +39,7 @@ export function MatchScheduleDialog({ match, onClose }: { match: MatchResponse; 
         <MatchSummary match={match} />
       </Card>
       <SimpleGrid cols={2} spacing="sm">
-        <TextInput
-          {...form.register('date', { validate: validateDate })}
-          label="Day"
-          type="date"
-          min={event.startDate}
-          max={event.endDate}
-          error={errors.date?.message}
-        />
+        <NativeSelect {...form.register('date')} label="Day" data={buildDateOptions(event, defaultValues.date)} />
         <TextInput {...form.register('time')} label="Start time" type="time" data-autofocus />
       </SimpleGrid>
       <Controller
@@ -66,8 +56,8 @@ export function MatchScheduleDialog({ match, onClose }: { match: MatchResponse; 
         )}
       />
       <Text size="xs" c="dimmed">
-        Times are the venue’s ({event.timeZone?.replaceAll('_', ' ')}). Players see the change at once. Leave a field
-        empty to remove it.
+        Times are the venue’s ({event.timeZone?.replaceAll('_', ' ')}). Players see the change at once. Leave the time
+        or court empty to remove it.
       </Text>
     </FormDialog>
   );

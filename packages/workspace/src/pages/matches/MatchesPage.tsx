@@ -107,7 +107,7 @@ function MatchList({ matches }: { matches: MatchResponse[] }) {
         label="Status"
         options={[{ value: null, label: 'All' }, ...MATCH_PHASES].map(({ value, label }) => ({
           value,
-          label: `${label} ${listMatches(value).length}`,
+          label: `${label} · ${listMatches(value).length}`,
         }))}
         value={phase}
         onChange={(status) => changeFilters({ status })}

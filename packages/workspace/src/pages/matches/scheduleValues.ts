@@ -1,13 +1,17 @@
 import { tz } from '@date-fns/tz';
 import {
+  formatWeekdayDate,
   getCalendarDate,
   type ManagedEventResponse,
   type MatchResponse,
   type MatchScheduleRequest,
   toZonedDate,
 } from '@featherline/shared';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+
+type EventDates = Pick<ManagedEventResponse, 'startDate' | 'endDate' | 'timeZone'>;
 
 /** `date` is `YYYY-MM-DD` and `time` is `HH:mm`, both in the event's time zone. */
 export interface ScheduleValues {
@@ -19,7 +23,7 @@ export interface ScheduleValues {
 /** An unscheduled match defaults to today during the event, and otherwise to its first day. */
 export function buildScheduleValues(
   { scheduledAt, court }: Pick<MatchResponse, 'scheduledAt' | 'court'>,
-  { startDate, endDate, timeZone }: Pick<ManagedEventResponse, 'startDate' | 'endDate' | 'timeZone'>,
+  { startDate, endDate, timeZone }: EventDates,
 ): ScheduleValues {
   if (scheduledAt) {
     const time = format(toZonedDate(scheduledAt, timeZone), 'HH:mm');
@@ -27,6 +31,14 @@ export function buildScheduleValues(
   }
   const today = getCalendarDate(Date.now(), timeZone);
   return { date: today >= startDate && today <= endDate ? today : startDate, time: '', court: court ?? '' };
+}
+
+/** Lists the event's days, and `currentDate`, which lies outside them if the event has moved. */
+export function buildDateOptions({ startDate, endDate }: EventDates, currentDate: string) {
+  const eventDates = eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map((day) =>
+    getCalendarDate(day),
+  );
+  return [...new Set([...eventDates, currentDate])].map((value) => ({ value, label: formatWeekdayDate(value) }));
 }
 
 export function buildScheduleRequest(

@@ -3,8 +3,8 @@
   bottom: 16px;
   display: flex;
   align-items: center;
-  align-self: center;
   gap: 12px;
+  margin-inline: auto;
   padding: 10px 16px;
   border-radius: var(--mantine-radius-lg);
   background: var(--color-brand);

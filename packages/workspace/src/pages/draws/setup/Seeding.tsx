@@ -22,7 +22,7 @@ interface SeedingProps {
 export function Seeding({ category, entries, suggestedSeedCount }: SeedingProps) {
   const setSeeds = useSetSeedsMutation(category);
   // The latest request is rendered optimistically, so that consecutive edits build on each other.
-  const requestedIds = setSeeds.isError ? undefined : setSeeds.variables?.body.entryIds;
+  const requestedIds = setSeeds.isPending ? setSeeds.variables.body.entryIds : undefined;
   const seededEntries = requestedIds
     ? requestedIds.flatMap((entryId) => entries.filter(({ id }) => id === entryId))
     : entries.filter(({ seed }) => seed !== null);
@@ -73,7 +73,7 @@ export function Seeding({ category, entries, suggestedSeedCount }: SeedingProps)
             </Group>
           ))}
           {seededIds.length === 0 && (
-            <Text size="sm" c="dimmed">
+            <Text size="sm" c="dimmed" p="md">
               No seeds yet. Seed the strongest entries below, best first, so that they meet late.
             </Text>
           )}
@@ -125,7 +125,7 @@ function UnseededEntries({ entries, onSeed }: { entries: ManagedEntryResponse[];
           </Group>
         ))}
         {pageItems.length === 0 && (
-          <Text size="sm" c="dimmed">
+          <Text size="sm" c="dimmed" p="md">
             No unseeded entry has that name or club.
           </Text>
         )}
