@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { WORKSPACE_URL } from './addresses';
 import { addEntries, createOpenEvent, publishDraws } from './events';
 import { storeSession } from './users';
+import { clickButton, openEventPage } from './workspace';
 
 /** Creates an event in play with one drawn category, and returns it with the category's `matches`. */
 export async function createDrawnEvent(entryNames: string[], category = {}) {
@@ -26,9 +27,8 @@ export async function saveResult({ organiser }, matchId: string, result: object)
 }
 
 /** Opens the match desk as the event's organiser, and returns the first court's card and the queue. */
-export async function openMatchDesk(page: Page, { event, organiser }) {
-  await storeSession(page, organiser);
-  await page.goto(`${WORKSPACE_URL}/events/${event.id}/match-desk`);
+export async function openMatchDesk(page: Page, tournament) {
+  await openEventPage(page, tournament, 'match-desk');
   return { court: page.getByRole('article', { name: 'Court 1' }), queue: page.getByRole('region', { name: 'Queue' }) };
 }
 
@@ -37,14 +37,12 @@ export async function openUmpirePad(page: Page, { organiser, matches: [match] })
   await storeSession(page, organiser);
   await page.goto(`${WORKSPACE_URL}/umpire/${match.id}`);
 
-  const clickButton = (name: string) => page.getByRole('button', { name }).click();
   const getPointButton = (side: string) =>
     page.getByRole('button', { name: `Point to ${match[`side${side}`][0].name}` });
 
   return {
     match,
-    score: page.getByRole('status', { name: 'Score, server first' }),
-    clickButton,
+    clickButton: (name: string) => clickButton(page, name),
     getPointButton,
     waitUntilSent: () => expect(page.getByText('Score sent')).toBeVisible(),
 
@@ -54,7 +52,7 @@ export async function openUmpirePad(page: Page, { organiser, matches: [match] })
     },
 
     async selectMenuItem(name: string) {
-      await clickButton('More actions');
+      await clickButton(page, 'More actions');
       await page.getByRole('menuitem', { name }).click();
     },
   };

@@ -20,7 +20,7 @@ function buildRunningScore(courtIndex: number) {
 }
 
 /** Creates a doubles event in groups of four, with a live match and a scheduled one on each court. */
-export async function createBusyHall(courtCount: number) {
+export async function createEventWithLiveCourts(courtCount: number) {
   const entryNames = Array.from(
     { length: courtCount * 2 },
     (_, index) => `${buildPlayerName(index * 2)} / ${buildPlayerName(index * 2 + 1)}`,

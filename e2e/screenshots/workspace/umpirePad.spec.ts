@@ -3,6 +3,7 @@ import { blockOrganiserApi, createDrawnEvent, openUmpirePad, saveResult, startUm
 import { VIEWPORTS } from '../../support/viewports';
 
 const LANDSCAPE_PHONE = { width: 844, height: 340 };
+const SINGLES_ENTRIES = ['Ann Lowe', 'Bea Marr', 'Cleo Nash'];
 const DOUBLES_ENTRIES = ['Ann Lowe / Omar Holt', 'Bea Marr / Luca Quinn'];
 const DOUBLES_CATEGORY = { name: 'XD A', discipline: 'XD', scoring: { gameTarget: 15, pointCap: 21, bestOf: 3 } };
 
@@ -76,8 +77,28 @@ test('umpire pad on a second device, in 3v3', async ({ page, openSecondPage, cap
   await captureScreen('pad-3v3');
 });
 
+test('umpire pad in a deciding singles game, on a small phone', async ({ page, captureScreen }) => {
+  const { width, height } = VIEWPORTS.smallPhone;
+  const isLandscape = page.viewportSize().width === LANDSCAPE_PHONE.width;
+  await page.setViewportSize(isLandscape ? { width: height, height: width } : { width, height });
+  const scoring = { gameTarget: 3, pointCap: 5, bestOf: 1 };
+  const tournament = await createDrawnEvent(SINGLES_ENTRIES, { scoring });
+  const pad = await startUmpiring(page, tournament, 'ABA');
+  await captureScreen('pad-change-ends');
+
+  await pad.clickButton('Resume play');
+  await captureScreen('pad-match-point');
+
+  await pad.scoreRallies('A');
+  await pad.waitUntilSent();
+  await saveResult(tournament, tournament.matches[1].id, { status: 'live', games: [{ a: 1, b: 0 }] });
+  await pad.clickButton('Undo rally');
+  await page.getByText('Not saved.').waitFor();
+  await captureScreen('pad-refused');
+});
+
 test('umpire pad loading, error and unknown players', async ({ page, captureScreen }) => {
-  const { organiser, matches } = await createDrawnEvent(['Ann Lowe', 'Bea Marr', 'Cleo Nash']);
+  const { organiser, matches } = await createDrawnEvent(SINGLES_ENTRIES);
   await page.route('**/umpire-pad', () => undefined);
   await openUmpirePad(page, { organiser, matches: matches.slice(-1) });
   await captureScreen('pad-loading', { isLoading: true });

@@ -1,7 +1,7 @@
 import { WORKSPACE_URL } from '../../support/addresses';
 import { findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
-import { createBusyHall, HALL_SCREEN } from '../../support/venueDisplay';
+import { createEventWithLiveCourts, HALL_SCREEN } from '../../support/venueDisplay';
 import { VIEWPORTS } from '../../support/viewports';
 
 const openDisplay = (page, event) => page.goto(`${WORKSPACE_URL}/display/${event.id}`);
@@ -20,7 +20,7 @@ test('venue display', async ({ page, context, captureScreen }) => {
 
 for (const courtCount of [2, 12, 24]) {
   test(`venue display of ${courtCount} courts`, async ({ page, captureScreen }) => {
-    const { event, organiser } = await createBusyHall(courtCount);
+    const { event, organiser } = await createEventWithLiveCourts(courtCount);
     const { match } = (await organiser.api.get(`/events/${event.id}/venue-display`)).courts[1];
     const { version } = await organiser.api.delete(`/organiser/matches/${match.id}/result?version=${match.version}`);
     await organiser.api.post(`/organiser/matches/${match.id}/call`, { version });

@@ -53,6 +53,12 @@ test('undo raises the sequence number', () => {
   expect(buildSaveRequest(undoRally(buildUnsentPad()), DEVICE_ID).sequenceNumber).toBe(2);
 });
 
+test('a request omits a first server who has left the line-up', () => {
+  const pad = buildPad({ games: [buildGame('A', { firstServerId: 'Replaced', firstReceiverId: 'Bea' })] });
+
+  expect(buildSaveRequest(pad, DEVICE_ID).games[0]).toMatchObject({ firstServerId: null, firstReceiverId: 'Bea' });
+});
+
 test('rallies scored while a request is in flight stay unsent after its acknowledgement', () => {
   const sentPad = buildUnsentPad();
   const pad = scoreRally(scoreRally(sentPad, 'B', 0), 'B', 0);
@@ -91,6 +97,12 @@ test('unsent rallies survive a conflict and the snapshots after it', () => {
   const pad = applyConflict(buildUnsentPad(), OTHER_SNAPSHOT, DEVICE_ID);
 
   expect(applySnapshot(pad, buildSnapshot({ games: [], version: 6 }), DEVICE_ID).games).toEqual([buildGame('A')]);
+});
+
+test('an older snapshot does not replace a conflict', () => {
+  const pad = applyConflict(buildUnsentPad(), OTHER_SNAPSHOT, DEVICE_ID);
+
+  expect(applySnapshot(pad, buildSnapshot({ version: 1 }), DEVICE_ID).conflict).toBe(OTHER_SNAPSHOT);
 });
 
 test('a takeover is sent with the other device’s version and a higher sequence number', () => {

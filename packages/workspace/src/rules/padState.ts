@@ -21,7 +21,13 @@ import {
   removeLastRally,
   replaceLastGame,
 } from './rallyLog';
-import { applyServiceChoice, computeService, type Service, type ServiceChoice } from './serviceOrder';
+import {
+  applyServiceChoice,
+  clearReplacedPlayers,
+  computeService,
+  type Service,
+  type ServiceChoice,
+} from './serviceOrder';
 
 export interface PadState {
   /** Stored so that the pad opens without the server. Its score and `version` are not kept current. */
@@ -50,6 +56,11 @@ export function countUnsentRallies(pad: PadState): number {
 
 export function isSavePending(pad: PadState): boolean {
   return hasUnsentChanges(pad) && !pad.conflict;
+}
+
+/** Returns the latest version of the match whose log the pad has seen. */
+export function getKnownVersion(pad: PadState): number {
+  return pad.conflict?.rallyLog.version ?? pad.saved.version;
 }
 
 /** Returns the match with the pad's own score. */
@@ -133,7 +144,7 @@ export function applyConflict(pad: PadState, snapshot: UmpirePadResponse, device
 /** Applies a fetched snapshot. While a save is pending, only the server's answer to it can declare a conflict. */
 export function applySnapshot(pad: PadState | undefined, snapshot: UmpirePadResponse, deviceId: string): PadState {
   if (!pad) return adoptSnapshot(pad, snapshot, deviceId);
-  if (isSavePending(pad) || snapshot.rallyLog.version < pad.saved.version) return pad;
+  if (isSavePending(pad) || snapshot.rallyLog.version < getKnownVersion(pad)) return pad;
   return applyConflict(pad, snapshot, deviceId);
 }
 
@@ -145,7 +156,8 @@ export function takeOverScoring(pad: PadState, snapshot: UmpirePadResponse, game
 }
 
 export function buildSaveRequest(pad: PadState, deviceId: string): SaveRallyLogRequest {
-  const { games, sequenceNumber, isTakeover } = pad;
+  const { sequenceNumber, isTakeover } = pad;
+  const games = pad.games.map((game) => clearReplacedPlayers(game, pad.match));
   const { servingSide, serverId } = getCurrentService(pad) ?? {};
   return { version: pad.saved.version, deviceId, sequenceNumber, isTakeover, games, servingSide, serverId };
 }

@@ -89,3 +89,13 @@ export function applyServiceChoice(game: GameLogResponse, lineups: Lineups, choi
   });
   return matchingGame ?? { ...game, firstServingSide, firstServerId: null, firstReceiverId: null };
 }
+
+/** A line-up can be corrected during a match, and the server refuses a log that names a player who is not in it. */
+export function clearReplacedPlayers(game: GameLogResponse, { sideA, sideB }: Lineups): GameLogResponse {
+  const findPlayerId = (playerId: string | null) => [...sideA, ...sideB].find(({ id }) => id === playerId)?.id ?? null;
+  return {
+    ...game,
+    firstServerId: findPlayerId(game.firstServerId),
+    firstReceiverId: findPlayerId(game.firstReceiverId),
+  };
+}

@@ -58,6 +58,7 @@ function MatchDesk({ desk }: { desk: MatchDeskResponse }) {
   const closeDialog = () => setDialog(null);
   const controls: DeskControls = {
     freeCourtNames: getFreeCourtNames(desk),
+    activeMatches: [...desk.courts.flatMap((court) => court.match ?? []), ...desk.otherActiveMatches],
     openDialog: (kind, match) => setDialog({ kind, match }),
   };
 

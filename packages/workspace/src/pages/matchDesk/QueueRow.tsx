@@ -7,7 +7,7 @@ import { ActionMenu, Icon } from '@/components/ui';
 import { getColor } from '@/theme/theme';
 
 import type { DeskMatchProps } from './deskControls';
-import { formatPairing, formatPlannedStart, formatUnavailability } from './deskLabels';
+import { describeUnavailability, formatPairing, formatPlannedStart } from './deskLabels';
 import { useMatchActions } from './useMatchActions';
 
 const REASON_ICONS = { on_court: mdiBadminton, called: mdiBullhornOutline, resting: mdiTimerSand };
@@ -15,6 +15,7 @@ const REASON_ICONS = { on_court: mdiBadminton, called: mdiBullhornOutline, resti
 export function QueueRow({ match, unavailablePlayers, isLineupMissing, controls }: WaitingMatch & DeskMatchProps) {
   const { isPending, dialogActions, callToCourt } = useMatchActions({ match, controls });
   const isCallable = !isLineupMissing && unavailablePlayers.every((player) => player.reason === 'resting');
+  const waitingReasons = describeUnavailability(unavailablePlayers, controls.activeMatches, match.timeZone);
   const openTie = () => controls.openDialog('tie', match);
 
   const callActions = controls.freeCourtNames.map((courtName) => ({
@@ -31,11 +32,11 @@ export function QueueRow({ match, unavailablePlayers, isLineupMissing, controls 
   return (
     <Stack component="article" aria-label={formatPairing(match)} gap={6}>
       <MatchSummary match={match} />
-      {unavailablePlayers.map((player) => (
-        <Group key={player.playerId} gap={10} pl={2} wrap="nowrap" c={getColor('warning')}>
-          <Icon path={REASON_ICONS[player.reason]} size={16} />
-          <Text fz={13} fw={500}>
-            {player.name} {formatUnavailability(player, match.timeZone)}
+      {waitingReasons.map(({ matchId, reason, message }) => (
+        <Group key={matchId} gap={10} pl={2} wrap="nowrap" c={getColor('warning')}>
+          <Icon path={REASON_ICONS[reason]} size={16} />
+          <Text fz={13} fw={500} lh={1.3}>
+            {message}
           </Text>
         </Group>
       ))}

@@ -2,9 +2,10 @@ import type { MatchResponse } from '@featherline/shared';
 
 export type DeskDialogKind = 'result' | 'tie' | 'padLink';
 
-/** What every match's buttons need from the page. Dialogs live there, since a refetch can unmount a match's card. */
+/** What each card and row needs from the page. The page renders the dialogs, since a refetch can unmount a card. */
 export interface DeskControls {
   freeCourtNames: string[];
+  activeMatches: MatchResponse[];
   openDialog: (kind: DeskDialogKind, match: MatchResponse) => void;
 }
 

@@ -9,7 +9,7 @@
   --line: 1px solid color-mix(in srgb, var(--color-onBrand) 55%, var(--color-brand));
 
   display: grid;
-  flex: 1 0 clamp(7.5rem, 21dvh, 22rem);
+  flex: 1 0 clamp(6rem, 23dvh, 22rem);
   grid-template: minmax(0, 1fr) / minmax(0, 5fr) 2fr minmax(0, 5fr);
   min-height: 0;
   padding: 10px;
@@ -87,4 +87,10 @@
 
 .caption strong {
   color: var(--color-text);
+}
+
+@media (height < 26rem) {
+  .name {
+    -webkit-line-clamp: 2;
+  }
 }

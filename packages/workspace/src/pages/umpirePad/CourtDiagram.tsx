@@ -24,6 +24,7 @@ function getPlayerNames(match: MatchResponse, service: Service, side: Side) {
 /** The court as the umpire sees it from the chair. */
 export function CourtDiagram({ match, service, leftSide }: CourtDiagramProps) {
   const serverName = getPlayerNames(match, service, service.servingSide).name;
+  const servingEndName = service.servingSide === leftSide ? 'The side on your left' : 'The side on your right';
   const receiverName = getPlayerNames(match, service, getOpponent(service.servingSide)).name;
 
   function renderServiceCourt(side: Side, court: ServiceCourt) {
@@ -54,8 +55,8 @@ export function CourtDiagram({ match, service, leftSide }: CourtDiagramProps) {
       </div>
       <figcaption className={classes.caption}>
         <span className={classes.name}>
-          <strong>{serverName}</strong> to serve from the {service.court}
-          {service.receiverId && ` to ${receiverName}`}
+          <strong>{service.serverId ? serverName : servingEndName}</strong> to serve from the {service.court}
+          {service.receiverId ? ` to ${receiverName}` : ' service court'}
         </span>
       </figcaption>
     </figure>

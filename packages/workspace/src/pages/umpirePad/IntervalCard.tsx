@@ -21,7 +21,9 @@ export function IntervalCard({ pad, endsAt, children }: { pad: PadState; endsAt:
   return (
     <div className={classes.interval} data-ending={remainingSeconds <= WARNING_SECONDS || undefined}>
       <div role="status">
-        <Text fw={700}>{remainingSeconds > 0 ? 'Interval' : 'Interval over'}</Text>
+        <Text fw={700} lh={1.2}>
+          {remainingSeconds > 0 ? 'Interval' : 'Interval over'}
+        </Text>
         {getInterval(pad.games, pad.match.scoring)?.hasChangeOfEnds && (
           <Text fz="xl" fw={800} lh={1.2}>
             Change ends

@@ -12,7 +12,13 @@ interface OptionGroupProps<Value extends string> {
 /** Radio buttons that are large enough for a thumb. */
 export function OptionGroup<Value extends string>({ label, options, value, onChange }: OptionGroupProps<Value>) {
   return (
-    <Radio.Group label={label} labelProps={{ fw: 700, mb: 4 }} value={value} onChange={onChange}>
+    <Radio.Group
+      label={label}
+      labelProps={{ fw: 700 }}
+      className={classes.optionGroup}
+      value={value}
+      onChange={onChange}
+    >
       <div className={classes.options}>
         {options.map((option) => (
           <Radio.Card key={option.value} value={option.value} className={classes.option}>

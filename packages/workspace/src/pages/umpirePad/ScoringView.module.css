@@ -48,8 +48,8 @@
 .scoreButton {
   container-type: inline-size;
   display: grid;
-  grid-template: 1fr auto 1fr / minmax(0, 1fr);
-  padding: 12px 8px;
+  grid-template: minmax(3.25rem, 1fr) auto minmax(4.25rem, 1fr) / minmax(0, 1fr);
+  padding: 8px;
   border: 2px solid var(--color-border);
   border-radius: var(--mantine-radius-xl);
   background: var(--color-surface);
@@ -99,15 +99,23 @@
   font-size: min(56cqi, 30dvh);
   font-variant-numeric: tabular-nums;
   font-weight: 800;
-  letter-spacing: -0.05em;
+  letter-spacing: -0.02em;
   line-height: 1.15;
 }
 
 .names {
   display: flex;
   flex-direction: column;
-  font-size: clamp(0.9375rem, 9cqi, 1.5rem);
+  font-size: clamp(0.9375rem, 4vmin, 1.5rem);
   font-weight: 600;
   line-height: 1.3;
-  overflow-wrap: anywhere;
+}
+
+.names > span {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.names > span:not(:only-child) {
+  white-space: nowrap;
 }

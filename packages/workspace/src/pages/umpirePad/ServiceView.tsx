@@ -63,11 +63,11 @@ function getViewLabels({ match, games }: PadState) {
 
   const gameWinner = getRequiredServingSide(openGames, match.scoring);
   if (!gameWinner) {
-    return { title: 'After the toss', caption: 'Set the ends as you see them from the chair.', action: 'Start match' };
+    return { title: 'After the toss', caption: 'As seen from your chair', action: 'Start match' };
   }
   return {
-    title: `Game ${gameNumber - 1} to ${formatSideName(getMatchSide(match, gameWinner))}`,
-    caption: formatGames(scores, gameWinner),
+    title: `Game ${gameNumber - 1} won ${formatGames(scores.slice(-1), gameWinner)}`,
+    caption: `by ${formatSideName(getMatchSide(match, gameWinner), ' and ')}`,
     action: `Start game ${gameNumber}`,
   };
 }
@@ -104,15 +104,26 @@ export function ServiceView({ pad, currentService, onClose }: ServiceViewProps) 
 
   return (
     <div className={classes.serviceView}>
-      <Stack gap="sm">
-        <div>
-          <Title order={2} fz="xl" lh={1.25}>
-            {labels.title}
-          </Title>
-          <Text size="sm" c="dimmed">
-            {labels.caption}
-          </Text>
-        </div>
+      <Stack gap="xs">
+        <Group justify="space-between" wrap="nowrap" gap="xs">
+          <div>
+            <Title order={2} fz="lg" lh={1.25}>
+              {labels.title}
+            </Title>
+            <Text size="sm" c="dimmed" lh={1.3}>
+              {labels.caption}
+            </Text>
+          </div>
+          <Button
+            variant="light"
+            px="xs"
+            flex="none"
+            leftSection={<Icon path={mdiSwapHorizontal} />}
+            onClick={() => dispatchPadAction(match.id, swapEnds)}
+          >
+            Swap ends
+          </Button>
+        </Group>
         {pad.intervalEndsAt !== null && <IntervalCard pad={pad} endsAt={pad.intervalEndsAt} />}
         {service && <CourtDiagram match={match} service={service} leftSide={leftSide} />}
       </Stack>
@@ -132,20 +143,12 @@ export function ServiceView({ pad, currentService, onClose }: ServiceViewProps) 
         {renderPlayerOptions('Server', choice.servingSide, 'serverId')}
         {renderPlayerOptions('Receiver', getOpponent(choice.servingSide), 'receiverId')}
 
-        <Group grow gap="xs" mt="auto">
-          <Button
-            variant="light"
-            size="md"
-            leftSection={<Icon path={mdiSwapHorizontal} />}
-            onClick={() => dispatchPadAction(match.id, swapEnds)}
-          >
-            Swap ends
+        <div className={classes.serviceActions}>
+          <Button size="lg" radius="lg" onClick={handleConfirm}>
+            {labels.action}
           </Button>
-          {!currentService && requiredSide && <UndoButton pad={pad} size="md" />}
-        </Group>
-        <Button size="lg" radius="lg" onClick={handleConfirm}>
-          {labels.action}
-        </Button>
+          {!currentService && requiredSide && <UndoButton pad={pad} size="lg" radius="lg" />}
+        </div>
       </Stack>
     </div>
   );

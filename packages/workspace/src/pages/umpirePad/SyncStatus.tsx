@@ -27,9 +27,8 @@ export function confirmRallyDiscard(pad: PadState): Promise<boolean> {
 
 function describeSyncStatus(pad: PadState, isOnline: boolean): { label: string; icon: string; tone: Tone } {
   if (!hasUnsentChanges(pad)) {
-    return isOnline
-      ? { label: 'Score sent', icon: mdiCloudCheckOutline, tone: 'neutral' }
-      : { label: 'Offline. You can keep scoring', icon: mdiCloudOffOutline, tone: 'warning' };
+    if (!isOnline) return { label: 'Offline. You can keep scoring', icon: mdiCloudOffOutline, tone: 'warning' };
+    return { label: 'Score sent', icon: mdiCloudCheckOutline, tone: 'neutral' };
   }
   if (!pad.saveError && !pad.conflict) return { label: 'Sending…', icon: mdiCloudUploadOutline, tone: 'neutral' };
 
@@ -47,7 +46,8 @@ export function SyncStatus({ pad }: { pad: PadState }) {
     if (hasUnsentChanges(pad)) event.preventDefault();
   });
 
-  if (pad.conflict && !hasUnsentChanges(pad)) return null;
+  const hasOwnScore = pad.games.length > 0 && !pad.conflict;
+  if (!hasOwnScore && !hasUnsentChanges(pad)) return null;
   return (
     <div className={classes.syncStatus} style={{ color: getColor(foreground), background: getColor(background) }}>
       <Icon path={icon} size={16} />

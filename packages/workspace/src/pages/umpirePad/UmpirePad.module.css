@@ -10,6 +10,18 @@
   touch-action: manipulation;
 }
 
+/* The second tap of a double tap must not land on whatever the next view shows there, such as Undo. */
+.page > :not(.header) {
+  animation: ignore-taps 400ms;
+}
+
+@keyframes ignore-taps {
+  from,
+  to {
+    pointer-events: none;
+  }
+}
+
 .header {
   display: grid;
   grid-template-columns: 52px minmax(0, 1fr) 52px;
@@ -45,7 +57,27 @@
   padding: 12px;
 }
 
+.serviceActions {
+  display: grid;
+  gap: 10px;
+  margin-top: auto;
+}
+
+.optionGroup {
+  display: grid;
+  align-items: center;
+  gap: 4px;
+}
+
 @media (orientation: landscape) {
+  .serviceActions {
+    grid-auto-flow: column;
+  }
+
+  .serviceView .optionGroup {
+    grid-template-columns: 4.25rem minmax(0, 1fr);
+  }
+
   .header {
     grid-template-columns: 52px minmax(0, 1fr) auto 52px;
   }
@@ -58,7 +90,7 @@
   .serviceView {
     display: grid;
     flex: none;
-    grid-template-columns: repeat(2, minmax(0, 1fr));
+    grid-template-columns: minmax(0, 1fr) minmax(0, 1.15fr);
     min-height: min(100dvh - 53px, 26rem);
     margin-block: auto;
   }
@@ -83,6 +115,10 @@
   overflow-wrap: anywhere;
 }
 
+.option:not([data-checked]) > div {
+  border-color: var(--color-borderStrong);
+}
+
 .option[data-checked] {
   border-color: var(--color-primary);
   background: var(--color-primarySurface);
@@ -94,7 +130,7 @@
   align-items: center;
   place-content: space-evenly space-between;
   gap: 8px;
-  padding: 8px 16px;
+  padding: 4px 16px;
   border-radius: var(--mantine-radius-lg);
   background: var(--color-primaryContainer);
   color: var(--color-primary);
@@ -106,7 +142,7 @@
 }
 
 .countdown {
-  font-size: 2.75rem;
+  font-size: clamp(2.25rem, 6dvh, 3.5rem);
   font-variant-numeric: tabular-nums;
   font-weight: 800;
   line-height: 1.15;

@@ -1,14 +1,14 @@
-import { ApiError, useRoom } from '@featherline/shared';
+import { hasErrorStatus, useRoom } from '@featherline/shared';
 import { useEffect } from 'react';
 
 import { useUmpirePadQuery } from '@/queries/umpirePad';
-import { applySnapshot, hasUnsentChanges, isSavePending, type PadState } from '@/rules/padState';
+import { applySnapshot, getKnownVersion, hasUnsentChanges, isSavePending, type PadState } from '@/rules/padState';
 import { startPadSync } from '@/store/padSync';
 import { loadPadStore, storePad, useUmpirePadStore } from '@/store/umpirePads';
 
 /** While a save is pending, a higher `matchVersion` is usually the pad's own write, announced before its response. */
 function hasUnseenWrite(pad: PadState, matchVersion: number): boolean {
-  return !isSavePending(pad) && matchVersion > (pad.conflict?.rallyLog.version ?? pad.saved.version);
+  return !isSavePending(pad) && matchVersion > getKnownVersion(pad);
 }
 
 /** The stored pad, kept in step with the server, in the shape that `QueryState` takes. */
@@ -30,6 +30,6 @@ export function usePadQuery(matchId: string) {
     if (unseenVersion !== null) void refetch();
   }, [unseenVersion, refetch]);
 
-  const isRefused = error instanceof ApiError && !error.isTransient;
+  const isRefused = hasErrorStatus(error, 403) || hasErrorStatus(error, 404);
   return { data: pad && isRefused && !hasUnsentChanges(pad) ? undefined : pad, error, isPaused, refetch };
 }

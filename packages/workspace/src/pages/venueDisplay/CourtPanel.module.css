@@ -106,11 +106,11 @@
 }
 
 .points {
+  flex-shrink: 0;
   min-width: 1.35em;
   color: var(--color-textMuted);
   font-variant-numeric: tabular-nums;
   text-align: center;
-  flex-shrink: 0;
 }
 
 .points[data-won='true'] {
@@ -131,6 +131,10 @@
   flex: 0 0 calc(var(--next-match-count, 0) * 3.9em);
   border-top: 1px solid var(--color-border);
   background: color-mix(in srgb, var(--color-surfaceMuted) 60%, var(--color-surface));
+}
+
+.nextMatches:empty {
+  display: none;
 }
 
 .nextMatch,

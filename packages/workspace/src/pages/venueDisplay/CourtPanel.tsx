@@ -55,7 +55,9 @@ export function CourtPanel({ court, nextMatchCount }: CourtPanelProps) {
         {nextMatches.slice(0, nextMatchCount).map((nextMatch) => (
           <NextMatch key={nextMatch.match.id} nextMatch={nextMatch} />
         ))}
-        {nextMatches.length === 0 && <p className={classes.noMatches}>No next match scheduled</p>}
+        {nextMatches.length === 0 && Boolean(nextMatchCount) && (
+          <p className={classes.noMatches}>No next match scheduled</p>
+        )}
       </Box>
     </section>
   );

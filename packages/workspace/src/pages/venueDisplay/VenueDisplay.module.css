@@ -48,9 +48,16 @@
 .grid {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(18em, 100%), 1fr));
+  align-content: start;
   gap: 0.7em;
+  min-height: 100%;
   padding: 0.9em;
   font-size: 1.0625rem;
+}
+
+/* From across a hall, a hairline does not separate white cards from a near-white page. */
+[data-mantine-color-scheme='light'] .grid {
+  background: var(--color-border);
 }
 
 .grid[data-fitted] {

@@ -86,7 +86,8 @@ function CourtPanels({ display }: { display: VenueDisplayResponse }) {
   const { ref, width, height } = useElementSize();
   const otherCourts = display.otherActiveMatches.map((match) => ({ ...buildOverflowCourt(match), nextMatches: [] }));
   const courts = [...display.courts, ...otherCourts];
-  const layout = computeDisplayLayout(courts.length, { width, height });
+  const maxNextMatchCount = Math.max(...courts.map((court) => court.nextMatches.length));
+  const layout = computeDisplayLayout(courts.length, { width, height }, maxNextMatchCount);
 
   return (
     <main ref={ref} className={classes.body}>

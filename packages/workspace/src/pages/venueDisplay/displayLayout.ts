@@ -32,11 +32,11 @@ function findLargestLayout(courtCount: number, { width, height }: Area, nextMatc
 }
 
 /** Returns the grid that fits every court into `area` with the largest text, or null if the page must scroll. */
-export function computeDisplayLayout(courtCount: number, area: Area): DisplayLayout | null {
+export function computeDisplayLayout(courtCount: number, area: Area, maxNextMatchCount: number): DisplayLayout | null {
   if (area.width < MIN_SCREEN_WIDTH_PX) return null;
 
-  const fullLayout = findLargestLayout(courtCount, area, 2);
+  const fullLayout = findLargestLayout(courtCount, area, maxNextMatchCount);
   const isLegible = fullLayout.fontSizePx >= area.height * MIN_FONT_RATIO_FOR_SECOND_MATCH;
-  const layout = isLegible ? fullLayout : findLargestLayout(courtCount, area, 1);
+  const layout = isLegible ? fullLayout : findLargestLayout(courtCount, area, Math.min(maxNextMatchCount, 1));
   return layout.fontSizePx >= MIN_FONT_SIZE_PX ? layout : null;
 }
