@@ -61,3 +61,12 @@ test('Back from a deep link leads to the tabs', async ({ page }) => {
 
   await expect(page.getByRole('tab', { name: 'Events' })).toBeVisible();
 });
+
+test('a long result list mounts only the rows near the screen', async ({ page }) => {
+  await page.goto(`/events/${(await findEvent('Northern Lights Open')).id}?tab=results`);
+  const resultRows = page.getByRole('button', { name: / beat / });
+
+  await resultRows.first().waitFor();
+
+  expect(await resultRows.count()).toBeLessThan(30);
+});

@@ -1,6 +1,13 @@
 /** Room `live` carries every rally of every tournament, so these queries run only while their screen has the focus. */
 
-import { api, CURSOR_PAGINATION, flattenPages, useRoom, useSocketEvent } from '@featherline/shared';
+import {
+  api,
+  CURSOR_PAGINATION,
+  flattenPages,
+  MAX_REFETCH_JITTER_MS,
+  useRoom,
+  useSocketEvent,
+} from '@featherline/shared';
 import { useIsFocused } from 'expo-router';
 import { useRef } from 'react';
 import { useThrottledCallback } from 'use-debounce';
@@ -10,7 +17,9 @@ import { removeDuplicateIds } from '@/utils/lists';
 import { refetchPaths } from './queryClient';
 
 const PAGE_REQUEST = { params: { query: { limit: 20 } } };
-const REFETCH_THROTTLE_MS = 2000;
+
+// Differs between devices, so that they do not all refetch in the same instant.
+const REFETCH_THROTTLE_MS = 1000 + Math.random() * MAX_REFETCH_JITTER_MS;
 
 export function refetchDiscover(): Promise<void> {
   return refetchPaths('/feed', '/matches/live', '/matches/recent', '/me/next-match', '/me/notifications/unread-count');

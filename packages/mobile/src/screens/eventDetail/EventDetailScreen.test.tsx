@@ -10,7 +10,9 @@ import {
   serveRoute,
   setNetworkConnected,
 } from '@testing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import * as ownMatchHook from '@/components/matches/useIsOwnMatch';
 
 function serveEvent(eventFields, ...matches) {
   serveRoute('get', '/events/{eventId}', buildEvent(eventFields));
@@ -91,4 +93,32 @@ test('a draw of 256 entries mounts only the cards near the screen', async () => 
   await renderApp('/events/event-1?tab=draws');
 
   expect((await screen.findAllByLabelText(/^MS A Final/)).length).toBeLessThan(32);
+});
+
+test.each(['schedule', 'draws'])('on the %s tab, one score update renders one row', async (tab) => {
+  const matches = [1, 2, 3, 4].map((position) =>
+    buildMatch({ id: `match-${position}`, position, status: 'live', games: [{ a: 1, b: 0 }] }),
+  );
+  serveEvent({ status: 'finished', categories: [buildCategory({ hasPublishedDraw: true })] }, ...matches);
+  serveRoute(
+    'get',
+    '/categories/{categoryId}/draws',
+    buildPage({ id: 'draw-1', drawType: 'knockout', roundCount: 3, slots: [], matches }),
+  );
+  await renderApp(`/events/event-1?tab=${tab}`);
+  await screen.findAllByLabelText(/live, 1–0$/);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  // Every row and bracket card calls this hook once per render.
+  const renderSpy = jest.spyOn(ownMatchHook, 'useIsOwnMatch').mockClear();
+
+  await emitSocketEvent('event:event-1', 'match:update', {
+    matchId: 'match-2',
+    version: 2,
+    games: [{ a: 2, b: 0 }],
+    status: 'live',
+    winner: null,
+  });
+  await screen.findByLabelText(/live, 2–0$/);
+
+  expect(renderSpy.mock.calls.map(([match]) => match.id)).toEqual(['match-2']);
 });
