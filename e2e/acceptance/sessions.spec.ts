@@ -6,16 +6,28 @@ import { completeSignIn, createUser, generateEmail, storeSession } from '../supp
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
+let host;
+
+test.beforeEach(async () => {
+  host = await createUser('Ana Holt');
+});
+
+// Every upcoming session is public, and would appear in the screenshots of the list.
+test.afterEach(async () => {
+  const { items: sessions } = await host.api.get('/me/sessions');
+  for (const { id } of sessions.filter(({ status }) => status !== 'done'))
+    await host.api.post(`/sessions/${id}/cancel`);
+});
+
 async function openHostedSession(page, fields) {
-  const host = await createUser('Ana Holt');
   const session = await createSession(host, fields);
   await storeSession(page, host);
   await page.goto(`/sessions/${session.id}`);
-  return { session, host };
+  return session;
 }
 
 test('check 4: a session match rejects 21–20 and accepts 22–20', async ({ page }) => {
-  const { session } = await openHostedSession(page, { startOffsetHours: -1, guestNames: ['Bea Lowe'] });
+  const session = await openHostedSession(page, { startOffsetHours: -1, guestNames: ['Bea Lowe'] });
   await getButton(page, 'Add match').click();
   await choosePlayers(page, ['Ana Holt', 'Bea Lowe']);
 
@@ -36,8 +48,8 @@ test('check 5: the fourth player fills a session of four, and a fifth sees Join 
   page,
   openSecondPage,
 }) => {
-  const names = ['Ana Holt', 'Bo Tran', 'Cy Moss', 'Di Frost', 'Ed Vance'];
-  const [host, second, third, fourth, fifth] = await Promise.all(names.map((name) => createUser(name)));
+  const names = ['Bo Tran', 'Cy Moss', 'Di Frost', 'Ed Vance'];
+  const [second, third, fourth, fifth] = await Promise.all(names.map((name) => createUser(name)));
   const sessionPath = `/sessions/${(await createSession(host, { capacity: 4 })).id}`;
   await Promise.all([second, third].map((user) => user.api.put(`${sessionPath}/attendance`)));
 
@@ -59,7 +71,7 @@ test('check 5: the fourth player fills a session of four, and a fifth sees Join 
 });
 
 test('a signed-out user who presses Join is in the session after signing in', async ({ page }) => {
-  const session = await createSession(await createUser('Ana Holt'));
+  const session = await createSession(host);
   await page.goto(`/sessions/${session.id}`);
 
   await getButton(page, 'Join').click();
@@ -70,7 +82,7 @@ test('a signed-out user who presses Join is in the session after signing in', as
 
 test('a host swaps a player, starts the suggested match and types its score', async ({ page }) => {
   const fields = { startOffsetHours: -1, guestNames: GUEST_NAMES, scoring: { bestOf: 1 } };
-  const { session, host } = await openHostedSession(page, fields);
+  const session = await openHostedSession(page, fields);
   const { suggestion, queue } = await host.api.get(`/sessions/${session.id}/next-match`);
   const suggestedNames = [...suggestion.sideA, ...suggestion.sideB].map(({ name }) => name);
   const [outgoingName] = suggestedNames;
@@ -92,7 +104,6 @@ test('a host swaps a player, starts the suggested match and types its score', as
 });
 
 test('a session created with a map pin is repeated at the same local time after a clock change', async ({ page }) => {
-  const host = await createUser('Ana Holt');
   await storeSession(page, host);
   await page.goto('/sessions/new');
 

@@ -32,6 +32,13 @@ test('session lists', async ({ page, context, captureScreen }) => {
   await selectView(page, 'Nearby');
   await context.setOffline(true);
   await captureScreen('sessions-offline');
+
+  await pressButton(page, /After-work doubles/);
+  await captureScreen('session-offline');
+
+  await context.setOffline(false);
+  await selectTab(page, 'Matches');
+  await captureScreen('session-hosting');
 });
 
 test('session list states', async ({ page, captureScreen }) => {
@@ -134,9 +141,15 @@ test('session in progress', async ({ page, captureScreen }) => {
     await pressButton(page, /^Close /);
   }
 
+  await pressButton(page, 'Manage session');
+  await pressButton(page, 'Edit session');
+  await captureScreen('session-edit');
+  await pressButton(page, 'Close');
+
   // Cancelling also keeps this session out of the other screenshots' lists.
   await host.api.post(`/sessions/${session.id}/cancel`);
-  await selectTab(page, 'About');
+  await selectTab(page, 'Matches');
+  await page.getByText('Not finished').waitFor();
   await captureScreen('session-cancelled');
 });
 

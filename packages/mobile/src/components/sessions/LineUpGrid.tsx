@@ -1,12 +1,12 @@
 import type { PlayerSummary } from '@featherline/shared';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar, Column, Icon, Row, ScalePressable, Text } from '@/components/ui';
 import { createStyles, radii, sizes, spacing } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { formatShortName, type LineUp } from './lineUp';
 
-const MIN_SIDE_BY_SIDE_WIDTH = 330;
 const SLOT_MARGIN = 3;
 
 interface LineUpGridProps {
@@ -21,8 +21,7 @@ interface LineUpGridProps {
 
 export function LineUpGrid({ lineUp, sideSize, roster, actionLabel, onPlayerPress }: LineUpGridProps) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsNarrowLayout();
   const Layout = isStacked ? Column : Row;
 
   function renderSlot(player: PlayerSummary | undefined, slotIndex: number) {

@@ -12,7 +12,7 @@ const BEST_OF_OPTIONS = BEST_OF_VALUES.map((value) => ({
 }));
 
 const POINT_FIELDS = [
-  { name: 'gameTarget', label: 'Points to win', hint: 'With a 2-point lead' },
+  { name: 'gameTarget', label: 'Play to', hint: 'With a 2-point lead' },
   { name: 'pointCap', label: 'Cap', hint: 'Wins outright' },
 ] as const;
 

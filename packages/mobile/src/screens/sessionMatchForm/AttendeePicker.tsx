@@ -37,7 +37,7 @@ export function AttendeePicker({ roster, lineUp, sideSize, onChange }: AttendeeP
   return (
     <PlayerPicker
       key={listPlayers(lineUp).length}
-      placeholder="Search this session"
+      placeholder="Search players"
       suggestions={renderResults('')}
       renderResults={renderResults}
     />

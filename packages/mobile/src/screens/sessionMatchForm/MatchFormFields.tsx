@@ -2,10 +2,19 @@ import type { Discipline, MatchResponse, PlayerSummary, SessionResponse } from '
 import { useController, useFormState } from 'react-hook-form';
 
 import { AddGuestButton } from '@/components/sessions/AddGuestButton';
-import { getSideSize, isLineUpComplete, listPlayers, removePlayer, truncateSides } from '@/components/sessions/lineUp';
+import {
+  formatShortName,
+  getSideSize,
+  isLineUpComplete,
+  type LineUp,
+  listPlayers,
+  removePlayer,
+  truncateSides,
+} from '@/components/sessions/lineUp';
 import { LineUpGrid } from '@/components/sessions/LineUpGrid';
 import { ScoringField } from '@/components/sessions/ScoringField';
-import { Card, ScrollContent } from '@/components/ui';
+import { Card, Row, ScrollContent, Text } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import { AttendeePicker } from './AttendeePicker';
 import { CourtField } from './CourtField';
@@ -28,6 +37,7 @@ export function MatchFormFields({ control, session, match }: MatchFormFieldsProp
   const { value: scoring, onChange: setScoring } = useController({ control, name: 'scoring' }).field;
   const { value: court, onChange: setCourt } = useController({ control, name: 'court' }).field;
 
+  const isLineUpStacked = useIsNarrowLayout();
   const sideSize = getSideSize(discipline);
   const hasAllPlayers = isLineUpComplete(lineUp, sideSize);
   const lineUpProps = { lineUp, sideSize, roster: buildRoster(session, match) };
@@ -47,6 +57,7 @@ export function MatchFormFields({ control, session, match }: MatchFormFieldsProp
           actionLabel="Replace"
           onPlayerPress={({ id }) => setLineUp(removePlayer(lineUp, id))}
         />
+        {hasAllPlayers && isLineUpStacked && <ScoreColumnHeadings {...lineUpProps} />}
         {hasAllPlayers && (
           <GameFields
             games={games}
@@ -72,6 +83,19 @@ export function MatchFormFields({ control, session, match }: MatchFormFieldsProp
         </>
       )}
     </ScrollContent>
+  );
+}
+
+/** Says whose points each input holds when the sides are not already above their inputs. */
+function ScoreColumnHeadings({ lineUp, roster }: { lineUp: LineUp; roster: PlayerSummary[] }) {
+  return (
+    <Row gap="lg" align="flex-end">
+      {[lineUp.sideA, lineUp.sideB].map((players, sideIndex) => (
+        <Text key={sideIndex} variant="caption" weight="700" align="center" style={{ flex: 1 }}>
+          {players.map((player) => formatShortName(player, roster)).join(' / ')}
+        </Text>
+      ))}
+    </Row>
   );
 }
 

@@ -130,7 +130,7 @@ describe('match form', () => {
   test('the search ignores accents', async () => {
     await openPath('/matches/new');
 
-    fireEvent.changeText(await screen.findByLabelText('Search this session'), 'zoe');
+    fireEvent.changeText(await screen.findByLabelText('Search players'), 'zoe');
     await waitFor(() => expect(screen.queryByText('Jon Keller')).not.toBeOnTheScreen());
 
     expect(screen.getByText('Zoë Hart')).toBeOnTheScreen();

@@ -35,11 +35,13 @@ export function MatchesTab({ session, phase }: SessionProps) {
 
   function renderMatch(match: MatchResponse) {
     const timeLabel = match.startedAt && formatTime(match.startedAt, session.timeZone);
-    if (!canManage) return <MatchRow match={match} timeLabel={timeLabel} />;
+    // The key makes the memoised row of an open match change to "Not finished" when the session ends.
     return (
       <>
-        <MatchRow match={match} timeLabel={timeLabel} onOpen={setManagedMatchId} />
-        {match.status === 'live' && <OpenMatchActions key={match.id} sessionId={session.id} match={match} />}
+        <MatchRow key={phase} match={match} timeLabel={timeLabel} onOpen={canManage ? setManagedMatchId : undefined} />
+        {canManage && match.status === 'live' && (
+          <OpenMatchActions key={match.id} sessionId={session.id} match={match} />
+        )}
       </>
     );
   }

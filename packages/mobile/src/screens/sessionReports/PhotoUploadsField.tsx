@@ -1,9 +1,9 @@
-import { formatCount } from '@featherline/shared';
 import { Image } from 'expo-image';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Field, Icon, ScalePressable, Text } from '@/components/ui';
 import { createStyles, radii, spacing, useColors } from '@/constants/theme';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
 
 import { PhotoGrid } from './PhotoGrid';
@@ -14,16 +14,14 @@ const STATUS_LABELS = { pending: 'uploading', uploaded: 'uploaded', failed: 'upl
 export function PhotoUploadsField({ uploads, addPhotos, uploadPhoto, removePhoto }: PhotoUploads) {
   const styles = useStyles();
   const { guardWrite } = useWriteGuard();
-  const failedUploads = uploads.filter((upload) => upload.status === 'failed');
-  const [firstFailure] = failedUploads;
+  const columnCount = useIsTablet() ? 5 : 3;
 
   return (
     <Field
       label="Photos"
       hint={uploads.length > 0 ? `${uploads.length} of ${MAX_PHOTO_COUNT}` : `Up to ${MAX_PHOTO_COUNT}`}
-      error={firstFailure && `${formatCount(failedUploads.length, 'photo')} didn’t upload. ${firstFailure.message}`}
     >
-      <PhotoGrid>
+      <PhotoGrid columnCount={columnCount}>
         {uploads.map((upload, index) => (
           <UploadTile
             key={upload.photo.uri}

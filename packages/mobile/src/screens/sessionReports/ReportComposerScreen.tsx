@@ -1,4 +1,4 @@
-import { ApiError, applyServerErrors } from '@featherline/shared';
+import { ApiError, applyServerErrors, formatCount } from '@featherline/shared';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
@@ -10,7 +10,7 @@ import { playSuccessHaptic } from '@/utils/haptics';
 import { navigateBack } from '@/utils/navigation';
 
 import { PhotoUploadsField } from './PhotoUploadsField';
-import { usePhotoUploads } from './usePhotoUploads';
+import { type PhotoUpload, usePhotoUploads } from './usePhotoUploads';
 
 export function ReportComposerScreen() {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
@@ -24,7 +24,7 @@ export function ReportComposerScreen() {
   const hasContent = isDirty || uploads.length > 0;
   const { allowNavigation } = useDiscardWarning(hasContent);
 
-  /** The server deletes an upload that stays unused for long, so a refused photo is offered for another upload. */
+  /** The server deletes an upload that stays unused for a day, so a refused photo is offered for another upload. */
   function markRefusedPhotos({ fields }: ApiError): void {
     uploads.forEach(({ photo }, index) => {
       const message = fields[`photoUrls.${index}`];
@@ -45,7 +45,7 @@ export function ReportComposerScreen() {
   });
 
   const footer = (
-    <FormFooter errorMessage={errors.root?.message}>
+    <FormFooter errorMessage={formatUploadError(uploads) ?? errors.root?.message}>
       <WriteButton
         fill
         label={uploads.some(({ status }) => status === 'pending') ? 'Uploading photos…' : 'Post report'}
@@ -71,4 +71,10 @@ export function ReportComposerScreen() {
       </ScrollContent>
     </Screen>
   );
+}
+
+function formatUploadError(uploads: PhotoUpload[]): string | undefined {
+  const failedUploads = uploads.filter((upload) => upload.status === 'failed');
+  const [firstFailure] = failedUploads;
+  return firstFailure && `${formatCount(failedUploads.length, 'photo')} didn’t upload. ${firstFailure.message}`;
 }

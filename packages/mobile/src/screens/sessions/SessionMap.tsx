@@ -1,8 +1,7 @@
 import { flattenPages, formatCount } from '@featherline/shared';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card, Column, QueryState, RowGroup, Sheet, Skeleton, Text, TextButton } from '@/components/ui';
+import { Column, QueryState, Row, RowGroup, Sheet, Skeleton, Text, TextButton } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 import { useUpcomingSessionsQuery } from '@/queries/sessions';
 import { getServices } from '@/services/registry';
@@ -41,14 +40,14 @@ export function SessionMap({ onOpen }: { onOpen: (sessionId: string) => void }) 
       {() => (
         <Column fill>
           {PinMap && <PinMap pins={pins} fallbackCenter={coordinates} onPinPress={openPin} />}
-          <Card style={styles.caption}>
+          <Row justify="center" gap="md" style={{ padding: spacing.md }}>
             <Text variant="caption" color="textMuted">
               {formatCaption(pins.length, sessions.filter(({ lat }) => lat === null).length)}
             </Text>
             {query.hasNextPage && (
               <TextButton label={query.isFetchNextPageError ? 'Retry' : 'Show more'} onPress={query.fetchNextPage} />
             )}
-          </Card>
+          </Row>
           {expandedPin && (
             <Sheet title={expandedPin.title} isOpen onClose={() => setExpandedPinId(undefined)}>
               <RowGroup>
@@ -68,16 +67,3 @@ function formatCaption(pinCount: number, unpinnedCount: number): string {
   if (unpinnedCount > 0) return `See Nearby for ${formatCount(unpinnedCount, 'session')} without a pin`;
   return pinCount > 0 ? 'Tap a pin to open its session' : 'No sessions on the map yet';
 }
-
-const styles = StyleSheet.create({
-  // At the top, because the map's legal notice at the bottom must stay visible.
-  caption: {
-    position: 'absolute',
-    top: spacing.md,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    maxWidth: '92%',
-    paddingVertical: spacing.sm,
-  },
-});

@@ -155,7 +155,7 @@ describe('form', () => {
     failRoute('post', '/sessions', 422, { fields: { 'scoring.pointCap': 'The cap is too low' } });
     await fillForm();
     fireEvent.press(screen.getByLabelText('Custom'));
-    fireEvent.changeText(screen.getByLabelText('Points to win'), '31');
+    fireEvent.changeText(screen.getByLabelText('Play to'), '31');
     fireEvent.press(screen.getByLabelText('Create session'));
     await screen.findByText('The cap is too low');
 

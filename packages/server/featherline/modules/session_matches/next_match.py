@@ -85,9 +85,11 @@ def suggest_discipline(line_up: LineUp) -> Discipline:
         return Discipline.TRIPLES
 
     statement = select(User.gender).join(User.player).where(Player.id.in_(line_up.player_ids))
-    genders = set(db.session.scalars(statement)) - {None}
-    if genders == {Gender.FEMALE}:
-        return Discipline.WS if side_size == 1 else Discipline.WD
+    genders = [gender for gender in db.session.scalars(statement) if gender]
     if side_size == 1:
-        return Discipline.MS
-    return Discipline.MD if genders == {Gender.MALE} else Discipline.XD
+        return Discipline.WS if set(genders) == {Gender.FEMALE} else Discipline.MS
+
+    # A guest's gender is unknown, so doubles is mixed unless all four are known to be the same.
+    if genders.count(Gender.FEMALE) == len(line_up.player_ids):
+        return Discipline.WD
+    return Discipline.MD if genders.count(Gender.MALE) == len(line_up.player_ids) else Discipline.XD

@@ -31,6 +31,13 @@ def test_discipline_follows_side_size_and_genders(
     assert get_next_match(sideSize=1 + len(extra_genders) // 2)["suggestion"]["discipline"] == expected_discipline
 
 
+def test_doubles_with_guests_defaults_to_mixed(client, host, path, opponent, get_next_match):
+    for name in ("Kit Harlow", "Idris Bell"):
+        client.post(f"{path}/guests", user=host, json={"name": name})
+
+    assert get_next_match()["suggestion"]["discipline"] == "XD"
+
+
 @pytest.mark.parametrize(
     ("occupied_courts", "expected_court"), [([], "Court 1"), (["Court 1"], "Court 2"), (["Court 1", "Court 2"], None)]
 )
