@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import defaultEnvironment from '../packages/server/dev/default_environment.json';
@@ -8,6 +9,16 @@ import { exitWithMessage } from './prerequisites';
 
 export const SERVER_DIRECTORY = path.resolve(__dirname, '../packages/server');
 export const TEST_DATA_DIRECTORY = path.join(SERVER_DIRECTORY, '.data/e2e');
+const SECRET_KEY_PATH = path.join(SERVER_DIRECTORY, '.data/secret_key');
+
+/** The development API listens on the local network, so each checkout signs its tokens with its own key. */
+function getOrCreateSecretKey(): string {
+  if (!existsSync(SECRET_KEY_PATH)) {
+    mkdirSync(path.dirname(SECRET_KEY_PATH), { recursive: true });
+    writeFileSync(SECRET_KEY_PATH, randomBytes(32).toString('hex'), { mode: 0o600 });
+  }
+  return readFileSync(SECRET_KEY_PATH, 'utf8');
+}
 
 export function buildServerEnvironment(ports: Ports, host: string) {
   const clientOrigins = [...new Set([host, 'localhost', '127.0.0.1'])].flatMap((clientHost) =>
@@ -18,6 +29,7 @@ export function buildServerEnvironment(ports: Ports, host: string) {
     ...defaultEnvironment,
     DATABASE_URL: process.env.DATABASE_URL ?? defaultEnvironment.DATABASE_URL,
     REDIS_URL: process.env.REDIS_URL ?? defaultEnvironment.REDIS_URL,
+    SECRET_KEY: getOrCreateSecretKey(),
     PUBLIC_URL: `http://${host}:${ports.api}`,
     CORS_ORIGINS: clientOrigins.join(','),
     MAIL_PORT: String(ports.mail),

@@ -9,3 +9,6 @@ preload_app = False
 
 # Open WebSockets never finish by themselves, so a restart waits only for ordinary requests.
 graceful_timeout = 5
+
+# Instances on one host would share the default socket path, and a service user may have no home directory for it.
+control_socket_disable = True

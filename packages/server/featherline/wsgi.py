@@ -1,3 +1,9 @@
+from gunicorn.errors import AppImportError
+
 from featherline.app import create_app
 
-app = create_app(async_mode="gevent")
+try:
+    app = create_app(async_mode="gevent")
+except SystemExit as settings_error:
+    # Gunicorn prints this error and stops, whereas it restarts a worker that exits without end.
+    raise AppImportError(settings_error) from None

@@ -7,11 +7,14 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from featherline.config import Settings
 
 MEGABYTE = 1024 * 1024
+HSTS_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
 
 
 def init_http(app: Flask, settings: Settings) -> None:
     app.config["MAX_CONTENT_LENGTH"] = MEGABYTE
     app.after_request(add_security_headers)
+    if settings.public_url.scheme == "https":
+        app.after_request(add_transport_security_header)
     CORS(
         app,
         origins=settings.allowed_origins,
@@ -29,4 +32,9 @@ def add_security_headers(response: Response) -> Response:
     response.headers.setdefault("Content-Security-Policy", "default-src 'none'; frame-ancestors 'none'")
     response.headers["X-Content-Type-Options"] = "nosniff"
     response.headers["Referrer-Policy"] = "no-referrer"
+    return response
+
+
+def add_transport_security_header(response: Response) -> Response:
+    response.headers["Strict-Transport-Security"] = f"max-age={HSTS_MAX_AGE_SECONDS}"
     return response
