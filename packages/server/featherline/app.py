@@ -30,7 +30,7 @@ def create_app(async_mode: Literal["threading", "gevent"] = "threading") -> Flas
 
     init_resources(app, settings)
     init_logging(app)
-    init_database(app, settings)
+    init_database(app, settings, is_api_process=async_mode == "gevent")
     init_error_handlers(app)
     init_authentication(app)
     init_rate_limits(app, settings)

@@ -4,33 +4,58 @@ from collections.abc import Callable
 from typing import Any, TypeVar
 from uuid import UUID
 
+import psycopg
 import structlog
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.orm import Session, SessionTransaction
 
 from featherline.config import SERVER_DIRECTORY, Settings
 from featherline.core.errors import REDIS_ERRORS, NotFoundError
+from featherline.core.log_redaction import describe_error
 from featherline.core.models import Base, Entity
 
 EntityT = TypeVar("EntityT", bound=Entity)
+
+# libpq otherwise waits for the operating system to detect an unreachable host, which takes up to hours.
+NETWORK_TIMEOUTS = {"connect_timeout": 5, "keepalives_idle": 15, "keepalives_interval": 5, "tcp_user_timeout": 30_000}
+IDLE_TRANSACTION_TIMEOUT_SECONDS = 120
 
 db = SQLAlchemy(metadata=Base.metadata)
 logger = structlog.get_logger()
 
 
-def init_database(app: Flask, settings: Settings) -> None:
+def init_database(app: Flask, settings: Settings, *, is_api_process: bool) -> None:
+    """Only an API process limits its statements and lock waits: imports and migrations may take minutes."""
+    options = "-c timezone=UTC -c jit=off"
+    if is_api_process:
+        options += f" -c statement_timeout={settings.statement_timeout_seconds}s"
+        options += f" -c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_SECONDS}s"
+
     app.config["SQLALCHEMY_DATABASE_URI"] = make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_size": settings.database_pool_size,
         # Bound parameters hold personal data, and exception messages reach the log.
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        "connect_args": {**NETWORK_TIMEOUTS, "options": options},
     }
     db.init_app(app)
     Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
+    with app.app_context():
+        event.listen(db.engine, "checkout", reject_closed_connection)
+
+
+def reject_closed_connection(connection: psycopg.Connection, *_: object) -> None:
+    """Make the pool replace a connection that the server has closed, without the round trip of `pool_pre_ping`."""
+    try:
+        # Neither read blocks. The first can return the server's shutdown notice, which precedes the end of the stream.
+        connection.pgconn.consume_input()
+        connection.pgconn.consume_input()
+    except psycopg.OperationalError as error:
+        raise DisconnectionError from error
 
 
 def get_or_404(model: type[EntityT], entity_id: UUID) -> EntityT:
@@ -70,7 +95,7 @@ def commit_transaction() -> None:
         try:
             callback()
         except REDIS_ERRORS as error:
-            logger.warning("after_commit_callback_failed", error_type=type(error).__name__)
+            logger.warning("after_commit_callback_failed", error=describe_error(error))
 
 
 @event.listens_for(Session, "after_transaction_end")

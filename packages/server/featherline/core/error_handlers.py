@@ -13,6 +13,9 @@ from featherline.core.errors import (
     UnavailableError,
 )
 from featherline.core.http import MEGABYTE
+from featherline.core.log_redaction import describe_error
+
+DEPENDENCY_ERRORS = (OperationalError, PoolTimeoutError, *REDIS_ERRORS)
 
 logger = structlog.get_logger()
 
@@ -26,12 +29,16 @@ def handle_error(error: Exception) -> Response:
         return build_error_response(error)
     if isinstance(error, HTTPException):
         return handle_http_error(error)
-    if isinstance(error, (OperationalError, PoolTimeoutError, *REDIS_ERRORS)):
-        logger.error("dependency_unavailable", error_type=type(error).__name__)
-        return build_error_response(UnavailableError())
 
-    logger.error("unhandled_error", exc_info=error)
-    return build_error_response(InternalError())
+    log_unexpected_error(error)
+    return build_error_response(UnavailableError() if isinstance(error, DEPENDENCY_ERRORS) else InternalError())
+
+
+def log_unexpected_error(error: BaseException) -> None:
+    if isinstance(error, DEPENDENCY_ERRORS):
+        logger.error("dependency_unavailable", error=describe_error(error.__cause__ or error))
+    else:
+        logger.error("unhandled_error", exc_info=error)
 
 
 def handle_http_error(error: HTTPException) -> Response:

@@ -8,14 +8,13 @@ from limits import RateLimitItem
 
 from featherline.config import Settings
 from featherline.core.errors import RateLimitError
-from featherline.core.resources import REDIS_TIMEOUT_SECONDS
 
 limiter = Limiter(get_remote_address, strategy="moving-window")
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:
     app.config["RATELIMIT_STORAGE_URI"] = str(settings.redis_url)
-    app.config["RATELIMIT_STORAGE_OPTIONS"] = {"socket_timeout": REDIS_TIMEOUT_SECONDS}
+    app.config["RATELIMIT_STORAGE_OPTIONS"] = {"connection_pool": app.extensions["redis"].connection_pool}
     limiter.init_app(app)
 
 

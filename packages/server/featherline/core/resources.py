@@ -4,16 +4,13 @@ from flask import Flask, current_app
 from redis import Redis
 
 from featherline.config import Settings
-
-REDIS_TIMEOUT_SECONDS = 2
+from featherline.core.redis_client import create_redis_client
 
 
 def init_resources(app: Flask, settings: Settings) -> None:
     app.secret_key = settings.secret_key.get_secret_value()
     app.extensions["settings"] = settings
-    app.extensions["redis"] = Redis.from_url(
-        str(settings.redis_url), socket_timeout=REDIS_TIMEOUT_SECONDS, socket_connect_timeout=REDIS_TIMEOUT_SECONDS
-    )
+    app.extensions["redis"] = create_redis_client(str(settings.redis_url))
 
 
 def get_settings() -> Settings:

@@ -57,6 +57,13 @@ def collapse_whitespace(value: str) -> str:
     return " ".join(value.split())
 
 
+def validate_ascii_local_part(email: str) -> str:
+    """Any other local part needs the SMTPUTF8 extension, which Flask-Mail does not support."""
+    if not email.rpartition("@")[0].isascii():
+        raise ValueError("Use an address without accents or non-Latin letters before the @")
+    return email
+
+
 @cache
 def list_time_zones() -> set[str]:
     """Return the IANA names, without the two placeholder files that browsers cannot resolve."""
@@ -73,7 +80,7 @@ Name = Annotated[str, Field(min_length=1, max_length=100), AfterValidator(collap
 ShortText = Annotated[str, Field(max_length=200), AfterValidator(collapse_whitespace)]
 Venue = Annotated[str, Field(min_length=1, max_length=200), AfterValidator(collapse_whitespace)]
 LongText = Annotated[str, Field(max_length=4000)]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(validate_ascii_local_part), AfterValidator(str.lower)]
 CalendarDate = Annotated[date, AfterValidator(validate_year_range)]
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year_range)]

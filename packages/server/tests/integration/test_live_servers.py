@@ -1,4 +1,5 @@
 import pytest
+from flask_jwt_extended import decode_token
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from featherline.core.database import commit_transaction
@@ -100,5 +101,15 @@ def test_sign_out_closes_sockets_of_token_and_its_descendants(live_servers, conn
     socket = connect_socket(live_servers[0], auth={"token": socket_token})
 
     live_servers[1].send_request("POST", "/auth/sign-out", root_token)
+
+    assert socket.wait_for_event("disconnect") == socket.reason.SERVER_DISCONNECT
+
+
+def test_socket_cannot_leave_the_room_of_its_token(live_servers, connect_socket):
+    token = create_token(UserFactory())
+    socket = connect_socket(live_servers[0], auth={"token": token})
+    socket.call("unsubscribe", {"room": f"token:{decode_token(token)['jti']}"})
+
+    live_servers[1].send_request("POST", "/auth/sign-out", token)
 
     assert socket.wait_for_event("disconnect") == socket.reason.SERVER_DISCONNECT

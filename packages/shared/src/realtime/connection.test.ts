@@ -64,6 +64,13 @@ test('event:update invalidates only the queries of that event', () => {
   expect([isInvalidated(['event', 'e1']), isInvalidated(['matches'])]).toEqual([true, false]);
 });
 
+test('sync:required invalidates every query', () => {
+  emitFromServer('sync:required', {});
+  vi.advanceTimersByTime(MAX_REFETCH_JITTER_MS);
+
+  expect(isInvalidated(['matches'])).toBe(true);
+});
+
 test.each([
   [false, true],
   [true, false],

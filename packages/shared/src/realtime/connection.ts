@@ -34,6 +34,9 @@ export class RealtimeConnection {
   constructor(private readonly queryClient: QueryClient) {
     this.addListener('match:update', (update) => this.patchCachedMatches(update));
     this.addListener('event:update', ({ eventId }) => this.scheduleEventRefetch(eventId));
+    this.addListener('sync:required', () => {
+      setTimeout(() => void this.queryClient.invalidateQueries(), Math.random() * MAX_REFETCH_JITTER_MS);
+    });
   }
 
   /** Uses `socket` until the returned function is called. */

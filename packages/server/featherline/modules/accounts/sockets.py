@@ -7,11 +7,18 @@ from flask_jwt_extended import decode_token
 from flask_socketio import join_room, leave_room, rooms
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
-from featherline.core.realtime import can_join_room, register_room_guard, socketio
+from featherline.core.realtime import can_join_room, message_loss_handlers, register_room_guard, socketio
 from featherline.modules.accounts.authentication import TOKEN_ERRORS
-from featherline.modules.accounts.tokens import find_token_user, register_socket, unregister_socket
+from featherline.modules.accounts.tokens import (
+    TOKEN_ROOM_PREFIX,
+    build_token_room,
+    disconnect_revoked_sockets,
+    find_token_user,
+)
 
 MAX_ROOM_COUNT = 100
+
+message_loss_handlers.append(disconnect_revoked_sockets)
 
 
 @socketio.on("connect")
@@ -25,24 +32,20 @@ def authenticate_socket(auth: object = None) -> None:
         token_id = UUID(decode_token(token)["jti"])
     except TOKEN_ERRORS:
         raise SocketRefusedError("unauthorized") from None
+
+    # Joining first means that a revocation just after the check still closes the socket.
+    join_room(build_token_room(token_id))
     user = find_token_user(token_id)
     if user is None:
         raise SocketRefusedError("unauthorized")
 
-    session.update(user_id=user.id, token_id=token_id)
-    register_socket(token_id, get_socket_id())
-
-
-@socketio.on("disconnect")
-def release_socket(_reason: object = None) -> None:
-    if token_id := session.get("token_id"):
-        unregister_socket(token_id, get_socket_id())
+    session["user_id"] = user.id
 
 
 @socketio.on("subscribe")
 def subscribe_to_room(message: object = None) -> dict[str, bool]:
     room = get_text_field(message, "room")
-    is_admitted = len(rooms()) <= MAX_ROOM_COUNT and can_join_room(room, session.get("user_id"))
+    is_admitted = len(list_subscribed_rooms()) < MAX_ROOM_COUNT and can_join_room(room, session.get("user_id"))
     if is_admitted:
         join_room(room)
     return {"ok": is_admitted}
@@ -50,7 +53,9 @@ def subscribe_to_room(message: object = None) -> dict[str, bool]:
 
 @socketio.on("unsubscribe")
 def unsubscribe_from_room(message: object = None) -> dict[str, bool]:
-    leave_room(get_text_field(message, "room"))
+    room = get_text_field(message, "room")
+    if room in list_subscribed_rooms():
+        leave_room(room)
     return {"ok": True}
 
 
@@ -59,9 +64,9 @@ def can_join_user_room(subject_id: UUID, user_id: UUID | None) -> bool:
     return subject_id == user_id
 
 
-def get_socket_id() -> str:
-    socket_id: str = request.sid  # type: ignore[attr-defined]
-    return socket_id
+def list_subscribed_rooms() -> list[str]:
+    socket_id = request.sid  # type: ignore[attr-defined]
+    return [room for room in rooms() if room != socket_id and not room.startswith(TOKEN_ROOM_PREFIX)]
 
 
 def get_text_field(message: object, name: str) -> str:

@@ -10,8 +10,15 @@ from featherline.core.mail import send_email
 from featherline.modules.accounts.models import HandoffCode, SessionToken, SignInCode
 from featherline.modules.accounts.sign_in import CODE_LIFETIME
 
+RETRY_DELAY = timedelta(seconds=5)
 
-@shared_task(name="accounts.send_sign_in_email", autoretry_for=(OSError,), retry_backoff=2, max_retries=7)
+
+@shared_task(
+    name="accounts.send_sign_in_email",
+    autoretry_for=(OSError,),
+    default_retry_delay=RETRY_DELAY.seconds,
+    max_retries=CODE_LIFETIME // RETRY_DELAY,
+)
 def send_sign_in_email(email: str, code: str) -> None:
     body = (
         f"Your Featherline sign-in code is {code}.\n\n"

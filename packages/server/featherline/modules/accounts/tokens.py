@@ -1,6 +1,6 @@
-"""Issues and revokes session tokens, and tracks the sockets that each one has opened."""
+"""Issues and revokes session tokens, and closes the sockets of revoked ones."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -9,11 +9,12 @@ from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from featherline.core.clock import get_current_time
 from featherline.core.database import db, run_after_commit
-from featherline.core.realtime import socketio
-from featherline.core.resources import get_redis
+from featherline.core.error_handlers import DEPENDENCY_ERRORS, log_unexpected_error
+from featherline.core.realtime import list_local_rooms, socketio
 from featherline.modules.accounts.models import SessionToken, User
 
 TOKEN_LIFETIME = timedelta(days=90)
+TOKEN_ROOM_PREFIX = "token:"
 
 # A sign-in that is concurrent with the deletion of the account can insert a token after the others were revoked.
 SELECT_TOKEN_USER = (
@@ -51,22 +52,21 @@ def revoke_tokens(condition: ColumnElement[bool]) -> None:
     run_after_commit(lambda: disconnect_sockets(token_ids))
 
 
-def build_socket_set_key(token_id: UUID) -> str:
-    return f"token-sockets:{token_id}"
+def build_token_room(token_id: UUID) -> str:
+    """Return the room of the sockets that authenticated with the token. Clients can neither join nor leave it."""
+    return f"{TOKEN_ROOM_PREFIX}{token_id}"
 
 
-def register_socket(token_id: UUID, socket_id: str) -> None:
-    key = build_socket_set_key(token_id)
-    get_redis().sadd(key, socket_id)
-    get_redis().expire(key, TOKEN_LIFETIME)
+def disconnect_sockets(token_ids: Iterable[UUID]) -> None:
+    for token_id in token_ids:
+        socketio.close_room(build_token_room(token_id))
 
 
-def unregister_socket(token_id: UUID, socket_id: str) -> None:
-    get_redis().srem(build_socket_set_key(token_id), socket_id)
-
-
-def disconnect_sockets(token_ids: Sequence[UUID]) -> None:
-    for key in map(build_socket_set_key, token_ids):
-        for socket_id in get_redis().sscan_iter(key):
-            socketio.server.disconnect(socket_id.decode())  # type: ignore[attr-defined]
-        get_redis().delete(key)
+def disconnect_revoked_sockets() -> None:
+    """Close this process's sockets whose token was revoked, or cannot be checked."""
+    token_ids = {UUID(room.removeprefix(TOKEN_ROOM_PREFIX)) for room in list_local_rooms(TOKEN_ROOM_PREFIX)}
+    try:
+        token_ids -= set(db.session.scalars(select(SessionToken.id).where(SessionToken.id.in_(token_ids))))
+    except DEPENDENCY_ERRORS as error:
+        log_unexpected_error(error)
+    disconnect_sockets(token_ids)

@@ -6,6 +6,7 @@ from functools import partial
 from uuid import UUID
 
 from sqlalchemy import delete, func, insert, select
+from sqlalchemy.exc import OperationalError
 
 from featherline.core.clock import get_current_time
 from featherline.core.database import commit_transaction, db, lock_or_404
@@ -51,15 +52,18 @@ def list_imports(query: PageQuery) -> BwfImportPage:
 
 
 def run_import(import_id: UUID) -> None:
-    """Run a queued job, committing after each batch so that its progress can be read."""
+    """Run a queued or interrupted job from its first file, committing its progress after each batch."""
     job = lock_or_404(BwfImport, import_id)
-    if job.status is not BwfImportStatus.QUEUED:
+    if job.finished_at:
         return
     job.status = BwfImportStatus.RUNNING
     commit_transaction()
 
     try:
         import_files(list_uploaded_files(import_id), job.event_name, partial(save_progress, job))
+    except OperationalError:
+        # `requeue_pending_imports` retries the job until `JOB_TIMEOUT`.
+        raise
     except Exception:
         db.session.rollback()
         end_import(job, BwfImportStatus.FAILED)
@@ -92,8 +96,13 @@ def end_import(job: BwfImport, status: BwfImportStatus) -> None:
     db.session.execute(delete(BwfImportFile).filter_by(import_id=job.id))
 
 
+def requeue_pending_imports() -> None:
+    """Recover the jobs whose message was lost or whose worker died."""
+    for import_id in db.session.scalars(select(BwfImport.id).where(BwfImport.finished_at.is_(None))):
+        enqueue_after_commit(RUN_IMPORT_TASK_NAME, str(import_id))
+
+
 def fail_timed_out_imports() -> None:
-    """End the jobs whose message was lost or whose worker died."""
     is_timed_out = BwfImport.finished_at.is_(None) & (BwfImport.created_at < get_current_time() - JOB_TIMEOUT)
     for job in db.session.scalars(select(BwfImport).where(is_timed_out).with_for_update()).all():
         end_import(job, BwfImportStatus.FAILED)

@@ -1,5 +1,6 @@
 """The files of an upload in `MEDIA_DIRECTORY`."""
 
+import os
 from pathlib import Path
 from uuid import UUID
 
@@ -15,10 +16,13 @@ def get_thumbnail_path(upload_id: UUID) -> Path:
 
 
 def write_file(path: Path, content: bytes) -> None:
-    """Write atomically, so that a client never caches part of a file."""
+    """Write atomically and flush to disk, so that neither a client nor a power failure sees part of a file."""
     path.parent.mkdir(parents=True, exist_ok=True)
     temporary_path = path.with_suffix(".tmp")
-    temporary_path.write_bytes(content)
+    with temporary_path.open("wb") as file:
+        file.write(content)
+        file.flush()
+        os.fsync(file.fileno())
     temporary_path.replace(path)
 
 

@@ -51,6 +51,9 @@ class ScheduleJobStatus(StrEnum):
     FAILED = auto()
 
 
+PENDING_JOB_STATUSES = (ScheduleJobStatus.QUEUED, ScheduleJobStatus.RUNNING)
+
+
 class ScheduleJob(Entity):
     """An event's latest auto-schedule run. Starting another deletes it."""
 
@@ -67,5 +70,4 @@ class ScheduleJob(Entity):
     @property
     def has_timed_out(self) -> bool:
         """Whether no worker has started the job, or its worker has stopped reporting progress."""
-        is_pending = self.status in (ScheduleJobStatus.QUEUED, ScheduleJobStatus.RUNNING)
-        return is_pending and get_current_time() - self.updated_at > JOB_PROGRESS_TIMEOUT
+        return self.status in PENDING_JOB_STATUSES and get_current_time() - self.updated_at > JOB_PROGRESS_TIMEOUT
