@@ -1,0 +1,1 @@
+"""Tests on a private deployment, whose processes they kill, pause and restart."""
