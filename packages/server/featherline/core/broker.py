@@ -12,7 +12,7 @@ VISIBILITY_TIMEOUT_SECONDS = 60
 
 
 class BrokerQoS(redis.QoS):
-    def ack(self, delivery_tag: int) -> None:
+    def ack(self, delivery_tag: str) -> None:
         """Free the prefetch slot even if Redis times out. Kombu does not, and a worker without slots stops for good."""
         try:
             super().ack(delivery_tag)
