@@ -8,6 +8,7 @@ from typing import Any, get_type_hints
 import spectree
 from flask import Response, request
 from pydantic import BaseModel, ValidationError
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from featherline.core.database import commit_transaction
 from featherline.core.errors import InvalidFieldsError
@@ -74,10 +75,21 @@ def api_endpoint(status: HTTPStatus = HTTPStatus.OK, *, max_body_bytes: int | No
 
 def require_json_body() -> None:
     """Reject what SpecTree would read as `{}` or `None`. A request without a body stands for `{}`."""
+    if request.content_length == 0:
+        # Some HTTP clients label an empty body as a form.
+        request.environ.pop("CONTENT_TYPE", None)
     is_form = request.mimetype in ("multipart/form-data", "application/x-www-form-urlencoded")
     try:
-        is_valid = not is_form and (not request.get_data() or isinstance(request.get_json(silent=True), dict))
+        is_valid = not is_form and (not read_request_body() or isinstance(request.get_json(silent=True), dict))
     except RecursionError:
         is_valid = False
     if not is_valid:
         raise InvalidFieldsError({"body": "Send the body as a JSON object"})
+
+
+def read_request_body() -> bytes:
+    """Werkzeug truncates a chunked body at `max_content_length` instead of refusing it."""
+    body = request.get_data()
+    if request.content_length is None and len(body) == request.max_content_length and request.input_stream.read(1):
+        raise RequestEntityTooLarge
+    return body

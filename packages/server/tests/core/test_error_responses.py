@@ -1,7 +1,7 @@
 import pytest
 from redis import ConnectionError as RedisConnectionError
 
-from featherline.core.resources import get_redis
+from featherline.core.resources import get_redis, get_settings
 
 
 @pytest.fixture
@@ -20,6 +20,16 @@ def test_unknown_route_returns_json_404(client, path):
     response = client.get(path)
 
     assert (response.status_code, response.json["code"]) == (404, "not_found")
+
+
+@pytest.mark.parametrize(("method", "expected_status"), [("OPTIONS", 204), ("GET", 404)])
+def test_browser_can_read_the_404_of_a_malformed_id(client, method, expected_status):
+    origin = get_settings().public_origin
+    headers = {"Origin": origin, "Access-Control-Request-Method": "GET"}
+
+    response = client.open("/players/junk", method=method, headers=headers)
+
+    assert (response.status_code, response.access_control_allow_origin) == (expected_status, origin)
 
 
 def test_unsupported_method_returns_405_with_allowed_methods(client):
