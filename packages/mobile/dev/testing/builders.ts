@@ -30,6 +30,8 @@ export function buildUser(fields: Partial<UserResponse> = {}): UserResponse {
     clubId: null,
     clubName: null,
     isPlatformAdmin: false,
+    createdAt: '2026-01-01T12:00:00Z',
+    deletedAt: null,
     ...fields,
   };
 }

@@ -7,6 +7,7 @@ import { serveRoute } from './memoryServer';
 export function buildAttendee(name: string, fields: Partial<AttendeeResponse> = {}): AttendeeResponse {
   const player = buildPlayer(name);
   return {
+    sessionId: 'session-1',
     player,
     playerId: player.id,
     userId: player.id.replace('player', 'user'),

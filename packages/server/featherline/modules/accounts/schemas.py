@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -41,6 +42,8 @@ class UserResponse(ResponseSchema):
     club_id: UUID | None
     club_name: str | None
     is_platform_admin: bool
+    created_at: datetime
+    deleted_at: datetime | None
 
 
 class SignInResponse(ResponseSchema):

@@ -84,6 +84,7 @@ class UpdateAttendeeRequest(RequestSchema):
 
 
 class AttendeeResponse(ResponseSchema):
+    session_id: UUID
     player_id: UUID
     user_id: UUID | None
     player: PlayerSummary
