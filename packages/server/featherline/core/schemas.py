@@ -11,6 +11,8 @@ from pydantic.alias_generators import to_camel
 DateT = TypeVar("DateT", bound=date)
 MIN_YEAR = 1970
 MAX_YEAR = 2100
+# The largest value of a PostgreSQL integer column.
+MAX_INTEGER = 2**31 - 1
 
 
 class Schema(BaseModel):
@@ -53,6 +55,13 @@ def validate_year_range(value: DateT) -> DateT:
     return value
 
 
+def collapse_required_text(value: str) -> str:
+    """Pydantic does not strip U+001C to U+001F, which `str.split` treats as whitespace."""
+    if text := collapse_whitespace(value):
+        return text
+    raise ValueError("This is required")
+
+
 def collapse_whitespace(value: str) -> str:
     return " ".join(value.split())
 
@@ -76,11 +85,12 @@ def validate_time_zone(time_zone: str) -> str:
     return time_zone
 
 
-Name = Annotated[str, Field(min_length=1, max_length=100), AfterValidator(collapse_whitespace)]
+Name = Annotated[str, Field(min_length=1, max_length=100), AfterValidator(collapse_required_text)]
 ShortText = Annotated[str, Field(max_length=200), AfterValidator(collapse_whitespace)]
-Venue = Annotated[str, Field(min_length=1, max_length=200), AfterValidator(collapse_whitespace)]
+Venue = Annotated[str, Field(min_length=1, max_length=200), AfterValidator(collapse_required_text)]
 LongText = Annotated[str, Field(max_length=4000)]
 EmailAddress = Annotated[EmailStr, AfterValidator(validate_ascii_local_part), AfterValidator(str.lower)]
 CalendarDate = Annotated[date, AfterValidator(validate_year_range)]
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year_range)]
+StorableInteger = Annotated[int, Field(ge=0, le=MAX_INTEGER)]

@@ -21,6 +21,12 @@ def test_form_sent_to_json_route_returns_422(client, content_type):
     assert (response.status_code, list(response.json["fields"])) == (422, ["body"])
 
 
+def test_empty_body_is_accepted_with_any_content_type(client):
+    environ = {"CONTENT_TYPE": "application/x-www-form-urlencoded", "CONTENT_LENGTH": "0"}
+
+    assert client.patch("/me", user=UserFactory(), environ_overrides=environ).status_code == 200
+
+
 def test_missing_body_names_required_fields(client):
     assert client.post("/auth/verify").json["fields"] == {"email": "This is required", "code": "This is required"}
 
@@ -30,6 +36,12 @@ def test_unstorable_character_in_body_returns_422(client, display_name):
     response = client.patch("/me", user=UserFactory(), json={"displayName": display_name})
 
     assert (response.status_code, list(response.json["fields"])) == (422, ["displayName"])
+
+
+def test_name_of_separator_characters_is_missing(client):
+    response = client.patch("/me", user=UserFactory(), json={"displayName": "\x1f"})
+
+    assert (response.status_code, response.json["fields"]) == (422, {"displayName": "This is required"})
 
 
 def test_nul_character_in_query_returns_422(client):

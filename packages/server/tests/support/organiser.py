@@ -1,10 +1,7 @@
-from sqlalchemy import select
-
 from featherline.core.clock import get_current_time
 from featherline.core.database import db
 from featherline.modules.draws.models import Draw, DrawSlot, DrawType
 from featherline.modules.events.models import StaffRole
-from featherline.modules.notifications.models import Notification
 from featherline.rules.disciplines import Discipline
 from tests.support.factories import CategoryFactory, EventFactory, create_staff_user
 
@@ -50,7 +47,3 @@ def create_draw_slots(category, entries=(), *, is_published=True):
 
 def get_member_names(entry_json):
     return [member["player"]["name"] for member in entry_json["members"]]
-
-
-def list_notification_kinds(user):
-    return db.session.scalars(select(Notification.kind).where(Notification.user_id == user.id)).all()

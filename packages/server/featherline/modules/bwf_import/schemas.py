@@ -2,16 +2,14 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field, InstanceOf, WithJsonSchema
-from werkzeug.datastructures import FileStorage
+from pydantic import BeforeValidator, Field
 
 from featherline.core.pagination import Page
 from featherline.core.schemas import RequestSchema, ResponseSchema, ShortText
 from featherline.modules.bwf_import.models import BwfImportStatus
+from featherline.modules.media.schemas import UploadedFile
 
 MAX_FILE_COUNT = 900
-
-UploadedFile = Annotated[InstanceOf[FileStorage], WithJsonSchema({"type": "string", "format": "binary"})]
 
 
 def wrap_in_list(value: object) -> object:

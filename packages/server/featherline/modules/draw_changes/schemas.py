@@ -5,13 +5,14 @@ from pydantic import Field
 
 from featherline.core.schemas import RequestSchema, ResponseSchema
 from featherline.modules.entrants.schemas import EntrantInput
+from featherline.modules.events.limits import MAX_CATEGORY_ENTRY_COUNT
 from featherline.modules.matches.schemas import MatchResponse
 from featherline.modules.players.schemas import PlayerSummary
 
 
 class SlotReference(RequestSchema):
     draw_id: UUID
-    position: Annotated[int, Field(ge=1, le=512)]
+    position: Annotated[int, Field(ge=1, le=MAX_CATEGORY_ENTRY_COUNT)]
 
 
 class SwapSlotsRequest(RequestSchema):

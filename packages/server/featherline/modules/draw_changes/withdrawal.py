@@ -8,7 +8,7 @@ from featherline.core.errors import ConflictError
 from featherline.modules.accounts.models import User
 from featherline.modules.audit.models import AuditAction
 from featherline.modules.draw_changes.notifications import recompute_and_notify
-from featherline.modules.draws.models import Draw
+from featherline.modules.draws.models import IS_DRAW_PUBLISHED, Draw
 from featherline.modules.entries.models import Entry, EntryStatus
 from featherline.modules.entries.status import deactivate_entry
 from featherline.modules.entry_management.guards import lock_entry
@@ -36,5 +36,5 @@ def mark_withdrawn(entry: Entry, actor: User, reason: str | None) -> None:
 
 
 def list_published_entry_draws(entry: Entry) -> Sequence[Draw]:
-    statement = select(Draw).where(Draw.published_at.is_not(None), Draw.slots.any(entry_id=entry.id))
+    statement = select(Draw).where(IS_DRAW_PUBLISHED, Draw.slots.any(entry_id=entry.id))
     return db.session.scalars(statement).all()

@@ -11,14 +11,15 @@ from sqlalchemy.orm import selectinload
 
 from featherline.core.database import db
 from featherline.core.errors import ConflictError, InvalidFieldsError
+from featherline.core.schemas import MAX_INTEGER
 from featherline.core.search import normalize_search_text
 from featherline.modules.accounts.models import User
 from featherline.modules.audit.models import AuditAction
 from featherline.modules.audit.service import record_audit
 from featherline.modules.draws.models import Draw, DrawSlot, DrawType
 from featherline.modules.draws.recomputation import recompute_draws
-from featherline.modules.draws.schemas import MAX_INTEGER, GenerateDrawsRequest
-from featherline.modules.draws.state import is_category_published, list_draws
+from featherline.modules.draws.schemas import GenerateDrawsRequest
+from featherline.modules.draws.state import list_draws, require_unpublished_category
 from featherline.modules.entries.models import Entry, EntryStatus
 from featherline.modules.events.locking import lock_event
 from featherline.modules.events.models import Category, CategoryFormat
@@ -64,8 +65,7 @@ def delete_draws(category: Category, actor: User) -> None:
 
 
 def delete_draft_rows(category: Category) -> None:
-    if is_category_published(category.id):
-        raise ConflictError("draw_published", "This draw is published. Unpublish it first.")
+    require_unpublished_category(category.id, "This draw is published. Unpublish it first.")
     db.session.execute(delete(Draw).where(Draw.category_id == category.id))
 
 

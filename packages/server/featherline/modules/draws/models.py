@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint, exists
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from featherline.core.models import Base, Entity
@@ -44,6 +44,10 @@ class Draw(Entity):
         cascade="all, delete-orphan",
         passive_deletes=True,
     )
+
+
+IS_DRAW_PUBLISHED = Draw.published_at.is_not(None)
+HAS_PUBLISHED_DRAW = exists().where(Draw.category_id == Category.id, IS_DRAW_PUBLISHED)
 
 
 class DrawSlot(Base):

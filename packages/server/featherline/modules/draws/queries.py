@@ -4,7 +4,7 @@ from sqlalchemy import Select, func, select
 
 from featherline.core.database import db
 from featherline.core.pagination import PageQuery, paginate_rows
-from featherline.modules.draws.models import Draw
+from featherline.modules.draws.models import IS_DRAW_PUBLISHED, Draw
 from featherline.modules.draws.publication import is_draft_outdated
 from featherline.modules.draws.responses import load_draw_responses
 from featherline.modules.draws.schemas import DrawPage, ManagedDrawPage
@@ -24,7 +24,7 @@ def paginate_draws(id_statement: Select[UUID], query: PageQuery) -> DrawPage:
 
 
 def list_published_draws(category_id: UUID, query: PageQuery) -> DrawPage:
-    return paginate_draws(select_draw_ids(category_id).where(Draw.published_at.is_not(None)), query)
+    return paginate_draws(select_draw_ids(category_id).where(IS_DRAW_PUBLISHED), query)
 
 
 def list_managed_draws(category: Category, query: PageQuery | None = None) -> ManagedDrawPage:

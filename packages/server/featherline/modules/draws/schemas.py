@@ -5,21 +5,18 @@ from uuid import UUID
 from pydantic import Field
 
 from featherline.core.pagination import Page
-from featherline.core.schemas import RequestSchema, ResponseSchema
+from featherline.core.schemas import RequestSchema, ResponseSchema, StorableInteger
 from featherline.modules.draws.models import DrawType
 from featherline.modules.matches.schemas import MatchResponse
 from featherline.modules.players.schemas import PlayerSummary
 from featherline.rules.standings import TieBreak
-
-# The largest value of a PostgreSQL integer column.
-MAX_INTEGER = 2**31 - 1
 
 
 class GenerateDrawsRequest(RequestSchema):
     group_count: Annotated[int, Field(ge=1, le=256)] | None = None
     qualifiers_per_group: Literal[1, 2] = 2
     has_third_place_match: bool = False
-    random_seed: Annotated[int, Field(ge=0, le=MAX_INTEGER)] | None = None
+    random_seed: StorableInteger | None = None
 
 
 class DrawEntryResponse(ResponseSchema):

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import aliased
 
 from featherline.core.database import db
+from featherline.core.errors import ConflictError
 from featherline.modules.draws.models import Draw, DrawSlot
 from featherline.modules.entries.models import Entry, EntryStatus
 from featherline.modules.matches.models import Match
@@ -42,6 +43,11 @@ def list_draws(category_id: UUID) -> Sequence[Draw]:
 
 def is_category_published(category_id: UUID) -> bool:
     return any(draw.published_at for draw in list_draws(category_id))
+
+
+def require_unpublished_category(category_id: UUID, message: str) -> None:
+    if is_category_published(category_id):
+        raise ConflictError("draw_published", message)
 
 
 def load_withdrawn_entry_ids(category_id: UUID | None) -> set[UUID]:

@@ -5,9 +5,10 @@ from pydantic import Field, JsonValue, model_validator
 
 from featherline.core.schemas import Name, RequestSchema
 from featherline.modules.entries.forms import BlankAsNone, EntryForm
+from featherline.modules.events.limits import MAX_CATEGORY_ENTRY_COUNT
 from featherline.rules.disciplines import Discipline
 
-MAX_SEED = 512
+MAX_SEED = MAX_CATEGORY_ENTRY_COUNT
 
 Seed = Annotated[int, Field(ge=1, le=MAX_SEED)]
 

@@ -7,15 +7,13 @@ from sqlalchemy import exists, select
 
 from featherline.core.database import db, get_or_404
 from featherline.core.errors import ConflictError
-from featherline.modules.draws.models import Draw, DrawSlot
-from featherline.modules.draws.state import is_category_published
+from featherline.modules.draws.models import IS_DRAW_PUBLISHED, Draw, DrawSlot
+from featherline.modules.draws.state import require_unpublished_category
 from featherline.modules.entries.models import Entry
 from featherline.modules.events.locking import lock_event
 from featherline.modules.events.models import Category
 
-IS_IN_PUBLISHED_DRAW = exists().where(
-    DrawSlot.entry_id == Entry.id, Draw.id == DrawSlot.draw_id, Draw.published_at.is_not(None)
-)
+IS_IN_PUBLISHED_DRAW = exists().where(DrawSlot.entry_id == Entry.id, Draw.id == DrawSlot.draw_id, IS_DRAW_PUBLISHED)
 
 
 class EntryInPublishedDrawError(ConflictError):
@@ -37,8 +35,7 @@ def lock_entry(entry_id: UUID) -> Entry:
 
 
 def require_unpublished_draw(category: Category) -> None:
-    if is_category_published(category.id):
-        raise ConflictError("draw_published", f"The draw for {category.name} is already published")
+    require_unpublished_category(category.id, f"The draw for {category.name} is already published")
 
 
 def require_outside_published_draw(entry: Entry) -> None:

@@ -10,9 +10,10 @@ from featherline.modules.entrants.schemas import Entrants, Seed
 from featherline.modules.entries.forms import BlankAsNone, EntryForm, RequiredFormField
 from featherline.modules.entries.models import EntryStatus
 from featherline.modules.entries.schemas import EntryFormResponse, EntryMemberResponse, EntryResponse
+from featherline.modules.events.limits import MAX_CATEGORY_ENTRY_COUNT
 from featherline.modules.players.schemas import PlayerSummary
 
-EntryIds = Annotated[list[UUID], Field(max_length=512)]
+EntryIds = Annotated[list[UUID], Field(max_length=MAX_CATEGORY_ENTRY_COUNT)]
 
 
 class ReviewEntryRequest(RequestSchema):

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, func, select
 
 from featherline.core.database import db
 from featherline.core.pagination import paginate_rows
 from featherline.core.search import build_search_filter
-from featherline.modules.draws.models import Draw
+from featherline.modules.draws.models import HAS_PUBLISHED_DRAW
 from featherline.modules.entries.models import ACTIVE_ENTRY_STATUSES, Entry, EntryMember
 from featherline.modules.event_listing.schemas import (
     CategoryResponse,
@@ -32,7 +32,7 @@ SELECT_EVENT_SUMMARIES = select(
 SELECT_CATEGORIES = select(
     Category,
     select(func.count()).where(Entry.category_id == Category.id, IS_ENTRY_ACTIVE).scalar_subquery(),
-    exists().where(Draw.category_id == Category.id, Draw.published_at.is_not(None)),
+    HAS_PUBLISHED_DRAW,
 ).order_by(Category.position)
 
 

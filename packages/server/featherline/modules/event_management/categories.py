@@ -10,11 +10,8 @@ from featherline.modules.draws.models import Draw
 from featherline.modules.entries.checks import count_active_entries
 from featherline.modules.entries.models import Entry
 from featherline.modules.entry_management.guards import lock_category, require_unpublished_draw
-from featherline.modules.event_management.schemas import (
-    MAX_CATEGORY_COUNT,
-    CreateCategoryRequest,
-    UpdateCategoryRequest,
-)
+from featherline.modules.event_management.schemas import CreateCategoryRequest, UpdateCategoryRequest
+from featherline.modules.events.limits import MAX_CATEGORY_COUNT
 from featherline.modules.events.locking import lock_event
 from featherline.modules.events.models import Category
 from featherline.modules.matches.models import Match

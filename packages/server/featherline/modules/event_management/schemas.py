@@ -7,13 +7,12 @@ from featherline.core.pagination import Page
 from featherline.core.schemas import CalendarDate, LongText, Name, RequestSchema, Timestamp, TimeZoneName, Venue
 from featherline.modules.entries.forms import BlankAsNone
 from featherline.modules.event_listing.schemas import EventResponse, EventSummary
+from featherline.modules.events.limits import MAX_CATEGORY_COUNT, MAX_CATEGORY_ENTRY_COUNT
 from featherline.modules.events.models import CategoryFormat, EventStatus, StaffRole
 from featherline.modules.scoring.schemas import ScoringInput
 from featherline.rules.disciplines import Discipline
 
-MAX_CATEGORY_COUNT = 100
-
-MaxEntries = Annotated[int, Field(ge=1, le=512)]
+MaxEntries = Annotated[int, Field(ge=1, le=MAX_CATEGORY_ENTRY_COUNT)]
 MatchMinutes = Annotated[int, Field(ge=5, le=240)]
 Rubbers = Annotated[list[Literal["MS", "WS", "MD", "WD", "XD", "3v3"]], Field(max_length=15)]
 

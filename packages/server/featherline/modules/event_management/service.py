@@ -7,15 +7,15 @@ from featherline.core.clock import get_current_time
 from featherline.core.database import db
 from featherline.core.errors import ConflictError, InvalidFieldsError
 from featherline.modules.accounts.models import User
-from featherline.modules.draws.models import Draw
+from featherline.modules.draws.models import IS_DRAW_PUBLISHED, Draw
 from featherline.modules.entrants.name_only_players import list_event_players, refresh_player_searchability
 from featherline.modules.entries.models import EntryMember
 from featherline.modules.event_management.schemas import CreateEventRequest, UpdateEventRequest
+from featherline.modules.events.limits import MAX_DAY_COUNT
 from featherline.modules.events.locking import lock_event
 from featherline.modules.events.models import Event, EventStaff, EventStatus, StaffRole
 from featherline.modules.players.models import Player
 
-MAX_DAY_COUNT = 31
 NULLABLE_FIELDS = frozenset({"city", "registration_closes_at"})
 
 
@@ -63,7 +63,7 @@ def delete_draft_event(event_id: UUID) -> None:
     event = lock_event(event_id)
     if event.status is not EventStatus.DRAFT:
         raise ConflictError("event_not_draft", "Only a draft can be deleted")
-    if db.session.scalar(select(exists().where(Draw.event_id == event.id, Draw.published_at.is_not(None)))):
+    if db.session.scalar(select(exists().where(Draw.event_id == event.id, IS_DRAW_PUBLISHED))):
         raise ConflictError("draw_published", "An event with a published draw can’t be deleted")
     if list_event_players(event.id, Player.user_id.is_not(None), EntryMember.is_active.is_(True)):
         raise ConflictError("event_has_entries", "Players have entered this event. Reject their entries first.")

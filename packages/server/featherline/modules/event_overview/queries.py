@@ -1,7 +1,7 @@
 from sqlalchemy import ColumnElement, Select, exists, func, select
 
 from featherline.core.database import db
-from featherline.modules.draws.models import Draw, DrawSlot
+from featherline.modules.draws.models import HAS_PUBLISHED_DRAW, Draw, DrawSlot
 from featherline.modules.entries.models import Entry, EntryStatus
 from featherline.modules.entry_management.queries import list_gender_mismatch_ids
 from featherline.modules.event_listing.queries import IS_ENTRY_ACTIVE
@@ -31,7 +31,7 @@ SELECT_CATEGORY_OVERVIEWS = select(
     Category.discipline,
     Category.max_entries,
     exists().where(Draw.category_id == Category.id).label("has_draw"),
-    exists().where(Draw.category_id == Category.id, Draw.published_at.is_not(None)).label("has_published_draw"),
+    HAS_PUBLISHED_DRAW.label("has_published_draw"),
     select_entry_count().label("entry_count"),
     select_entry_count(IS_APPROVED).label("approved_count"),
     select_entry_count(Entry.status == EntryStatus.PENDING_REVIEW).label("pending_review_count"),

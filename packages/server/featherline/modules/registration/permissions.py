@@ -7,7 +7,7 @@ from sqlalchemy import select
 from featherline.core.database import db, get_or_404
 from featherline.core.errors import ConflictError, ForbiddenError, NotFoundError
 from featherline.modules.accounts.models import User
-from featherline.modules.draws.state import is_category_published
+from featherline.modules.draws.state import require_unpublished_category
 from featherline.modules.entries.models import Entry, EntryMember, Invite
 from featherline.modules.events.models import Category, Event
 from featherline.modules.events.permissions import get_visible_event
@@ -57,5 +57,4 @@ def require_open_registration(event: Event) -> None:
 
 
 def require_unpublished_draw(category_id: UUID) -> None:
-    if is_category_published(category_id):
-        raise ConflictError("draw_published", "The draw has been published. Ask the organiser to make this change.")
+    require_unpublished_category(category_id, "The draw has been published. Ask the organiser to make this change.")

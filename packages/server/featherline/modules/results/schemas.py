@@ -3,8 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from featherline.core.schemas import RequestSchema
-from featherline.modules.draws.schemas import MAX_INTEGER
+from featherline.core.schemas import RequestSchema, StorableInteger
 from featherline.modules.scoring.schemas import GameInput
 from featherline.rules.scoring import MatchStatus, Side
 from featherline.rules.team_ties import MatchResult
@@ -13,7 +12,7 @@ LineupPlayerIds = Annotated[list[UUID], Field(max_length=3)]
 
 
 class ResultVersion(RequestSchema):
-    version: Annotated[int, Field(ge=0, le=MAX_INTEGER)]
+    version: StorableInteger
 
 
 class SaveResultRequest(ResultVersion):

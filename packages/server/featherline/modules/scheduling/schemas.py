@@ -4,7 +4,15 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator, model_validator
 
-from featherline.core.schemas import CalendarDate, RequestSchema, ResponseSchema, Timestamp, collapse_whitespace
+from featherline.core.schemas import (
+    CalendarDate,
+    RequestSchema,
+    ResponseSchema,
+    StorableInteger,
+    Timestamp,
+    collapse_whitespace,
+)
+from featherline.modules.events.limits import MAX_DAY_COUNT
 from featherline.modules.players.schemas import PlayerSummary
 from featherline.modules.scheduling.models import ScheduleJobStatus
 from featherline.rules.disciplines import Discipline
@@ -12,7 +20,6 @@ from featherline.rules.scheduling.conflicts import ConflictKind
 from featherline.rules.scoring import MatchStatus
 
 MAX_COURT_COUNT = 64
-MAX_DAY_COUNT = 31
 MAX_SCHEDULED_MATCH_COUNT = 5_000
 
 CourtName = Annotated[str, Field(min_length=1, max_length=40), AfterValidator(collapse_whitespace)]
@@ -185,7 +192,7 @@ class ScheduleBoardResponse(ResponseSchema):
 class ScheduleJobRequest(RequestSchema):
     # Defaults to the current time, so that no match is scheduled in the past.
     earliest_start_at: Timestamp | None = None
-    seed: int = Field(default=0, ge=0, lt=2**31)
+    seed: StorableInteger = 0
 
 
 class ProposedAssignment(ResponseSchema):

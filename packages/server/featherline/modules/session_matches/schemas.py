@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from featherline.core.pagination import Page
-from featherline.core.schemas import Name, RequestSchema, ResponseSchema
+from featherline.core.schemas import Name, RequestSchema, ResponseSchema, StorableInteger
 from featherline.modules.players.schemas import PlayerSummary
 from featherline.modules.scoring.schemas import GameInput, ScoringInput
 from featherline.rules.disciplines import Discipline
@@ -27,7 +27,7 @@ class SessionMatchRequest(RequestSchema):
 
 
 class SessionMatchVersion(RequestSchema):
-    version: int
+    version: StorableInteger
 
 
 class UpdateSessionMatchRequest(SessionMatchRequest, SessionMatchVersion):
@@ -36,7 +36,7 @@ class UpdateSessionMatchRequest(SessionMatchRequest, SessionMatchVersion):
 
 class NextMatchQuery(RequestSchema):
     side_size: Annotated[int, Field(ge=1, le=3)] = 2
-    shuffle_seed: Annotated[int, Field(ge=0, le=2**31 - 1)] = 0
+    shuffle_seed: StorableInteger = 0
 
 
 class SuggestedMatch(ResponseSchema):

@@ -3,8 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from featherline.core.schemas import RequestSchema, ResponseSchema
-from featherline.modules.draws.schemas import MAX_INTEGER
+from featherline.core.schemas import MAX_INTEGER, RequestSchema, ResponseSchema
 from featherline.modules.matches.schemas import MatchResponse
 from featherline.modules.results.schemas import ResultVersion
 from featherline.modules.scoring.schemas import GameInput, GameResponse

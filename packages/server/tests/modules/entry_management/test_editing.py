@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.factories import CategoryFactory, EntryFactory, MatchFactory, UserFactory
-from tests.support.organiser import OrganiserClient, create_draw_slots, get_member_names, list_notification_kinds
+from tests.support.notifications import list_notification_kinds
+from tests.support.organiser import OrganiserClient, create_draw_slots, get_member_names
 
 
 @pytest.fixture

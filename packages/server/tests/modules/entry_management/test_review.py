@@ -2,7 +2,8 @@ import pytest
 
 from featherline.modules.entries.models import EntryStatus
 from tests.support.factories import EntryFactory, UserFactory
-from tests.support.organiser import OrganiserClient, create_draw_slots, list_notification_kinds
+from tests.support.notifications import list_notification_kinds
+from tests.support.organiser import OrganiserClient, create_draw_slots
 
 
 @pytest.fixture
