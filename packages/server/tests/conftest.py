@@ -6,7 +6,7 @@ from urllib.parse import urlsplit
 import flask_migrate
 import pytest
 from hypothesis import HealthCheck, settings
-from sqlalchemy import event, text
+from sqlalchemy import event
 
 from dev.databases import add_database_suffix, recreate_database
 from dev.environment import apply_default_environment
@@ -14,8 +14,8 @@ from featherline.app import create_app
 from featherline.core.database import db
 from featherline.core.mail import mail
 from featherline.core.realtime import socketio
-from featherline.core.resources import get_redis
 from tests.support.client import ApiClient
+from tests.support.storage import clear_storage
 
 # Each pytest-xdist worker takes one Redis index, counting from this one.
 FIRST_REDIS_INDEX = 8
@@ -60,9 +60,7 @@ def migrated_app(tmp_path_factory):
 def app(migrated_app):
     """An application context on an empty database and Redis index."""
     with migrated_app.app_context():
-        db.session.execute(text(";".join(f"DELETE FROM {table.name}" for table in reversed(db.metadata.sorted_tables))))
-        db.session.commit()
-        get_redis().flushdb()
+        clear_storage()
         yield migrated_app
 
 
