@@ -5,10 +5,16 @@ import { clearRegistrationDrafts } from '@/store/registrationDrafts';
 
 import { queryClient } from './queryClient';
 
+const PROFILE_QUERY_KEY = api.queryOptions('get', '/me').queryKey;
 const PROFILE_STALE_TIME_MS = 60_000;
 
 function cacheProfile(user: UserResponse): void {
-  queryClient.setQueryData(api.queryOptions('get', '/me').queryKey, user);
+  queryClient.setQueryData(PROFILE_QUERY_KEY, user);
+}
+
+/** For a callback that can run after sign-in, when the values that it closed over are stale. */
+export function getCachedProfile(): UserResponse | undefined {
+  return queryClient.getQueryData(PROFILE_QUERY_KEY);
 }
 
 /** Unlike an expired token, signing out also discards the user's drafts. */
@@ -19,6 +25,10 @@ function completeSignOut(): void {
 
 export function useProfileQuery() {
   return api.useQuery('get', '/me', undefined, { enabled: useIsSignedIn(), staleTime: PROFILE_STALE_TIME_MS });
+}
+
+export function useOwnPlayerId(): string | undefined {
+  return useProfileQuery().data?.playerId;
 }
 
 export function useUpdateProfileMutation() {

@@ -1,6 +1,14 @@
 import { api, type ClubResponse, CURSOR_PAGINATION, useSocketEvent } from '@featherline/shared';
 
-import { queryClient } from './queryClient';
+import { queryClient, refetchPaths } from './queryClient';
+
+const CLUB_PATHS = [
+  '/clubs',
+  '/clubs/{clubId}',
+  '/clubs/{clubId}/ranking',
+  '/clubs/{clubId}/members',
+  '/clubs/{clubId}/applications',
+];
 
 export function buildClubRequest(clubId: string) {
   return { params: { path: { clubId } } };
@@ -10,11 +18,10 @@ function cacheClub(club: ClubResponse): void {
   queryClient.setQueryData(api.queryOptions('get', '/clubs/{clubId}', buildClubRequest(club.id)).queryKey, club);
 }
 
-/** Applications and decisions reach the user as notifications; this keeps the club screens in step with them. */
+/** Clubs have no socket event of their own, so their queries are refetched on each `club_*` notification. */
 export function useClubUpdates(): void {
   useSocketEvent('notification:new', ({ kind }) => {
-    if (!kind.startsWith('club_')) return;
-    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => String(queryKey[1]).startsWith('/clubs') });
+    if (kind.startsWith('club_')) void refetchPaths(...CLUB_PATHS);
   });
 }
 

@@ -27,7 +27,7 @@ const NO_FOLLOWS: FollowedIdsResponse = { playerIds: [], eventIds: [] };
 // Every Follow button observes the query, and would otherwise refetch it on mount.
 const FOLLOWS_STALE_TIME_MS = 60_000;
 
-export function useFollowsQuery() {
+function useFollowsQuery() {
   return api.useQuery('get', '/me/follows', undefined, { enabled: useIsSignedIn(), staleTime: FOLLOWS_STALE_TIME_MS });
 }
 

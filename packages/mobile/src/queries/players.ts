@@ -1,19 +1,20 @@
 import { api, CURSOR_PAGINATION } from '@featherline/shared';
-import { useQueries } from '@tanstack/react-query';
 
 const MATCH_PAGE_SIZE = 20;
+const SEARCH_PAGE_SIZE = 20;
 const SUGGESTION_COUNT = 8;
 
 export function usePlayerQuery(playerId: string) {
   return api.useQuery('get', '/players/{playerId}', { params: { path: { playerId } } });
 }
 
-export function usePlayerQueries(playerIds: string[]) {
-  return useQueries({
-    queries: playerIds.map((playerId) =>
-      api.queryOptions('get', '/players/{playerId}', { params: { path: { playerId } } }),
-    ),
-  });
+export function usePlayerSearchQuery(query: string) {
+  return api.useInfiniteQuery(
+    'get',
+    '/players',
+    { params: { query: { query, limit: SEARCH_PAGE_SIZE } } },
+    { ...CURSOR_PAGINATION, meta: { skipPersistence: true } },
+  );
 }
 
 export function usePlayerMatchesQuery(playerId: string) {

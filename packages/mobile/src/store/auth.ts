@@ -5,7 +5,7 @@ import { clearCachedData, queryClient } from '@/queries/queryClient';
 import { getServices, reportError } from '@/services/registry';
 
 /** What the user was doing when sign-in opened. */
-export interface PendingAction {
+interface PendingAction {
   /** Completes "Next: …" on the sign-in screen, such as "your entry for Northern Doubles Cup". */
   description?: string;
   resume?: () => void;

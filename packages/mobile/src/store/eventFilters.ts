@@ -1,7 +1,7 @@
 import type { EventListQuery } from '@featherline/shared';
 import { create } from 'zustand';
 
-export type EventFilters = Pick<EventListQuery, 'source' | 'status' | 'dateFrom' | 'dateTo'>;
+type EventFilters = Pick<EventListQuery, 'source' | 'status' | 'dateFrom' | 'dateTo'>;
 
 export const useEventFilters = create<EventFilters>(() => ({}));
 

@@ -7,7 +7,7 @@ import type { paths } from './schema.generated';
 const REQUEST_TIMEOUT_MS = 30_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export interface ApiConfiguration {
+interface ApiConfiguration {
   baseUrl: string;
   getToken: () => string | null;
   /** Called when the server refuses the current token, or the lack of one. */

@@ -1,6 +1,9 @@
 import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form';
 
-import { ApiError, getErrorMessage } from './ApiError';
+import { ApiError, getErrorMessage, hasErrorStatus } from './ApiError';
+
+// The form is next seen after sign-in, when the server's "Sign in to continue" no longer applies.
+const SIGNED_OUT_MESSAGE = 'You were signed out, so this wasn’t saved. Try again.';
 
 /**
  * Shows a failed request on its form: each message of a 422 beside its field, and anything else as the `root` error.
@@ -12,7 +15,9 @@ export function applyServerErrors<Values extends FieldValues>(
   pathPrefix = '',
 ): void {
   const fieldMessages = Object.entries(error instanceof ApiError ? error.fields : {});
-  if (fieldMessages.length === 0) form.setError('root', { message: getErrorMessage(error) });
+  if (fieldMessages.length === 0) {
+    form.setError('root', { message: hasErrorStatus(error, 401) ? SIGNED_OUT_MESSAGE : getErrorMessage(error) });
+  }
 
   for (const [requestPath, message] of fieldMessages) {
     const fieldPath = requestPath.replace(pathPrefix, '') as Path<Values>;

@@ -27,7 +27,7 @@ export function isMatchComplete(match: Pick<MatchResponse, 'status'>): boolean {
 }
 
 /** Whether a session ended or was cancelled with `match` still open. Such a match reads "Not finished". */
-export function isMatchAbandoned({ status, sessionEndAt }: MatchResponse): boolean {
+function isMatchAbandoned({ status, sessionEndAt }: MatchResponse): boolean {
   return status === 'live' && sessionEndAt !== null && isPast(sessionEndAt);
 }
 

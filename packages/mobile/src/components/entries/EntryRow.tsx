@@ -1,17 +1,13 @@
 import type { EntryResponse } from '@featherline/shared';
 
 import { ListRow, Tag } from '@/components/ui';
-import { useProfileQuery } from '@/queries/account';
+import type { DetailSelection } from '@/hooks/useDetailSelection';
+import { useOwnPlayerId } from '@/queries/account';
 
 import { formatEntrySummary, getEntryStatusLabel } from './entryLabels';
 
-export interface EntrySelection {
-  selectedId: string | undefined;
-  openDetail: (entryId: string) => void;
-}
-
-export function EntryRow({ entry, selectedId, openDetail }: EntrySelection & { entry: EntryResponse }) {
-  const ownPlayerId = useProfileQuery().data?.playerId;
+export function EntryRow({ entry, selectedId, onOpen }: DetailSelection & { entry: EntryResponse }) {
+  const ownPlayerId = useOwnPlayerId();
   return (
     <ListRow
       title={entry.eventName}
@@ -19,7 +15,7 @@ export function EntryRow({ entry, selectedId, openDetail }: EntrySelection & { e
       tag={<Tag {...getEntryStatusLabel(entry)} />}
       trailing={null}
       isHighlighted={entry.id === selectedId}
-      onPress={() => openDetail(entry.id)}
+      onPress={() => onOpen(entry.id)}
     />
   );
 }

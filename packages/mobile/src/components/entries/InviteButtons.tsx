@@ -25,6 +25,7 @@ export function InviteButtons({ invite, isCompact }: { invite: InviteResponse; i
   return (
     <Row wrap>
       <WriteButton
+        requiresName
         label="Accept"
         isCompact={isCompact}
         isBusy={isAccepting}

@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonProps, IconButton } from '@/components/ui';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
+import { getCachedProfile } from '@/queries/account';
 import { type FollowTarget, useFollowMutation, useIsFollowed } from '@/queries/follows';
 import { playTapHaptic } from '@/utils/haptics';
 
@@ -52,6 +53,8 @@ function useFollowToggle(target: FollowTarget) {
     // Fixed at the tap: a guest's tap resumes as "follow", even if their account already follows the target.
     const change = { target, isFollowed: !isFollowed };
     guardWrite(() => {
+      // The guest may have signed in as the player whose page this is.
+      if (target.id === getCachedProfile()?.playerId) return;
       playTapHaptic();
       followMutation.mutate(change);
     }, `following ${target.name}`);

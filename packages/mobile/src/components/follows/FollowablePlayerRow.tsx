@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PlayerRow } from '@/components/players/PlayerRow';
 import { CARD_PADDING } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useProfileQuery } from '@/queries/account';
+import { useOwnPlayerId } from '@/queries/account';
 import { openPlayer } from '@/utils/navigation';
 
 import { FollowButton } from './FollowButton';
@@ -15,7 +15,7 @@ const MIN_PLAYER_WIDTH = 160;
 /** The button is a sibling of the pressable row, because a screen reader cannot reach a nested one. */
 export function FollowablePlayerRow({ player }: { player: PlayerSummary }) {
   const { fontScale } = useWindowDimensions();
-  const isOwnPlayer = useProfileQuery().data?.playerId === player.id;
+  const isOwnPlayer = useOwnPlayerId() === player.id;
   if (isOwnPlayer)
     return <PlayerRow isHighlighted player={player} detail="You" onPress={() => openPlayer(player.id)} />;
 

@@ -13,7 +13,7 @@ import {
 } from '@featherline/shared';
 
 import { HeroCard, RetryRow, Row, ScalePressable, Tag, Text } from '@/components/ui';
-import { useProfileQuery } from '@/queries/account';
+import { useOwnPlayerId } from '@/queries/account';
 import { useNextMatchQuery } from '@/queries/matchDay';
 import { openMatch } from '@/utils/navigation';
 
@@ -35,7 +35,7 @@ export function NextMatchCard({ onOpen = openMatch }: { onOpen?: (matchId: strin
 
 function NextMatchHero({ nextMatch, onPress }: { nextMatch: UpcomingMatch; onPress: () => void }) {
   const { match, estimate, calledAt } = nextMatch;
-  const ownPlayerId = useProfileQuery().data?.playerId;
+  const ownPlayerId = useOwnPlayerId();
   const opponent = getMatchSide(match, match.sideA.some(({ id }) => id === ownPlayerId) ? 'B' : 'A');
   const isWaiting = match.status === 'scheduled' && !calledAt;
 

@@ -1,7 +1,7 @@
 import { includesPlayer, type MatchResponse } from '@featherline/shared';
 
-import { useProfileQuery } from '@/queries/account';
+import { useOwnPlayerId } from '@/queries/account';
 
 export function useIsOwnMatch(match: MatchResponse): boolean {
-  return includesPlayer(match, useProfileQuery().data?.playerId);
+  return includesPlayer(match, useOwnPlayerId());
 }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { IconButton, ListRow, RowGroup, Sheet } from '@/components/ui';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
-import { useProfileQuery } from '@/queries/account';
+import { useOwnPlayerId } from '@/queries/account';
 import { useBlockedPlayersQuery } from '@/queries/moderation';
 
 import { FlagForm, type FlagFormValues, type FlagSubject } from './FlagForm';
@@ -18,7 +18,7 @@ interface ModerationButtonProps extends FlagSubject {
 
 /** The "more" button of anything that a user wrote, with its sheet for Report and Block. */
 export function ModerationButton({ author, onBlocked, ...subject }: ModerationButtonProps) {
-  const ownPlayerId = useProfileQuery().data?.playerId;
+  const ownPlayerId = useOwnPlayerId();
   const { guardWrite } = useWriteGuard();
   const { confirmAndBlock, unblockPlayer } = useBlockActions(onBlocked);
   const [sheet, setSheet] = useState({ isOpen: false, showsForm: false });

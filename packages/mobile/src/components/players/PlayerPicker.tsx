@@ -2,9 +2,9 @@ import { flattenPages, type Page, type PlayerResponse } from '@featherline/share
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { Button, EmptyState, ListSkeleton, QueryState, RowGroup, SearchField } from '@/components/ui';
+import { EmptyState, ListSkeleton, NextPageButton, QueryState, RowGroup, SearchField } from '@/components/ui';
 import { useSearchText } from '@/hooks/useSearchText';
-import { usePlayerSearchQuery } from '@/queries/playerSearch';
+import { usePlayerSearchQuery } from '@/queries/players';
 
 interface PlayerPickerProps {
   /** Shown until the user types. */
@@ -56,14 +56,7 @@ export function PlayerResults<Item>({ query, renderRow }: PlayerResultsProps<Ite
         return (
           <>
             <RowGroup>{items.map(renderRow)}</RowGroup>
-            {query.hasNextPage && (
-              <Button
-                variant="secondary"
-                label={query.isFetchNextPageError ? 'Retry' : 'Show more players'}
-                isBusy={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            )}
+            <NextPageButton query={query} label="Show more players" />
           </>
         );
       }}

@@ -1,10 +1,10 @@
-import { usePathname } from 'expo-router';
-
 import { Column, CountBadge, Icon, ScalePressable, Text } from '@/components/ui';
 import type { TabDefinition } from '@/constants/tabs';
 import { createStyles, radii, sizes, spacing } from '@/constants/theme';
 import { useTodosQuery } from '@/queries/personalArea';
 import { openTab } from '@/utils/navigation';
+
+import { useSelectedTab } from './useSelectedTab';
 
 interface NavigationItemProps {
   tab: TabDefinition;
@@ -13,7 +13,7 @@ interface NavigationItemProps {
 
 export function NavigationItem({ tab, variant }: NavigationItemProps) {
   const styles = useStyles();
-  const isSelected = `/${usePathname().split('/')[1]}` === tab.href;
+  const isSelected = useSelectedTab() === tab;
   const color = isSelected ? 'primary' : 'textMuted';
   const todoCount = useTodosQuery().data?.actionCount ?? 0;
   const badgeCount = tab.href === '/me' ? todoCount : 0;

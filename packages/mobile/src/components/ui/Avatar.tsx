@@ -8,7 +8,7 @@ import { getThumbnailUrl } from '@/utils/photos';
 
 import { Text } from './Text';
 
-export interface AvatarSubject {
+interface AvatarSubject {
   name: string;
   avatarUrl?: string | null;
   nationality?: string | null;

@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { createStyles, MAX_CONTENT_WIDTH, radii, spacing, useColors } from '@/constants/theme';
 import type { ListSection } from '@/utils/sections';
 
-import { RetryButton } from './QueryState';
+import { RetryButton } from './Retry';
 import { Section } from './Section';
 import { Text } from './Text';
 import { useScrollProps } from './useScrollProps';

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '@/constants/theme';
 
 import { Icon } from './Icon';
+import { OptionScroller, useScrollIntoView } from './OptionScroller';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 
@@ -24,6 +25,7 @@ export function Chip({ label, isSelected, onPress, hasDropdown }: ChipProps) {
       aria-checked={hasDropdown ? undefined : isSelected}
       aria-label={label}
       onPress={() => onPress()}
+      onLayout={useScrollIntoView(isSelected)}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected, hasDropdown && styles.dropdown]}>
@@ -40,15 +42,9 @@ export function Chip({ label, isSelected, onPress, hasDropdown }: ChipProps) {
 export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
+    <OptionScroller style={styles.scroller} contentContainerStyle={styles.row}>
       {children}
-    </ScrollView>
+    </OptionScroller>
   );
 }
 
@@ -72,6 +68,6 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   dropdown: { paddingRight: 6 },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  scroller: { marginHorizontal: -spacing.lg },
   row: { gap: 6, paddingHorizontal: spacing.lg },
 }));

@@ -5,7 +5,7 @@ import { reportError } from '@/services/registry';
 
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
-import { RetryButton } from './QueryState';
+import { RetryButton } from './Retry';
 
 export function CrashBoundary({ children }: { children: ReactNode }) {
   return (

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, MAX_CONTENT_WIDTH, spacing } from '@/constants/theme';
 import { useIsTablet } from '@/hooks/useIsTablet';
 
+import { ConnectionBanner } from './ConnectionBanner';
 import { CrashBoundary } from './CrashBoundary';
-import { OfflineBanner } from './OfflineBanner';
 import { DetailPaneContext, IsScrolledContext, ScreenBodyContext } from './screenContext';
 
 interface ScreenProps {
@@ -17,7 +17,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The frame of every screen and pane: safe areas, offline banner, keyboard avoidance and an error boundary. */
+/** The frame of every screen and pane: safe areas, connection banner, keyboard avoidance and an error boundary. */
 export function Screen({ header, footer, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -33,7 +33,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={footer ? -screenInset : 0} style={styles.screen}>
       <View style={[!!header && styles.header, { paddingTop: insets.top }]}>
-        {!isDetailPane && <OfflineBanner />}
+        {!isDetailPane && <ConnectionBanner />}
         <IsScrolledContext value={isScrolled}>
           <View style={styles.centered}>{header}</View>
         </IsScrolledContext>

@@ -1,26 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { spacing } from '@/constants/theme';
-
 import { Column, Row } from './Layout';
-import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
-
-interface TextButtonProps {
-  label: string;
-  onPress: () => void;
-  accessibilityLabel?: string;
-}
-
-export function TextButton({ label, onPress, accessibilityLabel }: TextButtonProps) {
-  return (
-    <ScalePressable aria-label={accessibilityLabel} hitSlop={spacing.lg} onPress={() => onPress()}>
-      <Text variant="label" color="primary">
-        {label}
-      </Text>
-    </ScalePressable>
-  );
-}
+import { TextButton, type TextButtonProps } from './TextButton';
 
 interface SectionProps {
   title: string;

@@ -1,7 +1,8 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '@/constants/theme';
 
+import { OptionScroller, useScrollIntoView } from './OptionScroller';
 import { Text } from './Text';
 
 export interface ChoiceProps<Value> {
@@ -10,37 +11,44 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+export interface OptionProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
 export function SegmentedControl<Value extends string | number>({ options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.track}
-      contentContainerStyle={styles.segments}
+    <OptionScroller role="radiogroup" style={styles.track} contentContainerStyle={styles.segments}>
+      {options.map((option) => (
+        <Segment
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </OptionScroller>
+  );
+}
+
+function Segment({ label, isSelected, onPress }: OptionProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      onLayout={useScrollIntoView(isSelected)}
+      style={styles.target}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Pressable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? 'primary' : 'textMuted'}>
-                {option.label}
-              </Text>
-            </View>
-          </Pressable>
-        );
-      })}
-    </ScrollView>
+      <View style={[styles.segment, isSelected && styles.selected]}>
+        <Text variant="label" color={isSelected ? 'primary' : 'textMuted'}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
   );
 }
 

@@ -6,12 +6,10 @@ import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ScrollContent } from './ScrollContent';
 
-interface SignInGateProps extends Pick<EmptyStateProps, 'icon' | 'title' | 'message'> {
-  children: ReactNode;
-}
+export type SignInPrompt = Pick<EmptyStateProps, 'icon' | 'title' | 'message'>;
 
 /** The signed-out state of a screen body that needs an account. */
-export function SignInGate({ children, ...emptyStateProps }: SignInGateProps) {
+export function SignInGate({ children, ...emptyStateProps }: SignInPrompt & { children: ReactNode }) {
   const isSignedIn = useIsSignedIn();
   if (isSignedIn) return children;
 

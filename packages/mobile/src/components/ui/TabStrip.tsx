@@ -1,44 +1,46 @@
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { createStyles, sizes, spacing } from '@/constants/theme';
 
-import type { ChoiceProps } from './SegmentedControl';
+import { OptionScroller, useScrollIntoView } from './OptionScroller';
+import type { ChoiceProps, OptionProps } from './SegmentedControl';
 import { Text } from './Text';
 
 /** Underlined tabs, placed last in a screen's header. */
 export function TabStrip<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.tabs}
+    <OptionScroller role="tablist" contentContainerStyle={styles.tabs}>
+      {options.map((option) => (
+        <Tab
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </OptionScroller>
+  );
+}
+
+function Tab({ label, isSelected, onPress }: OptionProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      onLayout={useScrollIntoView(isSelected)}
+      style={({ pressed }) => [styles.tab, isSelected && styles.selected, pressed && styles.pressed]}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Pressable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={({ pressed }) => [styles.tab, isSelected && styles.selected, pressed && styles.pressed]}
-          >
-            <Text weight="600" color={isSelected ? 'primary' : 'textMuted'}>
-              {option.label}
-            </Text>
-          </Pressable>
-        );
-      })}
-    </ScrollView>
+      <Text weight="600" color={isSelected ? 'primary' : 'textMuted'}>
+        {label}
+      </Text>
+    </Pressable>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  strip: { flexGrow: 0, flexShrink: 0 },
   tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,

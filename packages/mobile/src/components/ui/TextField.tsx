@@ -8,7 +8,7 @@ import { createStyles, radii, sizes, spacing, typography, useColors } from '@/co
 import { Field, type FieldProps } from './Field';
 import { IsInSheetContext } from './Sheet';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   inputRef?: (input: unknown) => void;
   onBlur?: () => void;
 }

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Banner, FormTextField, Sheet, WriteButton } from '@/components/ui';
 import { useProfileQuery } from '@/queries/account';
 import { buildClubRequest, useApplyToClubMutation } from '@/queries/clubs';
+import { requestPushPermission } from '@/store/push';
 import { showToast } from '@/store/toast';
 import { playSuccessHaptic } from '@/utils/haptics';
 
@@ -23,6 +24,7 @@ export function ApplicationSheet({ club, isOpen, onClose }: ApplicationSheetProp
     showToast('Application sent');
     form.reset();
     onClose();
+    requestPushPermission();
   }
 
   const submitForm = form.handleSubmit((body) =>

@@ -1,27 +1,9 @@
-import { type ClubResponse, formatCount, joinDetails } from '@featherline/shared';
-import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { ClubLogo } from '@/components/clubs/ClubLogo';
-import { ModerationButton } from '@/components/moderation/ModerationButton';
-import {
-  CollapsibleHeader,
-  Column,
-  Icon,
-  IconButton,
-  ListSkeleton,
-  NavigationBar,
-  QueryState,
-  Row,
-  Screen,
-  TabStrip,
-  Text,
-} from '@/components/ui';
-import { useWriteGuard } from '@/hooks/useWriteGuard';
+import { ListSkeleton, NavigationBar, QueryState, Screen, TabStrip } from '@/components/ui';
 import { useClubQuery, useClubRankingQuery, useClubUpdates } from '@/queries/clubs';
-import { shareAppPath } from '@/utils/share';
 
-import { MembershipActions } from './MembershipActions';
+import { ClubHeader } from './ClubHeader';
 import { MembersTab } from './MembersTab';
 import { RankingTab } from './RankingTab';
 
@@ -51,49 +33,5 @@ export function ClubDetailScreen({ clubId }: { clubId: string }) {
         }
       </QueryState>
     </Screen>
-  );
-}
-
-function ClubHeader({ club }: { club: ClubResponse }) {
-  const { guardWrite } = useWriteGuard();
-  const actions = (
-    <>
-      {club.myMembership === 'admin' && (
-        <IconButton
-          icon="edit"
-          accessibilityLabel="Edit club"
-          onPress={() => guardWrite(() => router.push(`/clubs/${club.id}/edit`))}
-        />
-      )}
-      <IconButton
-        icon="share"
-        accessibilityLabel="Share"
-        onPress={() => shareAppPath(`/clubs/${club.id}`, club.name)}
-      />
-      {club.myMembership !== 'admin' && <ModerationButton subjectType="club" subjectId={club.id} />}
-    </>
-  );
-
-  return (
-    <>
-      <NavigationBar scrolledTitle={club.name} actions={actions} />
-      <CollapsibleHeader>
-        <Row gap="md">
-          <ClubLogo club={club} size={56} />
-          <Column fill>
-            <Text variant="heading" role="heading">
-              {club.name}
-            </Text>
-            <Row gap="xs">
-              <Icon name="location" size={16} />
-              <Text variant="label" weight="400" color="textMuted">
-                {joinDetails(club.city, formatCount(club.memberCount, 'member'))}
-              </Text>
-            </Row>
-          </Column>
-        </Row>
-        <MembershipActions club={club} />
-      </CollapsibleHeader>
-    </>
   );
 }

@@ -16,6 +16,7 @@ export function MembershipActions({ club }: { club: ClubResponse }) {
     <>
       {myMembership === 'none' && (
         <WriteButton
+          requiresName
           label="Apply to join"
           signInDescription={`your application to ${club.name}`}
           onPress={() => setIsSheetOpen(true)}

@@ -20,7 +20,7 @@ import {
   StatTile,
   Text,
 } from '@/components/ui';
-import { useProfileQuery } from '@/queries/account';
+import { useOwnPlayerId } from '@/queries/account';
 import type { useClubRankingQuery } from '@/queries/clubs';
 import { openPlayer } from '@/utils/navigation';
 
@@ -57,7 +57,7 @@ export function RankingTab({ club, rankingQuery }: RankingTabProps) {
 }
 
 function RankingRow({ row: { rank, player, played, won } }: { row: ClubRankingRow }) {
-  const ownPlayerId = useProfileQuery().data?.playerId;
+  const ownPlayerId = useOwnPlayerId();
   const medalColor = won > 0 && MEDAL_COLORS[rank - 1];
 
   return (

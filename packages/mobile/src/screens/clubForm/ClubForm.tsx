@@ -3,7 +3,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { ClubLogo } from '@/components/clubs/ClubLogo';
 import { PHOTO_FIELD_SIZE, PhotoField } from '@/components/media/PhotoField';
-import { Banner, FormTextField, NavigationBar, Screen, ScrollContent, WriteButton } from '@/components/ui';
+import { Banner, FormFooter, FormTextField, NavigationBar, Screen, ScrollContent, WriteButton } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useIsUploadingPhoto } from '@/queries/media';
 
@@ -39,11 +39,12 @@ export function ClubForm({ title, submitLabel, notice, defaultValues, saveClub, 
     <Screen
       header={<NavigationBar title={title} backIcon="close" />}
       footer={
-        <WriteButton fill label={submitLabel} isBusy={isSubmitting} isDisabled={isUploading} onPress={submitForm} />
+        <FormFooter errorMessage={errors.root?.message}>
+          <WriteButton fill label={submitLabel} isBusy={isSubmitting} isDisabled={isUploading} onPress={submitForm} />
+        </FormFooter>
       }
     >
       <ScrollContent>
-        <Banner tone="danger" message={errors.root?.message} />
         <Controller
           control={form.control}
           name="logoUrl"

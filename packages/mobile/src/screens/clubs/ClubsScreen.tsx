@@ -15,7 +15,7 @@ import {
   WriteButton,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useDetailSelection } from '@/hooks/useDetailSelection';
+import { type DetailSelection, useDetailSelection } from '@/hooks/useDetailSelection';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useClubsQuery, useClubUpdates } from '@/queries/clubs';
 import { ClubDetailScreen } from '@/screens/clubDetail/ClubDetailScreen';
@@ -23,19 +23,19 @@ import { ClubDetailScreen } from '@/screens/clubDetail/ClubDetailScreen';
 import { ClubRow } from './ClubRow';
 
 export function ClubsScreen() {
-  const { selectedId, openDetail } = useDetailSelection('/clubs');
+  const { selectedId, onOpen } = useDetailSelection('/clubs');
   useClubUpdates();
 
   return (
     <SplitPanes
-      list={<ClubList selectedId={selectedId} onOpen={openDetail} />}
+      list={<ClubList selectedId={selectedId} onOpen={onOpen} />}
       detail={selectedId && <ClubDetailScreen key={selectedId} clubId={selectedId} />}
       placeholder={{ icon: 'group', title: 'Choose a club', message: 'Its ranking and members will show here.' }}
     />
   );
 }
 
-function ClubList({ selectedId, onOpen }: { selectedId?: string; onOpen: (clubId: string) => void }) {
+function ClubList({ selectedId, onOpen }: DetailSelection) {
   const { searchText, setSearchText, query } = useSearchText();
   const clubsQuery = useClubsQuery(query);
 
@@ -48,6 +48,7 @@ function ClubList({ selectedId, onOpen }: { selectedId?: string; onOpen: (clubId
             isCompact
             icon="add"
             label="Create club"
+            requiresName
             signInDescription="your new club"
             onPress={() => router.push('/clubs/new')}
             style={{ marginRight: spacing.sm }}

@@ -9,10 +9,10 @@ export interface MatchListProps {
 }
 
 export function MatchPanes({ renderList }: { renderList: (props: MatchListProps) => ReactNode }) {
-  const { selectedId, openDetail } = useDetailSelection('/matches');
+  const { selectedId, onOpen } = useDetailSelection('/matches');
   return (
     <SplitPanes
-      list={renderList({ onOpen: openDetail })}
+      list={renderList({ onOpen: onOpen })}
       detail={selectedId && <MatchDetailScreen key={selectedId} matchId={selectedId} />}
       placeholder={{ icon: 'scoreboard', title: 'Choose a match', message: 'Its score and line-ups will show here.' }}
     />

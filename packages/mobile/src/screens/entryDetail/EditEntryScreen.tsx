@@ -21,7 +21,11 @@ export function EditEntryScreen({ entryId }: { entryId: string }) {
     <EntryLoader entryId={entryId} header={HEADER}>
       {(entry) =>
         entry.formData ? (
-          <EditEntryForm entry={entry} formData={entry.formData} />
+          <EditEntryForm
+            key={entry.members.find((member) => member.formData)?.player.id}
+            entry={entry}
+            formData={entry.formData}
+          />
         ) : (
           <Redirect href={`/entries/${entryId}`} />
         )

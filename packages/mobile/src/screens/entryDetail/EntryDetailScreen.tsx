@@ -7,33 +7,26 @@ import { EntryStatusCard } from '@/components/entries/EntryStatusCard';
 import { DateTile, ListRow, NavigationBar, RowGroup, Screen, ScrollContent, Section } from '@/components/ui';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
 import { refetchPersonalData } from '@/queries/personalArea';
-import { navigateBack } from '@/utils/navigation';
 
 import { EntryExitActions } from './EntryExitActions';
 import { EntryLoader } from './EntryLoader';
 import { EntryPlayers } from './EntryPlayers';
 import { ReceivedInvite } from './ReceivedInvite';
 
-interface EntryDetailScreenProps {
-  entryId: string;
-  /** Called once the user has left the entry, which they can then no longer read. */
-  onLeft?: () => void;
-}
-
-export function EntryDetailScreen({ entryId, onLeft = navigateBack }: EntryDetailScreenProps) {
+export function EntryDetailScreen({ entryId }: { entryId: string }) {
   const header = <NavigationBar title="Entry" />;
   return (
     <EntryLoader entryId={entryId} header={header}>
       {(entry) => (
         <Screen header={header}>
-          <EntryContent entry={entry} onLeft={onLeft} />
+          <EntryContent entry={entry} />
         </Screen>
       )}
     </EntryLoader>
   );
 }
 
-function EntryContent({ entry, onLeft }: { entry: EntryDetailResponse; onLeft: () => void }) {
+function EntryContent({ entry }: { entry: EntryDetailResponse }) {
   const { guardWrite } = useWriteGuard();
   useRoom(`event:${entry.eventId}`);
 
@@ -54,7 +47,7 @@ function EntryContent({ entry, onLeft }: { entry: EntryDetailResponse; onLeft: (
           <EntryFormSummary formData={entry.formData} />
         </Section>
       )}
-      <EntryExitActions entry={entry} onLeft={onLeft} />
+      <EntryExitActions entry={entry} />
     </ScrollContent>
   );
 }

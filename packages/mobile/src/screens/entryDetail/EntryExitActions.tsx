@@ -1,16 +1,18 @@
 import type { EntryDetailResponse } from '@featherline/shared';
 
 import { Banner, WriteButton } from '@/components/ui';
+import { useCloseDetail } from '@/hooks/useDetailSelection';
 import { useLeaveEntryMutation, useWithdrawEntryMutation } from '@/queries/entries';
 import { requestConfirmation } from '@/store/confirmation';
 import { showToast } from '@/store/toast';
 
 /** The submitter withdraws the whole entry; any other member leaves it. */
-export function EntryExitActions({ entry, onLeft }: { entry: EntryDetailResponse; onLeft: () => void }) {
+export function EntryExitActions({ entry }: { entry: EntryDetailResponse }) {
+  const closeDetail = useCloseDetail();
   const withdrawEntry = useWithdrawEntryMutation();
   const leaveEntry = useLeaveEntryMutation(() => {
     showToast('You’ve left the entry');
-    onLeft();
+    closeDetail();
   });
   const request = { params: { path: { entryId: entry.id } } };
 

@@ -1,43 +1,36 @@
-import { type EntryDetailResponse, hasErrorStatus } from '@featherline/shared';
+import type { EntryDetailResponse } from '@featherline/shared';
 import type { ReactNode } from 'react';
 
-import { Column, EmptyState, ListSkeleton, QueryFallback, Screen, ScrollContent, SignInGate } from '@/components/ui';
+import { Column, EmptyState, ListSkeleton, ScreenLoader } from '@/components/ui';
 import { useEntryQuery } from '@/queries/entries';
 
 interface EntryLoaderProps {
   entryId: string;
-  /** The header of the signed-out, loading and error states. */
   header: ReactNode;
-  /** Returns a whole `Screen`. */
   children: (entry: EntryDetailResponse) => ReactNode;
 }
 
-export function EntryLoader({ entryId, header, children }: EntryLoaderProps) {
-  const entryQuery = useEntryQuery(entryId);
-  const isUnavailable = hasErrorStatus(entryQuery.error, 404);
-  if (entryQuery.data && !isUnavailable) return children(entryQuery.data);
-
+export function EntryLoader({ entryId, ...loaderProps }: EntryLoaderProps) {
   return (
-    <Screen header={header}>
-      <SignInGate
-        icon="document"
-        title="See this entry"
-        message="Sign in with the address that entered or was invited."
-      >
-        <ScrollContent>
-          {isUnavailable ? (
-            <EmptyState
-              icon="document"
-              tone="neutral"
-              title="This entry isn’t available"
-              message="The invite may have been cancelled, or sent to another email address."
-            />
-          ) : (
-            <QueryFallback query={entryQuery} skeleton={<EntrySkeleton />} errorTitle="Couldn’t load this entry" />
-          )}
-        </ScrollContent>
-      </SignInGate>
-    </Screen>
+    <ScreenLoader
+      query={useEntryQuery(entryId)}
+      skeleton={<EntrySkeleton />}
+      errorTitle="Couldn’t load this entry"
+      signInPrompt={{
+        icon: 'document',
+        title: 'See this entry',
+        message: 'Sign in with the address that entered or was invited.',
+      }}
+      notFoundState={
+        <EmptyState
+          icon="document"
+          tone="neutral"
+          title="This entry isn’t available"
+          message="The invite may have been cancelled, or sent to another email address."
+        />
+      }
+      {...loaderProps}
+    />
   );
 }
 

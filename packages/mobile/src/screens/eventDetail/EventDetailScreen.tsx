@@ -53,6 +53,7 @@ function RegisterButton({ event }: { event: EventResponse }) {
   return (
     <WriteButton
       fill
+      requiresName
       label="Register"
       signInDescription={`your entry for ${event.name}`}
       onPress={() => router.push(`/events/${event.id}/register`)}

@@ -8,16 +8,15 @@ import {
   Column,
   HeaderContent,
   HeroCard,
-  IconButton,
   NavigationBar,
   Row,
+  ShareButton,
   Skeleton,
   Tag,
   Text,
 } from '@/components/ui';
-import { IsScrolledContext } from '@/components/ui/screenContext';
-import { radii } from '@/constants/theme';
-import { shareAppPath } from '@/utils/share';
+import { DetailPaneContext, IsScrolledContext } from '@/components/ui/screenContext';
+import { radii, spacing } from '@/constants/theme';
 
 interface EventHeaderProps {
   event: EventResponse | undefined;
@@ -28,20 +27,23 @@ interface EventHeaderProps {
 
 export function EventHeader({ event, isLoading, isCompact }: EventHeaderProps) {
   const isHeroHidden = useContext(IsScrolledContext) || isCompact;
+  // A detail pane has no Back button, so the hero replaces the bar there.
+  const hasBar = !useContext(DetailPaneContext) || isHeroHidden;
+
   const actions = event && (
     <>
       {isHeroHidden && <FollowStar target={{ ...event, type: 'event' }} />}
-      <IconButton
-        icon="share"
-        accessibilityLabel="Share"
-        onPress={() => shareAppPath(`/events/${event.id}`, event.name)}
-      />
+      <ShareButton path={`/events/${event.id}`} title={event.name} />
     </>
   );
 
   return (
     <>
-      <NavigationBar title={isCompact ? event?.name : undefined} scrolledTitle={event?.name} actions={actions} />
+      {hasBar ? (
+        <NavigationBar title={isCompact ? event?.name : undefined} scrolledTitle={event?.name} actions={actions} />
+      ) : (
+        <Column style={{ height: spacing.lg }} />
+      )}
       {isLoading && !isCompact && (
         <HeaderContent>
           <Skeleton height={134} radius={radii.card} />
@@ -49,14 +51,14 @@ export function EventHeader({ event, isLoading, isCompact }: EventHeaderProps) {
       )}
       {event && !isCompact && (
         <CollapsibleHeader>
-          <EventHero event={event} />
+          <EventHero event={event} hasShareButton={!hasBar} />
         </CollapsibleHeader>
       )}
     </>
   );
 }
 
-function EventHero({ event }: { event: EventResponse }) {
+function EventHero({ event, hasShareButton }: { event: EventResponse; hasShareButton: boolean }) {
   const sizeLabel = joinDetails(
     event.categoryCount > 0 && formatCount(event.categoryCount, 'category', 'categories'),
     event.playerCount > 0 && formatCount(event.playerCount, 'player'),
@@ -64,8 +66,13 @@ function EventHero({ event }: { event: EventResponse }) {
 
   return (
     <HeroCard>
-      <Row>
+      <Row justify="space-between">
         <Tag tone="brand" label={formatEventPhase(event).toUpperCase()} />
+        {hasShareButton && (
+          <Column style={{ margin: -spacing.md }}>
+            <ShareButton path={`/events/${event.id}`} title={event.name} color="onBrand" />
+          </Column>
+        )}
       </Row>
       <Text variant="heading" weight="800" color="onBrand" role="heading" style={{ fontSize: 22 }}>
         {event.name}

@@ -2,7 +2,7 @@ import type { EventResponse } from '@featherline/shared';
 import { useState } from 'react';
 
 import { Chip, OptionSheet } from '@/components/ui';
-import { useProfileQuery } from '@/queries/account';
+import { useOwnPlayerId } from '@/queries/account';
 
 import type { MatchFilters } from './matchFilters';
 
@@ -13,7 +13,7 @@ interface MatchFilterChipsProps {
 }
 
 export function MatchFilterChips({ event, filters, onChange }: MatchFilterChipsProps) {
-  const ownPlayerId = useProfileQuery().data?.playerId;
+  const ownPlayerId = useOwnPlayerId();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const category = event.categories.find(({ id }) => id === filters.categoryId);
 

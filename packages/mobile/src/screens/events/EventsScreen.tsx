@@ -13,7 +13,7 @@ import {
   SplitPanes,
   WriteButton,
 } from '@/components/ui';
-import { useDetailSelection } from '@/hooks/useDetailSelection';
+import { type DetailSelection, useDetailSelection } from '@/hooks/useDetailSelection';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useEventsQuery } from '@/queries/events';
 import { useOwnEntriesQuery } from '@/queries/personalArea';
@@ -24,10 +24,10 @@ import { buildEventSections } from './eventSections';
 import { EventsHeader } from './EventsHeader';
 
 export function EventsScreen() {
-  const { selectedId, openDetail } = useDetailSelection('/events');
+  const { selectedId, onOpen } = useDetailSelection('/events');
   return (
     <SplitPanes
-      list={<EventList selectedId={selectedId} onOpen={openDetail} />}
+      list={<EventList selectedId={selectedId} onOpen={onOpen} />}
       detail={selectedId && <EventDetailScreen key={selectedId} eventId={selectedId} />}
       placeholder={{
         icon: 'trophy',
@@ -38,7 +38,7 @@ export function EventsScreen() {
   );
 }
 
-function EventList({ selectedId, onOpen }: { selectedId?: string; onOpen: (eventId: string) => void }) {
+function EventList({ selectedId, onOpen }: DetailSelection) {
   const filters = useEventFilters();
   const { searchText, setSearchText, query } = useSearchText();
   const eventsQuery = useEventsQuery({ ...filters, query: query || undefined });

@@ -16,7 +16,7 @@ import {
   Section,
   Tag,
 } from '@/components/ui';
-import { useProfileQuery } from '@/queries/account';
+import { useOwnPlayerId } from '@/queries/account';
 import { useFollowedPlayersQuery } from '@/queries/follows';
 import { usePlayerQuery } from '@/queries/players';
 import { showToast } from '@/store/toast';
@@ -102,7 +102,7 @@ function SelectedPlayerButton({ playerId, onRemove }: { playerId: string; onRemo
 }
 
 function SuggestedPlayers({ renderRow }: { renderRow: RowRenderer }) {
-  const ownPlayerId = useProfileQuery().data?.playerId;
+  const ownPlayerId = useOwnPlayerId();
   return (
     <>
       {ownPlayerId && <PersonalSuggestions ownPlayerId={ownPlayerId} renderRow={renderRow} />}

@@ -2,18 +2,17 @@ import { formatSideName, getMatchSide, joinDetails, type MatchResponse, SIDES, u
 
 import {
   Column,
-  IconButton,
   ListSkeleton,
   NavigationBar,
   QueryState,
   Screen,
   ScrollContent,
+  ShareButton,
   Skeleton,
 } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import { useRallyLogQuery } from '@/queries/matchDay';
 import { useMatchQuery } from '@/queries/matches';
-import { shareAppPath } from '@/utils/share';
 
 import { LeadChart } from './LeadChart';
 import { MatchFacts } from './MatchFacts';
@@ -51,13 +50,7 @@ function MatchHeader({ match }: { match: MatchResponse | undefined }) {
   return (
     <NavigationBar
       title={joinDetails(match.categoryName ?? match.sessionTitle, match.round)}
-      actions={
-        <IconButton
-          icon="share"
-          accessibilityLabel="Share"
-          onPress={() => shareAppPath(`/matches/${match.id}`, pairing)}
-        />
-      }
+      actions={<ShareButton path={`/matches/${match.id}`} title={pairing} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { flattenPages } from '@featherline/shared';
 import { router } from 'expo-router';
 
-import { EntryRow, type EntrySelection } from '@/components/entries/EntryRow';
+import { EntryRow } from '@/components/entries/EntryRow';
 import {
   Button,
   CollapsibleHeader,
@@ -17,6 +17,7 @@ import {
   TitleBar,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import type { DetailSelection } from '@/hooks/useDetailSelection';
 import { refetchPersonalData, useOwnEntriesQuery } from '@/queries/personalArea';
 import { openSignIn, useIsSignedIn } from '@/store/auth';
 
@@ -55,7 +56,7 @@ function GuestArea() {
   );
 }
 
-function PersonalArea(selection: EntrySelection) {
+function PersonalArea(selection: DetailSelection) {
   return (
     <Screen
       header={
@@ -70,7 +71,7 @@ function PersonalArea(selection: EntrySelection) {
       }
     >
       <ScrollContent onRefresh={refetchPersonalData}>
-        <TodoSection openDetail={selection.openDetail} />
+        <TodoSection onOpen={selection.onOpen} />
         <EntriesSection {...selection} />
         <MeLinks />
       </ScrollContent>
@@ -78,7 +79,7 @@ function PersonalArea(selection: EntrySelection) {
   );
 }
 
-function EntriesSection(selection: EntrySelection) {
+function EntriesSection(selection: DetailSelection) {
   const entriesQuery = useOwnEntriesQuery();
   const entries = flattenPages(entriesQuery.data).slice(0, PREVIEW_ENTRY_COUNT);
   const totalCount = entriesQuery.data?.pages[0]?.totalCount ?? 0;

@@ -1,8 +1,9 @@
 import { type EntryResponse, flattenPages } from '@featherline/shared';
 
 import { isEntryCurrent } from '@/components/entries/entryLabels';
-import { EntryRow, type EntrySelection } from '@/components/entries/EntryRow';
+import { EntryRow } from '@/components/entries/EntryRow';
 import { CardList, ListSkeleton, NavigationBar, QueryState, Screen, SignInGate } from '@/components/ui';
+import type { DetailSelection } from '@/hooks/useDetailSelection';
 import { useOwnEntriesQuery } from '@/queries/personalArea';
 import { groupIntoSections } from '@/utils/sections';
 
@@ -17,7 +18,7 @@ function getSectionTitle(entry: EntryResponse): string {
   return isEntryCurrent(entry) ? 'Current' : 'Past';
 }
 
-function EntryList(selection: EntrySelection) {
+function EntryList(selection: DetailSelection) {
   const entriesQuery = useOwnEntriesQuery();
   return (
     <Screen header={<NavigationBar title="My entries" />}>

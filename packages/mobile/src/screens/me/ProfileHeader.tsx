@@ -1,7 +1,7 @@
 import type { UserResponse } from '@featherline/shared';
 import { router } from 'expo-router';
 
-import { Avatar, Column, Icon, RetryButton, Row, ScalePressable, Skeleton, Text } from '@/components/ui';
+import { Avatar, Column, DetailLine, Icon, RetryButton, Row, ScalePressable, Skeleton, Text } from '@/components/ui';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
 import { useProfileQuery } from '@/queries/account';
 import { openPlayer } from '@/utils/navigation';
@@ -41,12 +41,7 @@ function ProfileRow({ user: { playerId, displayName, avatarUrl, clubName, email 
           <Text variant="heading" color={displayName ? 'text' : 'primary'} maxFontSizeMultiplier={1.5}>
             {displayName ?? 'Add your name'}
           </Text>
-          <Row gap="xs">
-            <Icon name="club" size={15} />
-            <Text variant="label" weight="400" color="textMuted">
-              {clubName ?? 'No club yet'}
-            </Text>
-          </Row>
+          <DetailLine icon="club" text={clubName ?? 'No club yet'} />
         </Column>
         <Icon name="forward" />
       </Row>

@@ -2,18 +2,18 @@ import type { TodoResponse } from '@featherline/shared';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import type { EntrySelection } from '@/components/entries/EntryRow';
 import { InviteButtons } from '@/components/entries/InviteButtons';
 import { CARD_PADDING, IconDisc, ListRow, ListSkeleton, QueryState, RowGroup, Section } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import type { DetailSelection } from '@/hooks/useDetailSelection';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
 import { useTodosQuery } from '@/queries/personalArea';
 
 import { describeTodo, getTodoFormPath, mergeSentInvites } from './todoLabels';
 
-type TodoSectionProps = Pick<EntrySelection, 'openDetail'>;
+type TodoSectionProps = Pick<DetailSelection, 'onOpen'>;
 
-export function TodoSection({ openDetail }: TodoSectionProps) {
+export function TodoSection({ onOpen }: TodoSectionProps) {
   return (
     <Section title="To do">
       <QueryState
@@ -25,7 +25,7 @@ export function TodoSection({ openDetail }: TodoSectionProps) {
         {({ items }) => (
           <RowGroup>
             {mergeSentInvites(items).map((todo) => (
-              <TodoRow key={todo.id} todo={todo} openDetail={openDetail} />
+              <TodoRow key={todo.id} todo={todo} onOpen={onOpen} />
             ))}
             {items.length === 0 && (
               <ListRow
@@ -41,14 +41,14 @@ export function TodoSection({ openDetail }: TodoSectionProps) {
   );
 }
 
-function TodoRow({ todo, openDetail }: TodoSectionProps & { todo: TodoResponse }) {
+function TodoRow({ todo, onOpen }: TodoSectionProps & { todo: TodoResponse }) {
   const { guardWrite } = useWriteGuard();
   const { icon, tone, title, subtitle } = describeTodo(todo);
 
   function openTodo(): void {
     const formPath = getTodoFormPath(todo);
     if (formPath) guardWrite(() => router.push(formPath));
-    else openDetail(todo.entryId);
+    else onOpen(todo.entryId);
   }
 
   const row = { title, subtitle, leading: <IconDisc icon={icon} tone={tone} size={38} />, onPress: openTodo };

@@ -10,7 +10,7 @@ const FIELD_LABELS: Record<RequiredFormField, string> = {
   phone: 'phone number',
 };
 
-export interface TodoDescription {
+interface TodoDescription {
   icon: IconName;
   tone: Tone;
   title: string;

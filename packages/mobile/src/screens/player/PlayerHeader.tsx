@@ -11,10 +11,10 @@ import {
   Column,
   HeaderContent,
   Icon,
-  IconButton,
   NavigationBar,
   Row,
   ScalePressable,
+  ShareButton,
   Skeleton,
   Tag,
   Text,
@@ -22,9 +22,8 @@ import {
 } from '@/components/ui';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { useProfileQuery } from '@/queries/account';
+import { useOwnPlayerId } from '@/queries/account';
 import { openHeadToHead } from '@/screens/headToHead/comparison';
-import { shareAppPath } from '@/utils/share';
 
 const AVATAR_SIZE = 68;
 const NARROW_AVATAR_SIZE = 44;
@@ -33,11 +32,7 @@ const MIN_BUTTON_WIDTH = 160;
 export function PlayerHeader({ player, isLoading }: { player: PlayerResponse | undefined; isLoading: boolean }) {
   const actions = player && (
     <>
-      <IconButton
-        icon="share"
-        accessibilityLabel="Share"
-        onPress={() => shareAppPath(`/players/${player.id}`, player.name)}
-      />
+      <ShareButton path={`/players/${player.id}`} title={player.name} />
       {player.source === 'platform' && !player.anonymised && (
         <ModerationButton subjectType="player" subjectId={player.id} author={player.userId ? player : undefined} />
       )}
@@ -107,7 +102,7 @@ function ClubLink({ player: { clubId, clubName } }: { player: PlayerResponse }) 
 }
 
 function ProfileActions({ player: { id, name, anonymised } }: { player: PlayerResponse }) {
-  const ownPlayerId = useProfileQuery().data?.playerId;
+  const ownPlayerId = useOwnPlayerId();
   const isOwnPlayer = id === ownPlayerId;
   const sides = ownPlayerId && !isOwnPlayer ? { sideA: [ownPlayerId], sideB: [id] } : { sideA: [id], sideB: [] };
   const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale };

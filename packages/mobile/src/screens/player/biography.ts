@@ -1,4 +1,4 @@
-export interface BiographyParagraph {
+interface BiographyParagraph {
   label?: string;
   text: string;
 }

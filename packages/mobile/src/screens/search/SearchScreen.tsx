@@ -6,12 +6,12 @@ import { FollowablePlayerRow } from '@/components/follows/FollowablePlayerRow';
 import { PlayerPicker, PlayerResults } from '@/components/players/PlayerPicker';
 import { PopularPlayers } from '@/components/players/PopularPlayers';
 import {
-  Button,
   EmptyState,
   IconDisc,
   ListRow,
   ListSkeleton,
   NavigationBar,
+  NextPageButton,
   QueryState,
   RowGroup,
   Screen,
@@ -19,7 +19,7 @@ import {
   Section,
 } from '@/components/ui';
 import { useEventsQuery } from '@/queries/events';
-import { usePlayerSearchQuery } from '@/queries/playerSearch';
+import { usePlayerSearchQuery } from '@/queries/players';
 import { isEmptyList } from '@/utils/lists';
 import { openEvent } from '@/utils/navigation';
 
@@ -99,14 +99,7 @@ function EventResults({ query }: { query: ReturnType<typeof useEventsQuery> }) {
           </RowGroup>
         )}
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="secondary"
-          label={query.isFetchNextPageError ? 'Retry' : 'Show more tournaments'}
-          isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton query={query} label="Show more tournaments" />
     </Section>
   );
 }

@@ -1,13 +1,21 @@
 import { formatCount, joinDetails } from '@featherline/shared';
 
 import { ModerationButton } from '@/components/moderation/ModerationButton';
-import { DetailLine } from '@/components/sessions/DetailLine';
 import { SessionDateTile } from '@/components/sessions/SessionDateTile';
 import { formatSessionTimes, listStatusTags } from '@/components/sessions/sessionLabels';
 import { isActivePhase } from '@/components/sessions/sessionPhase';
 import type { SessionProps } from '@/components/sessions/types';
-import { AvatarStack, CollapsibleHeader, Column, IconButton, NavigationBar, Row, Tag, Text } from '@/components/ui';
-import { shareAppPath } from '@/utils/share';
+import {
+  AvatarStack,
+  CollapsibleHeader,
+  Column,
+  DetailLine,
+  NavigationBar,
+  Row,
+  ShareButton,
+  Tag,
+  Text,
+} from '@/components/ui';
 
 import { HostMenu } from './HostMenu';
 import { useHostBlockedHandler } from './useHostBlockedHandler';
@@ -19,11 +27,7 @@ export function SessionHeader({ session, phase }: SessionProps) {
   const host = session.attendees.find(({ userId }) => userId === session.hostId)?.player;
   const actions = (
     <>
-      <IconButton
-        icon="share"
-        accessibilityLabel="Share"
-        onPress={() => shareAppPath(`/sessions/${session.id}`, session.title)}
-      />
+      <ShareButton path={`/sessions/${session.id}`} title={session.title} />
       {session.myAttendance === 'hosting' ? (
         <HostMenu session={session} phase={phase} />
       ) : (

@@ -1,6 +1,5 @@
 import { formatShortDate, joinDetails, type SessionListItem, type TonedLabel } from '@featherline/shared';
 
-import { DetailLine } from '@/components/sessions/DetailLine';
 import { SessionDateTile } from '@/components/sessions/SessionDateTile';
 import {
   formatAvailability,
@@ -10,7 +9,7 @@ import {
   listStatusTags,
 } from '@/components/sessions/sessionLabels';
 import { getSessionPhase, isActivePhase, type SessionPhase } from '@/components/sessions/sessionPhase';
-import { Card, Column, ProgressBar, Row, RowContainer, Skeleton, Tag, Text } from '@/components/ui';
+import { Card, Column, DetailLine, ProgressBar, Row, RowContainer, Skeleton, Tag, Text } from '@/components/ui';
 import { radii } from '@/constants/theme';
 
 // A longer note is a sentence, which only the session's About tab shows.

@@ -30,18 +30,18 @@ function refreshTab(): void {
 }
 
 export function SessionsScreen() {
-  const { selectedId, openDetail } = useDetailSelection('/sessions');
+  const { selectedId, onOpen } = useDetailSelection('/sessions');
   const [view, setView] = useState<SessionsView>('nearby');
   useSessionListUpdates();
   useFocusEffect(refreshTab);
 
   const list = (
     <Screen header={<SessionsHeader view={view} onViewChange={setView} />}>
-      {view === 'nearby' && <NearbySessions selectedId={selectedId} onOpen={openDetail} />}
-      {view === 'map' && <SessionMap onOpen={openDetail} />}
+      {view === 'nearby' && <NearbySessions selectedId={selectedId} onOpen={onOpen} />}
+      {view === 'map' && <SessionMap onOpen={onOpen} />}
       {view === 'mine' && (
         <SignInGate icon="shuttle" title="Your sessions" message="Sign in to see the sessions you join and host.">
-          <OwnSessions selectedId={selectedId} onOpen={openDetail} onBrowse={() => setView('nearby')} />
+          <OwnSessions selectedId={selectedId} onOpen={onOpen} onBrowse={() => setView('nearby')} />
         </SignInGate>
       )}
     </Screen>

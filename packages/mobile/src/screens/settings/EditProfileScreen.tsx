@@ -18,10 +18,9 @@ import {
   FormTextField,
   ListSkeleton,
   NavigationBar,
-  QueryFallback,
   Screen,
+  ScreenLoader,
   ScrollContent,
-  SignInGate,
   Text,
   WriteButton,
 } from '@/components/ui';
@@ -36,17 +35,20 @@ const HEADER = <NavigationBar backIcon="close" title="Edit profile" />;
 const profileSchema = personalDetailsSchema.extend({ displayName: nameSchema, avatarUrl: z.string().nullable() });
 
 export function EditProfileScreen() {
-  const profileQuery = useProfileQuery();
-  if (profileQuery.data) return <ProfileForm user={profileQuery.data} />;
-
   return (
-    <Screen header={HEADER}>
-      <SignInGate icon="person" title="Your profile" message="Sign in to change your name, photo and details.">
-        <ScrollContent>
-          <QueryFallback query={profileQuery} skeleton={<ListSkeleton />} errorTitle="Couldn’t load your profile" />
-        </ScrollContent>
-      </SignInGate>
-    </Screen>
+    <ScreenLoader
+      header={HEADER}
+      query={useProfileQuery()}
+      skeleton={<ListSkeleton />}
+      errorTitle="Couldn’t load your profile"
+      signInPrompt={{
+        icon: 'person',
+        title: 'Your profile',
+        message: 'Sign in to change your name, photo and details.',
+      }}
+    >
+      {(user) => <ProfileForm key={user.id} user={user} />}
+    </ScreenLoader>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { UserResponse } from '@featherline/shared';
+import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, NavigationBar, Screen, ScrollContent, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { clearPendingAction, useAuthStore } from '@/store/auth';
+import { clearPendingAction, useAuthStore, useIsSignedIn } from '@/store/auth';
 import { navigateBack } from '@/utils/navigation';
 
 import { CodeStep } from './CodeStep';
@@ -13,7 +14,8 @@ import { NameStep } from './NameStep';
 
 export function SignInScreen() {
   const pendingAction = useAuthStore((state) => state.pendingAction);
-  const [step, setStep] = useState<'email' | 'code' | 'name'>('email');
+  const [wasSignedIn] = useState(useIsSignedIn());
+  const [step, setStep] = useState<'email' | 'code' | 'name'>(wasSignedIn ? 'name' : 'email');
   const [email, setEmail] = useState('');
 
   useEffect(() => clearPendingAction, []);
@@ -32,6 +34,8 @@ export function SignInScreen() {
     navigateBack();
     pendingAction?.resume?.();
   }
+
+  if (wasSignedIn && !pendingAction) return <Redirect href="/me" />;
 
   return (
     <Screen header={<NavigationBar backIcon="close" />}>

@@ -8,7 +8,7 @@ import {
   SIDES,
 } from '@featherline/shared';
 import { memo } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { MatchStatusTag } from '@/components/matches/MatchStatusTag';
 import { SideAvatars } from '@/components/matches/SideAvatars';
@@ -53,15 +53,26 @@ export const BracketCard = memo(function BracketCard({ match, slot, isChampionPa
   );
 });
 
+/** The whole card takes presses. Its button is a sibling of the links, because a screen reader skips nested controls. */
 function MatchContent({ match }: { match: MatchResponse }) {
   const styles = useStyles();
+  const handlePress = () => openMatch(match.id);
+
   return (
     <RowContainer
-      aria-label={describeMatch(match)}
+      accessible={false}
+      role="group"
+      tabIndex={-1}
       isHighlighted={useIsOwnMatch(match)}
-      onPress={() => openMatch(match.id)}
+      onPress={handlePress}
       style={styles.content}
     >
+      <RowContainer
+        aria-label={describeMatch(match)}
+        onPress={handlePress}
+        onAccessibilityTap={handlePress}
+        style={StyleSheet.absoluteFill}
+      />
       {SIDES.map((side) => (
         <SideScoreLine key={side} match={match} side={side} hasPlayerLinks />
       ))}
@@ -74,6 +85,6 @@ const useStyles = createStyles((colors) => ({
   championCard: { borderColor: colors.primary },
   content: { gap: 10, paddingHorizontal: 10, paddingVertical: spacing.md },
   bye: { gap: 6 },
-  // Straddles the card's top edge, so that a status does not change the card's height.
+  // Overlaps the card's top edge, so that a status does not change the card's height.
   badge: { position: 'absolute', right: spacing.md, bottom: '100%', marginBottom: -9, pointerEvents: 'none' },
 }));

@@ -12,7 +12,7 @@ import { SideAvatars } from '@/components/matches/SideAvatars';
 import { SideName } from '@/components/matches/SideName';
 import { Column, RowContainer, RowGroup, Text } from '@/components/ui';
 import { createStyles, spacing } from '@/constants/theme';
-import { useProfileQuery } from '@/queries/account';
+import { useOwnPlayerId } from '@/queries/account';
 
 const MIN_TABLE_WIDTH = 340;
 
@@ -89,7 +89,7 @@ export function GroupTable({ draw }: { draw: DrawResponse }) {
 
 function StandingRow({ standing, columns }: { standing: StandingResponse; columns: TableColumn[] }) {
   const styles = useStyles();
-  const ownPlayerId = useProfileQuery().data?.playerId;
+  const ownPlayerId = useOwnPlayerId();
   const side = getEntrySide(standing);
   const note = joinDetails(standing.isQualified && 'Qualified', formatStandingNote(standing));
 

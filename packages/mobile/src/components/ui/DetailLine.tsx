@@ -1,4 +1,6 @@
-import { Icon, type IconName, Row, Text } from '@/components/ui';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 export function DetailLine({ icon, text }: { icon: IconName; text: string }) {
   return (
