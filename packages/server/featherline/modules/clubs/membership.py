@@ -17,7 +17,7 @@ from featherline.modules.clubs.models import (
 )
 from featherline.modules.clubs.permissions import list_admin_ids
 from featherline.modules.clubs.win_counts import recount_wins
-from featherline.modules.entries.player_events import lock_player_events
+from featherline.modules.matches.player_events import lock_player_events
 from featherline.modules.notifications.models import NotificationKind
 from featherline.modules.notifications.service import notify_users
 

@@ -8,7 +8,7 @@ from featherline.modules.accounts.models import User
 from featherline.modules.clubs.membership import lock_membership, move_user, set_user_club
 from featherline.modules.clubs.models import Club, ClubApplication
 from featherline.modules.clubs.schemas import CreateClubRequest, UpdateClubRequest
-from featherline.modules.entries.player_events import lock_player_events
+from featherline.modules.matches.player_events import lock_player_events
 from featherline.modules.media.references import replace_upload
 from featherline.modules.players.models import Player
 

@@ -9,10 +9,10 @@ from featherline.core.errors import NotFoundError
 from featherline.modules.accounts.models import User
 from featherline.modules.audit.models import AuditAction
 from featherline.modules.entries.models import Entry, EntryMember
-from featherline.modules.entries.player_events import lock_player_events
 from featherline.modules.entry_management.guards import lock_entry
 from featherline.modules.entry_management.schemas import EditEntrantRequest
 from featherline.modules.entry_management.service import record_entry_audit
+from featherline.modules.matches.player_events import lock_player_events
 
 
 def edit_entrant(entry_id: UUID, player_id: UUID, actor: User, request: EditEntrantRequest) -> Entry:

@@ -6,8 +6,7 @@ from featherline.core.database import db, lock_or_404
 from featherline.modules.accounts.models import User
 from featherline.modules.clubs.models import Club
 from featherline.modules.clubs.service import lock_member_events
-from featherline.modules.events.locking import lock_events
-from featherline.modules.matches.player_events import list_player_event_ids
+from featherline.modules.matches.player_events import lock_player_events
 from featherline.modules.media.references import release_upload
 from featherline.modules.moderation.models import FlagSubject
 from featherline.modules.notifications.models import NotificationKind
@@ -71,7 +70,7 @@ def delete_club(club: Club) -> None:
 
 def redact_profile(player: Player) -> None:
     """An account holder can then choose a new name and photo."""
-    lock_events(list_player_event_ids([player.id]))
+    lock_player_events([player.id])
     user = lock_or_404(User, player.user_id) if player.user_id else None
     if lock_or_404(Player, player.id).anonymised:
         return

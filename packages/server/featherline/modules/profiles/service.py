@@ -1,6 +1,6 @@
 from featherline.core.database import lock_or_404
 from featherline.modules.accounts.models import User
-from featherline.modules.entries.player_events import lock_player_events
+from featherline.modules.matches.player_events import lock_player_events
 from featherline.modules.media.references import replace_upload
 from featherline.modules.players.models import Player
 from featherline.modules.profiles.schemas import UpdateProfileRequest
