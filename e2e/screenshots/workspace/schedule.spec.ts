@@ -66,7 +66,7 @@ test('schedule before any draw', async ({ page, captureScreen }) => {
 test('auto-schedule previews', async ({ page, captureScreen }) => {
   const tournament = await createDrawnEvent(16);
   await openEventPage(page, tournament, 'schedule');
-  await page.getByRole('application').waitFor();
+  await page.getByText('Start with Auto-schedule').waitFor();
   await captureScreen('schedule-empty');
 
   await startAutoSchedule(page);

@@ -36,7 +36,7 @@ export const BoardCellButton = memo(function BoardCellButton(props: BoardCellBut
       aria-label={description}
       aria-pressed={props.isSelected}
       title={match && description}
-      className={match ? classes.cell : `${classes.cell} ${classes.free}`}
+      className={classes.cell}
       style={getCellPosition(startMinute - originMinute, endMinute - startMinute, laneIndex, laneCount)}
       data-match-id={match?.id}
       data-status={match?.status}
@@ -45,7 +45,11 @@ export const BoardCellButton = memo(function BoardCellButton(props: BoardCellBut
       data-court={court}
       data-dragged={props.isDragged}
     >
-      {match ? <BoardMatchCard match={match} hasConflict={hasConflict} /> : <span>{props.timeLabel}</span>}
+      {match ? (
+        <BoardMatchCard match={match} hasConflict={hasConflict} />
+      ) : (
+        <span className={classes.freeSlot}>{props.timeLabel}</span>
+      )}
     </button>
   );
 });

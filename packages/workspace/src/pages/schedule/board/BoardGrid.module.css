@@ -28,7 +28,7 @@
 
 .grid {
   display: grid;
-  grid-auto-columns: minmax(8.75rem, 20rem);
+  grid-auto-columns: minmax(9.125rem, 20rem);
   grid-auto-flow: column;
   grid-template-columns: var(--time-axis-width);
   min-width: min-content;
@@ -98,7 +98,7 @@
   opacity: 0.4;
 }
 
-.free > span,
+.freeSlot,
 .dropTarget::before {
   display: grid;
   place-content: center;
@@ -109,14 +109,14 @@
   font-weight: 600;
 }
 
-[data-has-selection='true'] .free > span {
+[data-has-selection='true'] .freeSlot {
   border-color: var(--color-borderStrong);
   color: var(--color-textMuted);
   cursor: pointer;
 }
 
-.free:focus-visible > span,
-[data-has-selection='true'] .free:hover > span,
+.cell:focus-visible > .freeSlot,
+[data-has-selection='true'] .freeSlot:hover,
 .dropTarget::before {
   border-color: var(--color-primary);
   background: var(--color-primarySurface);

@@ -73,11 +73,20 @@
   white-space: nowrap;
 }
 
+/* A round that does not fit wraps below the empty pseudo-element, out of sight. */
 .round {
-  flex: 1 0 1.4rem;
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  height: 1lh;
   color: var(--color-textMuted);
   font-size: 0.75rem;
   font-weight: 500;
+}
+
+.round::before {
+  content: '';
+  height: 100%;
 }
 
 .side {

@@ -8,10 +8,6 @@
   gap: 12px 16px;
 }
 
-.layout .paneSwitch {
-  border: 1px solid var(--color-border);
-}
-
 @media (width < 48em) {
   .layout[data-pane='board'] .figures {
     display: none;
