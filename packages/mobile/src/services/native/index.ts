@@ -14,7 +14,7 @@ import { secureTokenStorage } from './tokenStorage';
 
 export function createNativeServices(): Services {
   return {
-    apiUrl: readApiUrl(),
+    apiUrl: Constants.expoConfig?.extra?.apiUrl,
     createSocket,
     tokenStorage: secureTokenStorage,
     crashReporter: createCrashReporter(),
@@ -26,10 +26,4 @@ export function createNativeServices(): Services {
     DateTimePicker: NativeDateTimePicker,
     PinMap: isMapAvailable() ? NativePinMap : null,
   };
-}
-
-function readApiUrl(): string {
-  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-  if (typeof apiUrl !== 'string') throw new Error('extra.apiUrl is missing: set PUBLIC_URL when building the app');
-  return apiUrl.replace(/\/$/, '');
 }
