@@ -1,6 +1,11 @@
-import './polyfills';
-
 import { formatTime } from '@featherline/shared';
+
+const MISSING_FROM_HERMES = ['ListFormat', 'Locale', 'PluralRules', 'supportedValuesOf'];
+
+beforeAll(() => {
+  for (const name of MISSING_FROM_HERMES) Reflect.deleteProperty(Intl, name);
+  jest.requireActual('./polyfills');
+});
 
 test.each([
   ['Australia/Sydney', '23:00'],
@@ -12,6 +17,6 @@ test.each([
   expect(formatTime('2027-01-09T12:00:00Z', timeZone)).toBe(expected);
 });
 
-test('the polyfills keep the time zone of the device', () => {
-  expect(new Intl.DateTimeFormat().resolvedOptions().timeZone).toBe('Europe/London');
+test('the time zone of the device is read before the polyfills load', () => {
+  expect(jest.requireActual('./utils/deviceTimeZone').deviceTimeZone).toBe('Europe/London');
 });

@@ -1,18 +1,13 @@
-/* eslint-disable simple-import-sort/imports -- Each import depends on the ones before it. */
-
-// @date-fns/tz needs `timeZoneName: 'longOffset'`, which Hermes lacks. Its README prescribes these polyfills.
-import { deviceTimeZone } from './utils/deviceTimeZone';
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
-import '@formatjs/intl-locale/polyfill.js';
-import '@formatjs/intl-pluralrules/polyfill.js';
+// Imported first, because the polyfilled `Intl.DateTimeFormat` reports UTC as the device's zone.
+import './utils/deviceTimeZone';
+// @date-fns/tz needs `timeZoneName: 'longOffset'`, which Hermes lacks, and its README prescribes these polyfills.
+// Each depends on the ones before it. They are forced, so that the tests run the same code as the phone.
+import '@formatjs/intl-getcanonicallocales/polyfill-force.js';
+import '@formatjs/intl-locale/polyfill-force.js';
+import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-numberformat/polyfill.js';
+import '@formatjs/intl-numberformat/polyfill-force.js';
 import '@formatjs/intl-numberformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
-
-// The polyfill cannot detect the device's zone, and would default to UTC.
-if ('__setDefaultTimeZone' in Intl.DateTimeFormat && typeof Intl.DateTimeFormat.__setDefaultTimeZone === 'function') {
-  Intl.DateTimeFormat.__setDefaultTimeZone(deviceTimeZone);
-}

@@ -7,6 +7,7 @@ import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 
+import { reportError } from '@/services/registry';
 import { showToast } from '@/store/toast';
 
 const CACHE_TIME_MS = 7 * 24 * 60 * 60 * 1000;
@@ -14,6 +15,10 @@ const PERSIST_INTERVAL_MS = 3000;
 
 // Android cannot read back an AsyncStorage value of more than about 2 MB.
 export const MAX_PERSISTED_LENGTH = 1_500_000;
+
+// Only `isConnected` is used; the reachability probe would contact Google. This runs on import because NetInfo
+// starts the probe for its first subscriber, which is Bugsnag, and a later `configure` drops that subscriber.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const queryClient = createQueryClient((message) => showToast(message, 'danger'), CACHE_TIME_MS);
 export const realtimeConnection = new RealtimeConnection(queryClient);
@@ -51,8 +56,6 @@ export function clearCachedData(): void {
 }
 
 export function watchNetworkState(): void {
-  // Only `isConnected` is used; the reachability probe would contact a third party.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
@@ -60,7 +63,11 @@ export function watchNetworkState(): void {
 
 export function watchAppState(): void {
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state === 'active');
+      // iOS does not report a change of network that happened while the app was in the background.
+      if (state === 'active') NetInfo.refresh().catch(reportError);
+    });
     return () => subscription.remove();
   });
 }

@@ -23,9 +23,14 @@ test('an instant is shown in the given time zone', () => {
   expect(formatDateTime('2027-01-08T22:05:00Z', 'Australia/Sydney')).toBe('Sat 9 Jan, 9:05');
 });
 
+test('an instant in an unknown time zone is shown in the zone of the device', () => {
+  expect(formatDateTime('2027-01-08T22:05:00Z', 'Mars/Olympus_Mons')).toBe('Fri 8 Jan, 14:05');
+});
+
 test.each([
   ['America/New_York', 'New York time'],
   ['America/Tijuana', null],
+  ['Mars/Olympus_Mons', null],
   [null, null],
 ])('on a device in Los Angeles, the zone %s is labelled %s', (timeZone, expected) => {
   expect(formatForeignTimeZone(timeZone)).toBe(expected);

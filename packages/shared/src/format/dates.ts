@@ -1,4 +1,4 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { TZDate } from '@date-fns/tz';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
@@ -9,8 +9,11 @@ import { parseISO } from 'date-fns/parseISO';
 type TimeZone = string | null | undefined;
 type Instant = string | number | Date;
 
+/** Falls back to the device's zone when `timeZone` is newer than the client's time zone data. */
 export function toZonedDate(instant: Instant, timeZone?: TimeZone): Date {
-  return timeZone ? new TZDate(new Date(instant), timeZone) : new Date(instant);
+  const date = new Date(instant);
+  const zonedDate = timeZone ? new TZDate(date, timeZone) : date;
+  return Number.isNaN(zonedDate.getTime()) ? date : zonedDate;
 }
 
 /** Returns the `YYYY-MM-DD` day on which `instant` falls in `timeZone`. */
@@ -58,6 +61,6 @@ export function formatDateRange(startDate: string, endDate: string): string {
 /** Returns "London time", or null when clocks in `timeZone` agree with the device's at `instant`. */
 export function formatForeignTimeZone(timeZone: TimeZone, instant: Instant = Date.now()): string | null {
   const date = new Date(instant);
-  if (!timeZone || tzOffset(timeZone, date) === -date.getTimezoneOffset()) return null;
+  if (!timeZone || toZonedDate(date, timeZone).getTimezoneOffset() === date.getTimezoneOffset()) return null;
   return `${timeZone.split('/').at(-1)?.replaceAll('_', ' ')} time`;
 }
