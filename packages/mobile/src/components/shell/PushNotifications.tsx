@@ -1,4 +1,5 @@
 import { ApiError, useSocketEvent } from '@featherline/shared';
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
@@ -16,9 +17,12 @@ export function PushNotifications() {
   const isSignedIn = useIsSignedIn();
   const isRegistered = usePushStore((state) => state.isRegistered);
   const openNotification = useOpenNotification();
-  const handlePush = useEffectEvent<PushHandler>((subject, action) =>
-    action === 'tapped' ? openNotification(subject) : refetchInbox(),
-  );
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
+  const handlePush = useEffectEvent<PushHandler>((subject, action) => {
+    if (action === 'delivered') return refetchInbox();
+    dismissSheets();
+    openNotification(subject);
+  });
 
   useEffect(() => {
     if (!isSignedIn) return unregisterPush();

@@ -1,8 +1,8 @@
 import { useRoom } from '@featherline/shared';
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
-import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/constants/theme';
@@ -22,10 +22,10 @@ export function RootNavigator() {
   const token = useAuthStore((state) => state.token);
   const userId = useProfileQuery().data?.id;
 
-  useEffect(() => SplashScreen.hide(), []);
   useEffect(() => realtimeConnection.attachSocket(getServices().createSocket(token)), [token]);
   useRoom(userId && `user:${userId}`);
   usePersonalDataUpdates();
+  useDismissSheetsOnDeepLink();
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.row}>
@@ -35,11 +35,23 @@ export function RootNavigator() {
           <Stack.Screen name="(tabs)" />
           {/* Not a native modal, which on iOS would cover the toasts and sheets. */}
           <Stack.Screen name="sign-in" options={{ animation: 'slide_from_bottom' }} />
+          {/* On iOS a swipe would close the workspace instead of going back a page in it. */}
+          <Stack.Screen name="organise" options={{ gestureEnabled: false }} />
         </Stack>
       </View>
       <PushNotifications />
     </SafeAreaView>
   );
+}
+
+/** Sheets are rendered above the navigator, so an open one would cover the linked screen. */
+function useDismissSheetsOnDeepLink(): void {
+  const { dismissAll } = useBottomSheetModal();
+
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', dismissAll);
+    return () => subscription.remove();
+  }, [dismissAll]);
 }
 
 const useStyles = createStyles((colors) => ({

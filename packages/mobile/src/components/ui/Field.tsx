@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -27,9 +29,10 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row role="alert" aria-live="polite" gap="xs">
+    <Row role="alert" gap="xs">
       <Icon name="error" size={16} color="danger" />
       <Text variant="label" color="danger">
         {message}

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, spacing } from '@/constants/theme';
 
 import { useScrollProps } from './useScrollProps';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface ScrollContentProps {
   children: ReactNode;
@@ -13,9 +14,15 @@ interface ScrollContentProps {
 
 /** The scrolling body of a screen, with the gutter and a gap between its children. */
 export function ScrollContent({ children, onRefresh, onOffsetChange }: ScrollContentProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  useScrollToFocusedInput(scrollViewRef, contentRef);
+
   return (
-    <ScrollView {...useScrollProps(onRefresh, onOffsetChange)}>
-      <View style={styles.content}>{children}</View>
+    <ScrollView ref={scrollViewRef} {...useScrollProps(onRefresh, onOffsetChange)}>
+      <View ref={contentRef} style={styles.content}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import { TextInput, View } from 'react-native';
 
-import { createStyles, radii, sizes, spacing, typography, useColors } from '@/constants/theme';
+import { createStyles, radii, sizes, spacing, typography, useInputColorProps } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -16,7 +16,7 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChange, autoFocus, isOutlined }: SearchFieldProps) {
   const styles = useStyles();
-  const colors = useColors();
+  const colorProps = useInputColorProps();
 
   return (
     <View style={[styles.field, isOutlined && styles.outlined]}>
@@ -25,8 +25,7 @@ export function SearchField({ placeholder, value, onChange, autoFocus, isOutline
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
+        {...colorProps}
         value={value}
         onChangeText={onChange}
         maxLength={100}

@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radii, spacing } from '@/constants/theme';
@@ -63,6 +63,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
       accessible={false}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       style={{ marginHorizontal: horizontalMargin }}
       backgroundStyle={styles.background}
@@ -85,11 +86,22 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
   );
 }
 
+/** Keeps VoiceOver out of the screen beneath the sheet. */
+function SheetContainer({ children }: { children?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
 const useStyles = createStyles((colors) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: { borderRadius: radii.sheet, backgroundColor: colors.surface },
   handle: { backgroundColor: colors.borderStrong },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },

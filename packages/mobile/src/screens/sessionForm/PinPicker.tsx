@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { Modal } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, FormFooter, IconButton, NavigationBar, Screen } from '@/components/ui';
+import { Button, Column, FormFooter, IconButton, NavigationBar, Screen } from '@/components/ui';
+import { useColors } from '@/constants/theme';
 import { getServices } from '@/services/registry';
 import type { Coordinates } from '@/services/types';
 import { updateLocation, useLocationStore } from '@/store/location';
@@ -16,6 +18,8 @@ interface PinPickerProps {
 /** Fills the screen, because a map inside a scrolling form would compete with it for every drag. */
 export function PinPicker({ title, initialPin, onSave, onClose }: PinPickerProps) {
   const { PinMap } = getServices();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
   const deviceCoordinates = useLocationStore((state) => state.coordinates);
   const [pin, setPin] = useState(initialPin);
   const [mapKey, setMapKey] = useState(0);
@@ -52,16 +56,18 @@ export function PinPicker({ title, initialPin, onSave, onClose }: PinPickerProps
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <Screen header={header} footer={footer}>
-        {PinMap && (
-          <PinMap
-            key={mapKey}
-            pins={pin ? [{ id: 'venue', title, ...pin }] : []}
-            fallbackCenter={deviceCoordinates}
-            onMapPress={setPin}
-          />
-        )}
-      </Screen>
+      <Column fill style={{ paddingLeft: insets.left, paddingRight: insets.right, backgroundColor: colors.surface }}>
+        <Screen header={header} footer={footer}>
+          {PinMap && (
+            <PinMap
+              key={mapKey}
+              pins={pin ? [{ id: 'venue', title, ...pin }] : []}
+              fallbackCenter={deviceCoordinates}
+              onMapPress={setPin}
+            />
+          )}
+        </Screen>
+      </Column>
     </Modal>
   );
 }

@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 
 import type { LineUp } from '@/components/sessions/lineUp';
 import { Column, FieldError, Row, Text } from '@/components/ui';
-import { createStyles, radii, spacing, typography, useColors } from '@/constants/theme';
+import { createStyles, radii, spacing, typography, useInputColorProps } from '@/constants/theme';
 
 import type { GameValues, MatchFormValues } from './matchFormValues';
 
@@ -22,7 +22,7 @@ interface GameFieldsProps extends Pick<MatchFormValues, 'games' | 'scoring'> {
 /** Two inputs for each game. The focus moves on by itself, so a whole match is typed without a tap. */
 export function GameFields({ games, scoring, lineUp, errors, focusedGameIndex, onChange }: GameFieldsProps) {
   const styles = useStyles();
-  const colors = useColors();
+  const colorProps = useInputColorProps();
   const inputs = useRef<Record<string, TextInput | null>>({});
   const maxLength = Math.max(2, scoring.pointCap.length);
 
@@ -45,7 +45,7 @@ export function GameFields({ games, scoring, lineUp, errors, focusedGameIndex, o
         inputMode="numeric"
         maxLength={maxLength}
         selectTextOnFocus
-        selectionColor={colors.primary}
+        {...colorProps}
         value={game[key]}
         onChangeText={(text) => setPoints(gameIndex, key, text)}
         style={[styles.input, errors?.[gameIndex] && styles.invalid]}

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { Button } from '@/components/ui';
 import { useColors } from '@/constants/theme';
 
+import { reportError } from '../registry';
 import type { DateTimePickerProps } from '../types';
 
 export function NativeDateTimePicker({ mode, label, value, minimumDate, onChange }: DateTimePickerProps) {
@@ -24,7 +25,7 @@ export function NativeDateTimePicker({ mode, label, value, minimumDate, onChange
       icon={mode === 'date' ? 'calendar' : 'clock'}
       label={valueText}
       accessibilityLabel={`${label}, ${valueText}`}
-      onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true })}
+      onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true, onError: reportError })}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { BackHandler, Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -7,21 +8,23 @@ import type { WebViewProps } from '../types';
 
 const EXTERNAL_LINK_PATTERN = /^(https?|mailto|tel):/;
 
-/** Stays on the origin of `url`; other links open in the system's apps. */
+/** Stays at or below the path of `url`. Other pages have no link back, so they open in the system's apps. */
 export function NativeWebView({ url, title, onLoad, onError }: WebViewProps) {
   const webViewRef = useRef<WebView>(null);
   const [canGoBack, setCanGoBack] = useState(false);
+  const handlesBackPress = useIsFocused() && canGoBack;
 
   useEffect(() => {
+    if (!handlesBackPress) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (canGoBack) webViewRef.current?.goBack();
-      return canGoBack;
+      webViewRef.current?.goBack();
+      return true;
     });
     return () => subscription.remove();
-  }, [canGoBack]);
+  }, [handlesBackPress]);
 
   function shouldLoadRequest(request: { url: string }): boolean {
-    if (request.url.startsWith(`${new URL(url).origin}/`)) return true;
+    if (toDirectoryUrl(request.url).startsWith(toDirectoryUrl(url))) return true;
     if (EXTERNAL_LINK_PATTERN.test(request.url)) Linking.openURL(request.url).catch(reportError);
     return false;
   }
@@ -42,4 +45,9 @@ export function NativeWebView({ url, title, onLoad, onError }: WebViewProps) {
       onRenderProcessGone={onError}
     />
   );
+}
+
+/** Replaces the query and the fragment with a trailing slash. */
+function toDirectoryUrl(url: string): string {
+  return url.replace(/\/?([?#].*)?$/, '/');
 }
