@@ -3,7 +3,7 @@ import { useContext, useState } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { createStyles, radii, sizes, spacing, typography, useColors } from '@/constants/theme';
+import { createStyles, radii, sizes, spacing, typography, useInputColorProps } from '@/constants/theme';
 
 import { Field, type FieldProps } from './Field';
 import { IsInSheetContext } from './Sheet';
@@ -15,7 +15,7 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onFocus' | 'o
 
 export function TextField({ label, hint, error, inputRef, onBlur, style, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
-  const colors = useColors();
+  const colorProps = useInputColorProps();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
@@ -25,8 +25,7 @@ export function TextField({ label, hint, error, inputRef, onBlur, style, ...inpu
       <Input
         ref={inputRef}
         aria-label={label}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
+        {...colorProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
