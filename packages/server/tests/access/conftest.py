@@ -32,7 +32,9 @@ def sandbox(migrated_app, workspace_directory):
         pytest.MonkeyPatch.context() as monkeypatch,
         time_machine.travel(FROZEN_TIME, tick=False),
     ):
+        # Sessions bind to `db.engines`. A job's lock needs a separate connection from `db.engine`.
         monkeypatch.setitem(engines, None, connection)
+        monkeypatch.setattr(type(db), "engine", connection.engine)
         monkeypatch.setattr(settings, "workspace_directory", workspace_directory)
         # On a connection that is inside a savepoint, a session commits by releasing a savepoint of its own.
         connection.begin_nested()
