@@ -1,9 +1,12 @@
-"""Compressed response bodies in Redis, each valid for one revision of its subject."""
+"""Compressed response bodies, each valid for one revision of its subject. Processes share them through Redis."""
 
 import gzip
 from collections.abc import Callable
+from dataclasses import dataclass
+from functools import lru_cache
 from hashlib import blake2b
 from http import HTTPStatus
+from threading import Lock
 
 import structlog
 from flask import Response, request
@@ -12,50 +15,86 @@ from redis import RedisError
 from featherline.core.resources import get_redis
 
 CACHE_TTL_SECONDS = 300
+LOCAL_ENTRY_COUNT = 256
 
 logger = structlog.get_logger()
 
 
-def serve_cached_response(namespace: str, revision: int, render_response: Callable[[], Response]) -> Response:
-    """Answer the current request from the cache, or call `render_response` and cache its body.
+@dataclass(frozen=True)
+class CachedBody:
+    revision: int
+    compressed_data: bytes
 
-    The caller reads `revision` before `render_response` runs, so a cached body is never older than its revision.
+    def decompress_data(self) -> bytes:
+        return gzip.decompress(self.compressed_data)
+
+
+BodyRenderer = Callable[[CachedBody | None], bytes]
+"""Takes the outdated body, if there is one, and returns the current body."""
+
+
+class LocalEntry:
+    """This process's copy of a body. Concurrent requests that miss it wait for a single render."""
+
+    def __init__(self, key: str) -> None:
+        self.key = key
+        self.lock = Lock()
+        self.body: CachedBody | None = None
+
+    def get_body(self, revision: int, render_body: BodyRenderer) -> CachedBody:
+        with self.lock:
+            if self.body is None or self.body.revision < revision:
+                self.body = read_shared_body(self.key) or self.body
+            if self.body is None or self.body.revision < revision:
+                self.body = CachedBody(revision, gzip.compress(render_body(self.body), compresslevel=3))
+                write_shared_body(self.key, self.body)
+            return self.body
+
+
+get_local_entry = lru_cache(maxsize=LOCAL_ENTRY_COUNT)(LocalEntry)
+
+
+def serve_cached_response(namespace: str, revision: int, render_body: BodyRenderer) -> Response:
+    """Answer the current request from the cache, or call `render_body` and cache its result.
+
+    The caller reads `revision` before `render_body` runs, so a cached body is never older than its revision.
     """
     headers = {"ETag": f'W/"{revision}"', "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
     if request.if_none_match.contains_weak(str(revision)):
         return Response(status=HTTPStatus.NOT_MODIFIED, headers=headers)
 
     key = f"response:{namespace}:{blake2b(request.full_path.encode(), digest_size=16).hexdigest()}"
-    compressed_body = read_body(key, revision)
-    if compressed_body is None:
-        compressed_body = gzip.compress(render_response().get_data(), compresslevel=4)
-        write_body(key, revision, compressed_body)
+    body = get_local_entry(key).get_body(revision, render_body)
 
     if request.accept_encodings["gzip"]:
-        return Response(compressed_body, mimetype="application/json", headers=headers | {"Content-Encoding": "gzip"})
-    return Response(gzip.decompress(compressed_body), mimetype="application/json", headers=headers)
+        headers["Content-Encoding"] = "gzip"
+        return Response(body.compressed_data, mimetype="application/json", headers=headers)
+    return Response(body.decompress_data(), mimetype="application/json", headers=headers)
 
 
 def delete_cached_responses(namespace: str) -> None:
-    """Remove the bodies at once. A new revision only stops them from being served."""
+    """Remove the bodies from Redis and from this process. A new revision only stops them from being served."""
+    get_local_entry.cache_clear()
     redis = get_redis()
     for key in redis.scan_iter(f"response:{namespace}:*", count=1000):
         redis.delete(key)
 
 
-def read_body(key: str, revision: int) -> bytes | None:
+def read_shared_body(key: str) -> CachedBody | None:
     try:
         value = get_redis().get(key)
     except RedisError:
         logger.warning("response_cache_unavailable")
         return None
 
-    prefix = b"%d:" % revision
-    return value.removeprefix(prefix) if isinstance(value, bytes) and value.startswith(prefix) else None
+    if not isinstance(value, bytes):
+        return None
+    revision, _, compressed_data = value.partition(b":")
+    return CachedBody(int(revision), compressed_data)
 
 
-def write_body(key: str, revision: int, compressed_body: bytes) -> None:
+def write_shared_body(key: str, body: CachedBody) -> None:
     try:
-        get_redis().set(key, b"%d:%b" % (revision, compressed_body), ex=CACHE_TTL_SECONDS)
+        get_redis().set(key, b"%d:%b" % (body.revision, body.compressed_data), ex=CACHE_TTL_SECONDS)
     except RedisError:
         logger.warning("response_cache_unavailable")

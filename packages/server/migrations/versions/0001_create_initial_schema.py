@@ -63,6 +63,7 @@ def upgrade() -> None:
         sa.Column("eligibility_text", sa.Text(), nullable=False),
         sa.Column("registration_closes_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("score_revision_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column(
             "sort_key",
@@ -88,6 +89,9 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(op.f("ix_events_sort_key_id"), "events", ["sort_key", "id"], unique=False)
+    op.create_index(
+        op.f("ix_events_status"), "events", ["status"], unique=False, postgresql_where="status <> 'finished'"
+    )
     op.create_table(
         "sign_in_codes",
         sa.Column("email_hash", sa.Text(), nullable=False),
@@ -384,7 +388,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_play_sessions")),
     )
     op.create_index(op.f("ix_play_sessions_host_id"), "play_sessions", ["host_id"], unique=False)
-    op.create_index(op.f("ix_play_sessions_start_at"), "play_sessions", ["start_at"], unique=False)
+    op.create_index(op.f("ix_play_sessions_start_at_lat"), "play_sessions", ["start_at", "lat"], unique=False)
     op.create_table(
         "players",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -411,7 +415,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_players_owner_user_id"), "players", ["owner_user_id"], unique=False)
     op.create_index(
-        "ix_players_popularity", "players", ["popularity", "id"], unique=False, postgresql_where="is_searchable"
+        "ix_players_popularity",
+        "players",
+        ["popularity", "id"],
+        unique=False,
+        postgresql_where="is_searchable",
+        postgresql_include=["search_text"],
     )
     op.create_index(
         "ix_players_search_text",
@@ -420,6 +429,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_players_search_words",
+        "players",
+        [sa.literal_column("string_to_array(search_text, ' '::text)")],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_table(
         "session_tokens",
@@ -536,6 +552,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["player_id"], ["players.id"], name=op.f("fk_entry_players_player_id")),
         sa.PrimaryKeyConstraint("entry_id", "player_id", name=op.f("pk_entry_players")),
     )
+    op.create_index(op.f("ix_entry_players_category_id"), "entry_players", ["category_id"], unique=False)
     op.create_index(op.f("ix_entry_players_player_id"), "entry_players", ["player_id"], unique=False)
     op.create_index(
         "uq_entry_players_active",
@@ -991,6 +1008,7 @@ def downgrade() -> None:
     op.drop_table("handoff_codes")
     op.drop_index("uq_entry_players_active", table_name="entry_players", postgresql_where="is_active")
     op.drop_index(op.f("ix_entry_players_player_id"), table_name="entry_players")
+    op.drop_index(op.f("ix_entry_players_category_id"), table_name="entry_players")
     op.drop_table("entry_players")
     op.drop_index(op.f("ix_draw_slots_source_draw_id"), table_name="draw_slots")
     op.drop_index(op.f("ix_draw_slots_entry_id"), table_name="draw_slots")
@@ -1007,16 +1025,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")
     op.drop_index(op.f("ix_session_tokens_parent_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
+    op.drop_index("ix_players_search_words", table_name="players", postgresql_using="gin")
     op.drop_index(
         "ix_players_search_text",
         table_name="players",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
-    op.drop_index("ix_players_popularity", table_name="players", postgresql_where="is_searchable")
+    op.drop_index(
+        "ix_players_popularity",
+        table_name="players",
+        postgresql_where="is_searchable",
+        postgresql_include=["search_text"],
+    )
     op.drop_index(op.f("ix_players_owner_user_id"), table_name="players")
     op.drop_table("players")
-    op.drop_index(op.f("ix_play_sessions_start_at"), table_name="play_sessions")
+    op.drop_index(op.f("ix_play_sessions_start_at_lat"), table_name="play_sessions")
     op.drop_index(op.f("ix_play_sessions_host_id"), table_name="play_sessions")
     op.drop_table("play_sessions")
     op.drop_index("uq_event_staff_owner", table_name="event_staff", postgresql_where="role = 'owner'")
@@ -1044,6 +1068,7 @@ def downgrade() -> None:
     op.drop_table("categories")
     op.drop_table("bwf_tournament_snapshots")
     op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_events_status"), table_name="events", postgresql_where="status <> 'finished'")
     op.drop_index(op.f("ix_events_sort_key_id"), table_name="events")
     op.drop_index(
         "ix_events_search_text",

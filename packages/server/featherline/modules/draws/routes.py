@@ -12,13 +12,14 @@ from featherline.modules.draws.schemas import DrawPage, GenerateDrawsRequest, Ma
 from featherline.modules.events.caching import BY_CATEGORY_ID, cache_event_response
 from featherline.modules.events.models import StaffRole
 from featherline.modules.events.permissions import get_managed_category
+from featherline.modules.matches.live_scores import update_live_scores
 
 blueprint = Blueprint("draws", __name__)
 
 
 @blueprint.get("/categories/<uuid:category_id>/draws")
 @allow_guests
-@cache_event_response(BY_CATEGORY_ID)
+@cache_event_response(BY_CATEGORY_ID, update_body=update_live_scores)
 @api_endpoint()
 def list_category_draws(category_id: UUID, query: PageQuery) -> DrawPage:
     return queries.list_published_draws(category_id, query)

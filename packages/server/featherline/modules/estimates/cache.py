@@ -1,5 +1,6 @@
 """Estimates change with the clock and with every rally, so they are cached by time interval instead of by revision."""
 
+from functools import lru_cache
 from uuid import UUID
 
 import structlog
@@ -27,7 +28,13 @@ def get_event_estimates(event_id: UUID) -> EventEstimatesResponse:
         return read_or_refresh_estimates(event_id)
     except RedisError:
         logger.warning("estimate_cache_unavailable")
-        return compute_event_estimates(get_or_404(Event, event_id))
+        return compute_fallback_estimates(event_id, get_interval_index())
+
+
+@lru_cache(maxsize=32)
+def compute_fallback_estimates(event_id: UUID, _interval_index: int) -> EventEstimatesResponse:
+    """Without Redis, each process computes an event's estimates once per interval."""
+    return compute_event_estimates(get_or_404(Event, event_id))
 
 
 def get_estimates_by_match_id(event_id: UUID) -> dict[UUID, StartEstimateResponse]:

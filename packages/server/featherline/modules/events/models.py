@@ -55,6 +55,7 @@ class Event(Entity):
     __table_args__ = (
         CheckConstraint("start_date <= end_date", name="date_order"),
         Index(None, "sort_key", "id"),
+        Index(None, "status", postgresql_where="status <> 'finished'"),
         build_search_index("events"),
     )
 
@@ -79,6 +80,8 @@ class Event(Entity):
 
     # Incremented by every write; see `locking.py`.
     revision: Mapped[int] = mapped_column(default=1)
+    # How many of the latest revisions changed nothing but the scores of live matches.
+    score_revision_count: Mapped[int] = mapped_column(server_default="0")
     search_text: Mapped[str]
     sort_key: Mapped[int] = mapped_column(Computed(SORT_KEY_SQL, persisted=True))
 

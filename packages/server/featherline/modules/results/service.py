@@ -13,7 +13,7 @@ from featherline.modules.draws.models import Draw
 from featherline.modules.draws.recomputation import recompute_draws
 from featherline.modules.draws.state import get_match_result, get_match_state, load_withdrawn_entry_ids
 from featherline.modules.draws.ties import is_cancelled_rubber, recompute_tie, store_result
-from featherline.modules.events.locking import emit_event_update, lock_event
+from featherline.modules.events.locking import emit_event_update, invalidate_cached_bodies, lock_event
 from featherline.modules.events.models import Event
 from featherline.modules.matches.models import Match
 from featherline.modules.matches.service import require_current_version
@@ -25,7 +25,7 @@ from featherline.rules.team_ties import MatchResult
 
 def save_result(match: Match, actor: User, version: int, result: MatchResult) -> Match:
     """Store a result, or a running score if its status is `live`, and update everything that follows from it."""
-    event = lock_playable_match(match, version)
+    event = lock_playable_match(match, version, is_score_only=True)
     require_result_allowed(match, result.status)
     winner = validate_result(result.status, result.games, result.winner, match.scoring)
 
@@ -45,12 +45,12 @@ def clear_result(match: Match, actor: User, version: int) -> Match:
     return match
 
 
-def lock_playable_match(match: Match, version: int) -> Event:
+def lock_playable_match(match: Match, version: int, *, is_score_only: bool = False) -> Event:
     """Lock the match's event, and require a published match with both sides at `version`."""
     match_id = match.id
     if match.event_id is None:
         raise NotFoundError
-    event = lock_event(match.event_id, emit_update=False)
+    event = lock_event(match.event_id, emit_update=False, is_score_only=is_score_only)
     # The transaction that held the lock before may have deleted the match.
     require_current_version(get_or_404(Match, match_id), version)
 
@@ -82,6 +82,7 @@ def change_result(event: Event, match: Match, actor: User, result: MatchResult) 
     if previous_result.status is result.status is MatchStatus.LIVE:
         return
 
+    invalidate_cached_bodies(event)
     draw_match = get_or_404(Match, match.tie_id) if match.tie_id else match
     draw = db.session.get_one(Draw, draw_match.draw_id)
     if match.tie_id:

@@ -18,7 +18,7 @@ def save_rally_log(match: Match, actor: User, request: SaveRallyLogRequest) -> R
     match_id = match.id
     if match.event_id is None:
         raise NotFoundError
-    event = lock_event(match.event_id, emit_update=False)
+    event = lock_event(match.event_id, emit_update=False, is_score_only=True)
     match = get_or_404(Match, match_id)
     log = db.session.get(RallyLog, match_id)
 

@@ -3,6 +3,7 @@ from redis import ConnectionError as RedisConnectionError
 
 from featherline.core.resources import get_redis
 from featherline.modules.draws.ties import list_tie_rubbers
+from featherline.modules.estimates.cache import get_event_estimates
 from featherline.modules.events.models import EventStatus
 from featherline.rules.disciplines import Discipline
 from tests.support.draws import create_published_draw
@@ -54,13 +55,25 @@ def test_rally_does_not_invalidate_cached_estimates(client, match_day, pad, reco
     assert len(statements) == 1
 
 
-def test_estimates_are_computed_without_redis(match_day, monkeypatch):
+@pytest.fixture
+def redis_outage(match_day, monkeypatch):
     def raise_connection_error(*_, **__):
         raise RedisConnectionError
 
     monkeypatch.setattr(get_redis(), "execute_command", raise_connection_error)
 
+
+def test_estimates_are_computed_without_redis(match_day, redis_outage):
     assert list_delays(match_day) == [0, 0, 0]
+
+
+def test_estimates_are_computed_once_per_interval_without_redis(match_day, redis_outage, record_queries):
+    get_event_estimates(match_day.event.id)
+
+    with record_queries() as statements:
+        get_event_estimates(match_day.event.id)
+
+    assert statements == []
 
 
 def test_unplayed_match_moves_to_next_morning_overnight(match_day):
