@@ -10,7 +10,7 @@ from flask import Response, request
 from pydantic import BaseModel, ValidationError
 from werkzeug.exceptions import RequestEntityTooLarge
 
-from featherline.core.database import commit_transaction
+from featherline.core.database import commit_transaction, db
 from featherline.core.errors import InvalidFieldsError
 from featherline.core.schemas import ErrorResponse
 from featherline.core.validation_messages import build_field_messages
@@ -52,6 +52,8 @@ def api_endpoint(status: HTTPStatus = HTTPStatus.OK, *, max_body_bytes: int | No
         @wraps(handler)
         def run_transaction(**arguments: object) -> tuple[BaseModel | str, int]:
             result = handler(**arguments)
+            # The session ends with the request, so expiring its objects would be wasted work.
+            db.session().expire_on_commit = False
             commit_transaction()
             return result or "", status_code
 

@@ -3,7 +3,9 @@
 import re
 
 from anyascii import anyascii
-from sqlalchemy import ColumnElement, Index, and_, false
+from psycopg import Cursor
+from psycopg.abc import Params
+from sqlalchemy import ColumnElement, Engine, Index, and_, event, false
 from sqlalchemy.orm import InstrumentedAttribute
 
 
@@ -26,3 +28,16 @@ def build_search_index(table_name: str) -> Index:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+
+
+@event.listens_for(Engine, "do_execute")
+def execute_search_unprepared(cursor: Cursor, statement: str, parameters: Params, _context: object) -> bool:
+    """Return whether `statement` was executed here.
+
+    psycopg prepares a repeated statement, and PostgreSQL may then plan it once for all parameters. The best plan for a
+    search depends on how common its words are, and the wrong one reads the whole table.
+    """
+    is_search = " LIKE " in statement
+    if is_search:
+        cursor.execute(statement, parameters, prepare=False)
+    return is_search

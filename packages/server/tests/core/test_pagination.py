@@ -29,3 +29,12 @@ def test_cursor_of_another_route_returns_422(client):
     cursor = client.get("/events?limit=1").json["nextCursor"]
 
     assert client.get(f"/events/{events[0].id}/matches", query_string={"cursor": cursor}).status_code == 422
+
+
+def test_repeated_request_sends_identical_sql(client, record_queries):
+    with record_queries() as first_statements:
+        client.get("/matches/recent")
+    with record_queries() as second_statements:
+        client.get("/matches/recent")
+
+    assert first_statements == second_statements

@@ -132,7 +132,7 @@ class EntryMember(Base):
     form_data: Mapped[dict[str, JsonValue]] = mapped_column(JSONB, default=dict)
 
     # Copies of the entry's values, which let the partial unique index enforce one active entry per category.
-    category_id: Mapped[UUID] = mapped_column(ForeignKey("categories.id", ondelete="CASCADE"))
+    category_id: Mapped[UUID] = mapped_column(ForeignKey("categories.id", ondelete="CASCADE"), index=True)
     is_active: Mapped[bool]
 
     entry: Mapped[Entry] = relationship(back_populates="members")

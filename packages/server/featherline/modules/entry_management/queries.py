@@ -79,11 +79,12 @@ def search_entry_ids(event_id: UUID, text: str) -> list[UUID]:
     entry_ids = select(Entry.id).where(Entry.event_id == event_id)
     is_player_match = build_search_filter(Player.search_text, text)
     is_club_match = EntryMember.form_data["club"].astext.icontains(text, autoescape=True)
-    member_entry_ids = entry_ids.join(Entry.members).join(EntryMember.player)
+    member_entry_ids = select(EntryMember.entry_id).join(Category).where(Category.event_id == event_id)
     statement = union_all(
         entry_ids.where(Entry.team_name.icontains(text, autoescape=True)),
-        member_entry_ids.where(is_player_match | is_club_match),
-        member_entry_ids.join(User, User.id == Player.user_id).where(User.email == text.lower()),
+        member_entry_ids.join(Player).where(is_player_match),
+        member_entry_ids.where(is_club_match),
+        member_entry_ids.join(Player).join(User, User.id == Player.user_id).where(User.email == text.lower()),
         entry_ids.join(Entry.invites)
         .join(Invite.invitee)
         .join(User.player)

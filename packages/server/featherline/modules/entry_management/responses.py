@@ -9,7 +9,7 @@ from featherline.core.database import db
 from featherline.modules.accounts.models import User
 from featherline.modules.entries.forms import list_missing_fields
 from featherline.modules.entries.models import Entry, EntryMember
-from featherline.modules.entries.responses import ENTRY_LOAD_OPTIONS, build_entry_response, build_member_response
+from featherline.modules.entries.responses import ENTRY_LOAD_OPTIONS, collect_entry_fields
 from featherline.modules.entry_management.guards import IS_IN_PUBLISHED_DRAW
 from featherline.modules.entry_management.schemas import ManagedEntryResponse, ManagedMemberResponse
 from featherline.rules.entry_composition import has_gender_mismatch
@@ -26,7 +26,8 @@ def load_managed_entries(entry_ids: Sequence[UUID], organiser: User) -> list[Man
         members = [build_managed_member(member, emails_by_user_id) for member in entry.members]
         genders = [member.form_data.gender for member in members if member.form_data]
         responses_by_id[entry.id] = ManagedEntryResponse(
-            **dict(build_entry_response(entry, organiser, is_organiser=True), members=members),
+            **collect_entry_fields(entry, organiser, entry.members),
+            members=members,
             seed=entry.seed,
             is_paid=entry.is_paid,
             has_gender_mismatch=entry.is_active and has_gender_mismatch(entry.category.discipline, genders),
@@ -43,7 +44,8 @@ def build_managed_member(
     member: EntryMember, emails_by_user_id: dict[UUID | None, str | None]
 ) -> ManagedMemberResponse:
     return ManagedMemberResponse(
-        **dict(build_member_response(member, include_form=True)),
+        player=member.player,
+        form_data=member.form_data,
         has_account=member.player.user_id is not None,
         email=emails_by_user_id.get(member.player.user_id),
         missing_fields=list_missing_fields(member),

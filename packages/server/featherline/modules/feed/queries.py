@@ -5,7 +5,7 @@ from sqlalchemy import Row
 
 from featherline.core.pagination import PageQuery, paginate_rows
 from featherline.modules.feed.schemas import FeedItemResponse, FeedPage, FeedReason
-from featherline.modules.feed.statement import SECTIONS, select_feed_rows
+from featherline.modules.feed.statement import get_section, select_feed_rows
 from featherline.modules.matches.queries import load_matches
 from featherline.modules.matches.schemas import MatchResponse
 
@@ -22,7 +22,7 @@ def build_feed_item(match: MatchResponse, row: Row[*tuple[Any, ...]]) -> FeedIte
         id=match.id,
         match_id=match.id,
         reason=FeedReason.FOLLOWED_PLAYER if row.has_followed_player else FeedReason.FOLLOWED_EVENT,
-        section=SECTIONS[row.section_index],
+        section=get_section(row.sort_key),
         created_at=row.created_at,
         match=match,
     )

@@ -7,7 +7,21 @@ from datetime import UTC, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Float, Select, Subquery, and_, bindparam, case, func, literal, select, true, union_all
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Select,
+    Subquery,
+    and_,
+    bindparam,
+    case,
+    cast,
+    func,
+    literal,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from featherline.core.clock import get_current_time
@@ -36,11 +50,20 @@ SELECT_EVENT_MATCHES = select(Match.activity_at, Match.id).where(
 )
 
 IS_SCHEDULED = Match.status == MatchStatus.SCHEDULED
-SECTION_INDEX_BY_STATUS = case(
-    (Match.status == MatchStatus.LIVE, SECTIONS.index(FeedSection.LIVE)),
-    (IS_SCHEDULED, SECTIONS.index(FeedSection.UPCOMING)),
-    else_=SECTIONS.index(FeedSection.RECENT),
-)
+
+# Exceeds twice the microseconds from 1970 to `MAX_YEAR`, so the sort keys of two sections never overlap.
+SECTION_KEY_RANGE = 10**16
+
+
+def build_sort_key(section: FeedSection, activity_at: ColumnElement[datetime]) -> ColumnElement[int]:
+    """Combine the section and the time, since PostgreSQL sorts one integer several times faster than two keys."""
+    microseconds = cast(func.date_part("epoch", activity_at) * 1_000_000, BigInteger)
+    section_key = SECTIONS.index(section) * SECTION_KEY_RANGE
+    return section_key + microseconds if section is FeedSection.UPCOMING else section_key - microseconds
+
+
+def get_section(sort_key: int) -> FeedSection:
+    return SECTIONS[round(sort_key / SECTION_KEY_RANGE)]
 
 
 def select_candidates(model: type[Follow], match_statement: Select[datetime, UUID]) -> Select[*tuple[Any, ...]]:
@@ -64,13 +87,16 @@ def select_sorted_candidates() -> Subquery:
     ).subquery()
     activity_at, match_id, has_followed_player = candidates.columns
 
-    section_index = case(
-        (activity_at < bindparam("recent_start"), SECTIONS.index(FeedSection.EARLIER)),
-        else_=select(SECTION_INDEX_BY_STATUS).where(Match.id == match_id).scalar_subquery(),
+    key_by_status = case(
+        (Match.status == MatchStatus.LIVE, build_sort_key(FeedSection.LIVE, activity_at)),
+        (IS_SCHEDULED, build_sort_key(FeedSection.UPCOMING, activity_at)),
+        else_=build_sort_key(FeedSection.RECENT, activity_at),
     )
-    direction = case((section_index == SECTIONS.index(FeedSection.UPCOMING), 1), else_=-1)
-    time_order = func.date_part("epoch", activity_at, type_=Float) * direction
-    sort_keys = (section_index.label("section_index"), time_order.label("time_order"), match_id)
+    sort_key = case(
+        (activity_at < bindparam("recent_start"), build_sort_key(FeedSection.EARLIER, activity_at)),
+        else_=select(key_by_status).where(Match.activity_at == activity_at, Match.id == match_id).scalar_subquery(),
+    )
+    sort_keys = (sort_key.label("sort_key"), match_id)
 
     statement = select(*sort_keys, has_followed_player).ext(distinct_on(*sort_keys))
     # OFFSET 0 stops PostgreSQL from moving the outer query's visibility check below the sort.
@@ -86,7 +112,7 @@ def build_feed_statement() -> Select[*tuple[Any, ...]]:
     return (
         select(candidates, select(created_at).where(is_candidate).label("created_at"))
         .where(select(is_visible).where(is_candidate).scalar_subquery())
-        .order_by(candidates.c.section_index, candidates.c.time_order, candidates.c.match_id)
+        .order_by(candidates.c.sort_key, candidates.c.match_id)
     )
 
 

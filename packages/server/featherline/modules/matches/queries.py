@@ -5,7 +5,7 @@ from itertools import chain
 from typing import Any
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import (
     ColumnElement,
     Select,
@@ -14,6 +14,7 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
+    cast,
     column,
     exists,
     func,
@@ -68,11 +69,15 @@ def select_side_players(side: Side) -> ColumnElement[Any]:
     )
 
 
-SELECT_MATCH_RESPONSES = (
+# Subqueries, because for a join the planner reads every event into a hash table.
+EVENT_NAME = select(Event.name).where(Event.id == Match.event_id).scalar_subquery()
+EVENT_TIME_ZONE = select(Event.time_zone).where(Event.id == Match.event_id).scalar_subquery()
+
+MATCH_RESPONSES = (
     select(
         *(match_column for match_column in Match.__table__.columns if match_column.name in MatchResponse.model_fields),
-        Event.name.label("event_name"),
-        func.coalesce(Event.time_zone, play_sessions.c.time_zone).label("time_zone"),
+        EVENT_NAME.label("event_name"),
+        func.coalesce(EVENT_TIME_ZONE, play_sessions.c.time_zone).label("time_zone"),
         Category.name.label("category_name"),
         play_sessions.c.title.label("session_title"),
         func.least(play_sessions.c.end_at, play_sessions.c.cancelled_at).label("session_end_at"),
@@ -81,19 +86,23 @@ SELECT_MATCH_RESPONSES = (
         select_side_players(Side.B).label("side_b"),
     )
     .select_from(Match)
-    .outerjoin(Event, Event.id == Match.event_id)
     .outerjoin(Category, Category.id == Match.category_id)
     .outerjoin(play_sessions, play_sessions.c.id == Match.session_id)
     .where(Match.id == any_(bindparam("match_ids", type_=ARRAY(Uuid))))
+    .subquery("responses")
 )
+
+# Pydantic parses one JSON document in about a third of the time that the driver takes to convert the rows.
+SELECT_MATCHES_JSON = select(cast(func.json_agg(MATCH_RESPONSES.table_valued()), Text))
+MATCH_LIST_ADAPTER = TypeAdapter(list[MatchResponse])
 
 
 def load_matches(match_ids: Sequence[UUID]) -> list[MatchResponse]:
     """Return the matches in the order of `match_ids`. The caller has checked that they are visible."""
     if not match_ids:
         return []
-    rows = db.session.execute(SELECT_MATCH_RESPONSES, {"match_ids": list(match_ids)})
-    matches_by_id = {row.id: MatchResponse.model_validate(row._asdict()) for row in rows}
+    matches_json = db.session.scalar(SELECT_MATCHES_JSON, {"match_ids": list(match_ids)})
+    matches_by_id = {match.id: match for match in MATCH_LIST_ADAPTER.validate_json(matches_json or "[]")}
     return [matches_by_id[match_id] for match_id in match_ids if match_id in matches_by_id]
 
 

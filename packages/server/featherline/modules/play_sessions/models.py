@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from featherline.core.clock import get_current_time
@@ -26,6 +26,7 @@ class PlaySession(ScoringColumns, Entity):
         CheckConstraint("capacity BETWEEN 2 AND 200", name="capacity_range"),
         CheckConstraint("start_at < end_at", name="time_order"),
         CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="complete_coordinates"),
+        Index(None, "start_at", "lat"),
     )
 
     host_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
@@ -33,7 +34,7 @@ class PlaySession(ScoringColumns, Entity):
     venue: Mapped[str]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
-    start_at: Mapped[datetime] = mapped_column(index=True)
+    start_at: Mapped[datetime]
     end_at: Mapped[datetime]
     # An IANA name.
     time_zone: Mapped[str | None]

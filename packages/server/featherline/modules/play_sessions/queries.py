@@ -22,13 +22,28 @@ EARTH_RADIUS_METRES = 6_371_000
 # Exceeds every real distance, so that sessions without a map pin sort last.
 UNKNOWN_DISTANCE_METRES = 4 * EARTH_RADIUS_METRES
 
+NEARBY_METRES = 50_000
+NEARBY_DEGREES = math.degrees(NEARBY_METRES / EARTH_RADIUS_METRES)
+
 
 def list_upcoming_sessions(user: User | None, query: SessionListQuery) -> SessionPage:
     """Includes sessions that are under way. The cursor holds a distance, never the coordinates."""
     statement = select(PlaySession).where(build_upcoming_filter(), ~build_blocked_filter(PlaySession.host_id, user))
     if query.lat is not None:
-        statement = statement.order_by(func.coalesce(select_distance_metres(query), UNKNOWN_DISTANCE_METRES))
+        distance = func.coalesce(select_distance_metres(query), UNKNOWN_DISTANCE_METRES)
+        if query.cursor is None:
+            statement = exclude_distant_sessions(statement, distance, query.lat, query.limit)
+        statement = statement.order_by(distance)
     return paginate_sessions(statement.order_by(PlaySession.start_at, PlaySession.id), user, query)
+
+
+def exclude_distant_sessions(
+    statement: Select[PlaySession], distance: ColumnElement[int], lat: float, limit: int
+) -> Select[PlaySession]:
+    """If more than `limit` sessions are within `NEARBY_METRES`, compute distances only in that band of latitude."""
+    is_in_band = PlaySession.lat.between(lat - NEARBY_DEGREES, lat + NEARBY_DEGREES)
+    nearby_ids = statement.with_only_columns(PlaySession.id).where(is_in_band, distance < NEARBY_METRES)
+    return statement.where(is_in_band | ~nearby_ids.offset(limit).correlate(None).exists())
 
 
 def list_user_sessions(user: User, query: SessionListQuery) -> SessionPage:

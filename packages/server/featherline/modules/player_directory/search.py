@@ -2,7 +2,8 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, case, or_, select, union
+from sqlalchemy import ColumnElement, Select, Text, and_, case, false, func, literal_column, or_, select, union
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from featherline.core.search import build_search_filter, normalize_search_text
 from featherline.modules.players.models import Player
@@ -12,6 +13,8 @@ MAX_CANDIDATE_COUNT = 300
 MAX_WORD_COUNT = 8
 TRIGRAM_LENGTH = 3
 
+# The expression of the index `ix_players_search_words`.
+SEARCH_WORDS = func.string_to_array(Player.search_text, literal_column("' '"), type_=ARRAY(Text))
 POPULARITY_ORDER = (Player.popularity.desc(), Player.id.desc())
 
 
@@ -19,7 +22,7 @@ def apply_player_search(statement: Select[*tuple[Any, ...]], text: str) -> Selec
     """Filter and order `statement`: whole words in any order first, then word prefixes, then other substrings."""
     words = normalize_search_text(text).split()[:MAX_WORD_COUNT]
     has_substrings = build_search_filter(Player.search_text, " ".join(words))
-    has_words = and_(has_substrings, *(build_word_filter(word) for word in words))
+    has_words = SEARCH_WORDS.contains(words) if words else false()
     has_prefixes = and_(has_substrings, *(build_prefix_filter(word) for word in words))
     # The trigram index finds a shorter string only at the start of a word.
     is_match = has_substrings if any(len(word) >= TRIGRAM_LENGTH for word in words) else has_prefixes
@@ -35,8 +38,3 @@ def apply_player_search(statement: Select[*tuple[Any, ...]], text: str) -> Selec
 
 def build_prefix_filter(word: str) -> ColumnElement[bool]:
     return or_(Player.search_text.like(f"{word}%"), Player.search_text.like(f"% {word}%"))
-
-
-def build_word_filter(word: str) -> ColumnElement[bool]:
-    """Match the normalised `word` as a whole word, with patterns that the trigram index supports."""
-    return or_(*(Player.search_text.like(pattern) for pattern in (word, f"{word} %", f"% {word}", f"% {word} %")))

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, event
+from sqlalchemy import ForeignKey, Index, event, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from featherline.core.models import Entity
@@ -19,7 +19,14 @@ class Player(Entity):
     __tablename__ = "players"
     __table_args__ = (
         build_search_index("players"),
-        Index("ix_players_popularity", "popularity", "id", postgresql_where="is_searchable"),
+        Index("ix_players_search_words", text("string_to_array(search_text, ' '::text)"), postgresql_using="gin"),
+        Index(
+            "ix_players_popularity",
+            "popularity",
+            "id",
+            postgresql_where="is_searchable",
+            postgresql_include=["search_text"],
+        ),
     )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), unique=True)

@@ -1,7 +1,7 @@
 from dataclasses import asdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, exists, func, select
 from sqlalchemy.orm import aliased
 
 from featherline.core.database import db
@@ -15,6 +15,7 @@ from featherline.rules.scoring import Side
 from featherline.rules.statistics import CountedResult, compute_head_to_head_tally
 
 Participant = aliased(MatchPlayer)
+Opponent = aliased(MatchPlayer)
 
 
 def load_head_to_head(query: HeadToHeadQuery) -> HeadToHeadResponse:
@@ -38,11 +39,14 @@ def build_line_up_filter(side_a: list[UUID], side_b: list[UUID]) -> ColumnElemen
         Participant.player_id.in_([*side_a, *side_b]),
         (Participant.side == MatchPlayer.side) == Participant.player_id.in_(side_a),
     )
-    return (
+    has_line_ups = (
         select(and_(func.bool_and(is_on_expected_side), func.count() == len(side_a) + len(side_b)))
-        .where(Participant.match_id == MatchPlayer.match_id)
+        .where(Participant.match_id == Opponent.match_id)
+        .correlate(MatchPlayer, Opponent)
         .scalar_subquery()
     )
+    # The two players' index ranges are intersected first, so only shared matches have their line-ups read.
+    return exists().where(Opponent.player_id == side_b[0], Opponent.match_id == MatchPlayer.match_id, has_line_ups)
 
 
 def load_counted_results(player_id: UUID, condition: ColumnElement[bool]) -> list[CountedResult]:

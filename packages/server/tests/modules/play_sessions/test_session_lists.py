@@ -39,6 +39,13 @@ def test_list_orders_by_distance_with_location_and_by_date_without(client, locat
     assert list_titles(client, **location) == expected_order
 
 
+def test_session_to_the_north_precedes_further_ones_at_the_same_latitude(client):
+    for title, lat, lng in [("North", 52, 0), ("East", 51, 5), ("Further east", 51, 6)]:
+        create_session(title=title, lat=lat, lng=lng)
+
+    assert list_titles(client, lat=51, lng=0) == ["North", "East", "Further east"]
+
+
 @pytest.mark.parametrize(("lat", "lng", "expected_metres"), [(1, 0, 111_195), (0, 180, 20_015_087), (1e-320, 0, 0)])
 def test_distance_is_great_circle_metres(client, lat, lng, expected_metres):
     create_session(lat=lat, lng=lng)
