@@ -15,7 +15,7 @@ export function initializeApp(services: Services): void {
     getToken: () => useAuthStore.getState().token,
     onUnauthorized: handleUnauthorized,
     onRequestFailed(error, operation) {
-      // A 4xx is the server's ordinary answer to what the user did, not a fault.
+      // A 4xx is an expected response to user input, so it is not reported.
       if (error.isTransient)
         services.crashReporter.reportError(new Error(`${operation} failed with status ${error.status}`));
     },

@@ -2,12 +2,12 @@ import { http, HttpResponse } from 'msw';
 
 import { API_URL, memoryServer } from './memoryServer';
 
-/** Serves the follow routes from a stored set of ids. After `holdWrites`, no write completes until `releaseWrites`. */
+/** Serves the follow routes from a stored set of ids. After `pauseWrites`, no write completes until `resumeWrites`. */
 export function serveFollows({ playerIds = [], eventIds = [] } = {}) {
   const followedIds = { player: new Set(playerIds), event: new Set(eventIds) };
   const writeMethods = [];
-  let writeGate;
-  let openWriteGate;
+  let pausePromise;
+  let resolvePause;
 
   memoryServer.use(
     http.get(`${API_URL}/me/follows`, () =>
@@ -15,7 +15,7 @@ export function serveFollows({ playerIds = [], eventIds = [] } = {}) {
     ),
     http.all(`${API_URL}/me/follows/:targetType/:targetId`, async ({ request, params }) => {
       writeMethods.push(request.method);
-      await writeGate;
+      await pausePromise;
       followedIds[params.targetType][request.method === 'PUT' ? 'add' : 'delete'](params.targetId);
       return new HttpResponse(null, { status: 204 });
     }),
@@ -24,7 +24,7 @@ export function serveFollows({ playerIds = [], eventIds = [] } = {}) {
   return {
     followedIds,
     writeMethods,
-    holdWrites: () => void (writeGate = new Promise((resolve) => (openWriteGate = resolve))),
-    releaseWrites: () => openWriteGate(),
+    pauseWrites: () => void (pausePromise = new Promise((resolve) => (resolvePause = resolve))),
+    resumeWrites: () => resolvePause(),
   };
 }

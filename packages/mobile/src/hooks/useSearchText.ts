@@ -3,7 +3,7 @@ import { useDebounce } from 'use-debounce';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
-/** `searchText` is what a `SearchField` shows; `query` follows it once the user pauses. */
+/** `searchText` is what a `SearchField` shows; `query` is its trimmed, debounced value. */
 export function useSearchText() {
   const [searchText, setSearchText] = useState('');
   const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);

@@ -18,7 +18,7 @@ export function getMatchSide(match: MatchResponse, side: Side): MatchSide {
     side === 'A'
       ? { players: match.sideA, label: match.labelA, seed: match.seedA, entryId: match.entryAId }
       : { players: match.sideB, label: match.labelB, seed: match.seedB, entryId: match.entryBId };
-  // A rubber also carries its team's name, which gives way to the line-up.
+  // A rubber's `label` is its team's name; `players` takes precedence over it.
   return matchSide.players.length > 0 ? { ...matchSide, label: null } : matchSide;
 }
 

@@ -31,6 +31,6 @@ export function FollowablePlayerRow({ player }: { player: PlayerSummary }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  // The negative margin returns the row's end padding to the name.
+  // The negative margin cancels the row's end padding, which widens the name.
   button: { marginLeft: -spacing.md, marginRight: CARD_PADDING, marginVertical: spacing.sm },
 });

@@ -23,7 +23,7 @@ export function GamePoints({ points, isWon, isInPlay }: GamePointsProps) {
   );
 }
 
-/** Swells once whenever `points` changes. */
+/** Runs a scale animation once whenever `points` changes. */
 function LivePoints({ points }: { points: number }) {
   const styles = useStyles();
   const previousPoints = useRef(points);

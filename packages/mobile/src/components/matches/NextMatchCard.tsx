@@ -17,7 +17,7 @@ import { useOwnPlayerId } from '@/queries/account';
 import { useNextMatchQuery } from '@/queries/matchDay';
 import { openMatch } from '@/utils/navigation';
 
-/** Answers "When am I on?". Renders nothing for a user with no match to come. */
+/** Shows the time and court of the user's next match, and renders nothing without one. */
 export function NextMatchCard({ onOpen = openMatch }: { onOpen?: (matchId: string) => void }) {
   const nextMatchQuery = useNextMatchQuery();
   const nextMatch = nextMatchQuery.data?.nextMatch;

@@ -5,7 +5,7 @@ import { Text, type TextProps } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { openPlayer } from '@/utils/navigation';
 
-// What fits beside three games on a bracket's card.
+// The longest name that fits beside three games on a bracket card.
 const MAX_FULL_NAME_LENGTH = 14;
 
 interface SideNameProps {

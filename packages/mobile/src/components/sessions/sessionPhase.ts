@@ -1,7 +1,6 @@
 import type { SessionListItem } from '@featherline/shared';
-import { useEffect, useState } from 'react';
 
-const CLOCK_INTERVAL_MS = 15_000;
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 export type SessionPhase = 'upcoming' | 'in_progress' | 'done' | 'cancelled';
 
@@ -16,14 +15,7 @@ export function isActivePhase(phase: SessionPhase): boolean {
   return phase === 'upcoming' || phase === 'in_progress';
 }
 
-/** Follows the clock, because the server sends no event when a session starts or ends. */
+/** Recomputed on a timer, because the server sends no event when a session starts or ends. */
 export function useSessionPhase(session: SessionListItem): SessionPhase {
-  const [currentTime, setCurrentTime] = useState(Date.now);
-
-  useEffect(() => {
-    const timer = setInterval(() => setCurrentTime(Date.now()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-
-  return getSessionPhase(session, currentTime);
+  return getSessionPhase(session, useCurrentTime());
 }

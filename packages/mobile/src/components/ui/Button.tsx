@@ -8,6 +8,7 @@ import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 
 const COMPACT_HEIGHT = 36;
+const BORDER_WIDTH = 1;
 
 const VARIANT_COLORS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
@@ -46,7 +47,7 @@ export function Button(props: ButtonProps) {
       onPress={() => props.onPress()}
       style={[
         styles.button,
-        { backgroundColor: colors[background] },
+        { backgroundColor: colors[background], borderColor: colors[variant === 'secondary' ? 'border' : background] },
         isCompact && styles.compact,
         props.fill && styles.fill,
         (isDisabled || props.isDimmed) && styles.dimmed,
@@ -70,11 +71,12 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg - BORDER_WIDTH,
+    paddingVertical: spacing.sm - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radii.card,
   },
-  compact: { minHeight: COMPACT_HEIGHT, paddingHorizontal: spacing.md, borderRadius: radii.tile },
+  compact: { minHeight: COMPACT_HEIGHT, paddingHorizontal: spacing.md - BORDER_WIDTH, borderRadius: radii.tile },
   fill: { flex: 1 },
   dimmed: { opacity: 0.45 },
 });

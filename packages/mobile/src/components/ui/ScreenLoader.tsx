@@ -5,8 +5,10 @@ import { useLastDefined } from '@/hooks/useLastDefined';
 import { Column } from './Layout';
 import { getLoadedData, QueryFallback, type QueryFallbackProps } from './QueryState';
 import { Screen } from './Screen';
+import { NavigationBar } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
 import { SignInGate, type SignInPrompt } from './SignInGate';
+import { ListSkeleton } from './Skeleton';
 
 interface ScreenLoaderProps<Data> extends QueryFallbackProps<Data> {
   /** The header of the signed-out, loading and error states. */
@@ -44,5 +46,13 @@ export function ScreenLoader<Data>({ header, signInPrompt, children, ...fallback
         </Screen>
       )}
     </>
+  );
+}
+
+type FormLoaderProps<Data> = Omit<ScreenLoaderProps<Data>, 'header' | 'skeleton'> & { title: string };
+
+export function FormLoader<Data>({ title, ...props }: FormLoaderProps<Data>) {
+  return (
+    <ScreenLoader header={<NavigationBar title={title} backIcon="close" />} skeleton={<ListSkeleton />} {...props} />
   );
 }

@@ -1,4 +1,3 @@
-import { breakpoints } from '@featherline/shared';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -8,8 +7,8 @@ import { useIsTablet } from '@/hooks/useIsTablet';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { DetailPaneContext } from './screenContext';
 
-const NARROW_LIST_WIDTH = 320;
-const WIDE_LIST_WIDTH = 372;
+const LIST_WINDOW_FRACTION = 0.42;
+const MAX_LIST_WIDTH = 372;
 
 interface SplitPanesProps {
   list: ReactNode;
@@ -22,7 +21,7 @@ interface SplitPanesProps {
 export function SplitPanes({ list, detail, placeholder }: SplitPanesProps) {
   const styles = useStyles();
   const isTablet = useIsTablet();
-  const listWidth = useWindowDimensions().width >= breakpoints.fullSidebar ? WIDE_LIST_WIDTH : NARROW_LIST_WIDTH;
+  const listWidth = Math.min(Math.round(useWindowDimensions().width * LIST_WINDOW_FRACTION), MAX_LIST_WIDTH);
 
   return (
     <View style={styles.panes}>

@@ -8,7 +8,7 @@ import { ScreenBodyContext } from './screenContext';
 
 const COLLAPSE_OFFSET = 48;
 
-// With less overflow, the space freed by the header would undo the scroll and expand it again.
+// With less overflow, the space freed by the header would reset the offset to 0 and expand it again.
 const MIN_COLLAPSE_OVERFLOW = 400;
 
 /** What `ScrollContent` and `CardList` share: padding, keyboard handling, pull to refresh and header collapse. */

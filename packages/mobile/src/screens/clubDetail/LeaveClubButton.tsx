@@ -6,12 +6,12 @@ import { requestConfirmation } from '@/store/confirmation';
 
 export function LeaveClubButton({ club }: { club: ClubResponse }) {
   const leaveClub = useLeaveClubMutation();
-  const needsSuccessor = club.myMembership === 'admin' && club.adminIds.length === 1 && club.memberCount > 1;
+  const isOnlyAdmin = club.myMembership === 'admin' && club.adminIds.length === 1 && club.memberCount > 1;
 
   async function confirmAndLeave(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Leave ${club.name}?`,
-      message: needsSuccessor
+      message: isOnlyAdmin
         ? 'You’re the only admin, so the longest-standing member will take over.'
         : 'To come back, you’ll need to apply again.',
       confirmLabel: 'Leave',

@@ -1,30 +1,9 @@
-import {
-  type ClubRankingRow,
-  type ClubResponse,
-  type ColorName,
-  flattenPages,
-  formatCount,
-  formatOrdinal,
-} from '@featherline/shared';
+import { type ClubResponse, flattenPages, formatCount, formatOrdinal } from '@featherline/shared';
 
-import {
-  Avatar,
-  CardList,
-  Column,
-  EmptyState,
-  Icon,
-  ListRow,
-  ListSkeleton,
-  QueryState,
-  Row,
-  StatTile,
-  Text,
-} from '@/components/ui';
-import { useOwnPlayerId } from '@/queries/account';
+import { WinCountRow } from '@/components/players/WinCountRow';
+import { CardList, EmptyState, ListSkeleton, QueryState, Row, StatTile } from '@/components/ui';
 import type { useClubRankingQuery } from '@/queries/clubs';
 import { openPlayer } from '@/utils/navigation';
-
-const MEDAL_COLORS: ColorName[] = ['gold', 'silver', 'bronze'];
 
 interface RankingTabProps {
   club: ClubResponse;
@@ -46,46 +25,12 @@ export function RankingTab({ club, rankingQuery }: RankingTabProps) {
           sections={[
             { title: 'Most wins this year', items: flattenPages(data).map((row) => ({ ...row, id: row.player.id })) },
           ]}
-          renderItem={(row) => <RankingRow row={row} />}
+          renderItem={(row) => <WinCountRow record={row} onPress={() => openPlayer(row.id)} />}
           emptyState={
             <EmptyState icon="medal" title="No ranking yet" message="Members’ wins this year will show here." />
           }
         />
       )}
     </QueryState>
-  );
-}
-
-function RankingRow({ row: { rank, player, played, won } }: { row: ClubRankingRow }) {
-  const ownPlayerId = useOwnPlayerId();
-  const medalColor = won > 0 && MEDAL_COLORS[rank - 1];
-
-  return (
-    <ListRow
-      aria-label={`${formatOrdinal(rank)}, ${player.name}, ${formatCount(won, 'win')} from ${played} played`}
-      title={player.name}
-      subtitle={`${played} played`}
-      isHighlighted={player.id === ownPlayerId}
-      onPress={() => openPlayer(player.id)}
-      leading={
-        <Row gap="md">
-          <Column align="center" style={{ minWidth: 22 }}>
-            {medalColor ? (
-              <Icon name="medal" size={22} color={medalColor} />
-            ) : (
-              <Text variant="row" isNumeric>
-                {rank}
-              </Text>
-            )}
-          </Column>
-          <Avatar subject={player} />
-        </Row>
-      }
-      trailing={
-        <Text variant="heading" isNumeric>
-          {won}
-        </Text>
-      }
-    />
   );
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ListSkeleton, NavigationBar, ScreenLoader } from '@/components/ui';
+import { FormLoader } from '@/components/ui';
 import { buildClubRequest, useClubQuery, useUpdateClubMutation } from '@/queries/clubs';
 import { navigateBack } from '@/utils/navigation';
 
@@ -14,12 +14,7 @@ export function EditClubScreen() {
   const updateClub = useUpdateClubMutation();
 
   return (
-    <ScreenLoader
-      header={<NavigationBar title={TITLE} backIcon="close" />}
-      query={clubQuery}
-      skeleton={<ListSkeleton rowCount={3} />}
-      errorTitle="Couldn’t load this club"
-    >
+    <FormLoader title={TITLE} query={clubQuery} errorTitle="Couldn’t load this club">
       {({ name, city, logoUrl }) => (
         <ClubForm
           title={TITLE}
@@ -29,6 +24,6 @@ export function EditClubScreen() {
           onSaved={navigateBack}
         />
       )}
-    </ScreenLoader>
+    </FormLoader>
   );
 }

@@ -21,7 +21,7 @@ import { radii, spacing } from '@/constants/theme';
 interface EventHeaderProps {
   event: EventResponse | undefined;
   isLoading: boolean;
-  /** Leaves the space to a bracket. */
+  /** Hides the hero, to leave more height for a bracket. */
   isCompact: boolean;
 }
 

@@ -55,6 +55,22 @@ test('offline, the loaded list stays under the banner', async () => {
   expect(screen.getAllByText(/^Offline|Riverside Open/)).toHaveLength(2);
 });
 
+test('a failed refetch keeps the list, and its banner retries', async () => {
+  serveRoute('get', '/events', buildPage(buildEvent()));
+  await renderApp('/events');
+  await screen.findByText('Riverside Open');
+  failRoute('get', '/events', 503);
+  await setNetworkConnected(false);
+  await setNetworkConnected(true);
+  const banner = await screen.findByRole('button', { name: /^Couldn’t update/ });
+  expect(screen.getByText('Riverside Open')).toBeOnTheScreen();
+
+  serveRoute('get', '/events', buildPage(buildEvent({ name: 'Harbour Cup' })));
+  fireEvent.press(banner);
+
+  expect(await screen.findByText('Harbour Cup')).toBeOnTheScreen();
+});
+
 test('without a filter, only three upcoming events are listed', async () => {
   const events = ['a', 'b', 'c', 'd'].map((id) => buildEvent({ id, status: 'registration_closed' }));
   serveRoute('get', '/events', buildPage(...events));

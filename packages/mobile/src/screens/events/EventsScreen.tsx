@@ -57,7 +57,7 @@ function EventList({ selectedId, onOpen }: DetailSelection) {
           <CardList
             query={eventsQuery}
             sections={buildEventSections(flattenPages(data), {
-              isAbridged: !query && !filters.status && !filters.dateFrom,
+              isTruncated: !query && !filters.status && !filters.dateFrom,
             })}
             renderItem={(event) => (
               <EventRow

@@ -5,18 +5,18 @@ import { updateEventFilters } from '@/store/eventFilters';
 import { groupIntoSections, type ListSection } from '@/utils/sections';
 
 const UPCOMING_STATUS = 'registration_closed';
-const ABRIDGED_EVENT_COUNT = 3;
+const MAX_UPCOMING_COUNT = 3;
 
-/** `isAbridged` shortens "Coming up", where a season's calendar would push the latest results out of reach. */
+/** `isTruncated` limits "Coming up" to `MAX_UPCOMING_COUNT` rows, so that finished events stay near the top. */
 export function buildEventSections(
   events: EventSummary[],
-  { isAbridged }: { isAbridged: boolean },
+  { isTruncated }: { isTruncated: boolean },
 ): ListSection<EventSummary>[] {
   return groupIntoSections(events, getEventSectionTitle).map((section) => {
-    if (!isAbridged || section.items[ABRIDGED_EVENT_COUNT]?.status !== UPCOMING_STATUS) return section;
+    if (!isTruncated || section.items[MAX_UPCOMING_COUNT]?.status !== UPCOMING_STATUS) return section;
     return {
       ...section,
-      items: section.items.slice(0, ABRIDGED_EVENT_COUNT),
+      items: section.items.slice(0, MAX_UPCOMING_COUNT),
       action: { label: 'See all', onPress: () => updateEventFilters({ status: UPCOMING_STATUS }) },
     };
   });

@@ -14,9 +14,10 @@ import {
   ScrollContent,
   SegmentedControl,
 } from '@/components/ui';
+import { SIDE_SIZE_OPTIONS } from '@/constants/sideSizes';
 import { useHeadToHeadQuery } from '@/queries/players';
 
-import { buildComparisonParams, type Comparison, isComparisonComplete, MODES, parseComparison } from './comparison';
+import { buildComparisonParams, type Comparison, isComparisonComplete, parseComparison } from './comparison';
 import { TallyCard } from './TallyCard';
 
 export function HeadToHeadScreen() {
@@ -34,7 +35,11 @@ export function HeadToHeadScreen() {
         actions={<IconButton icon="swap" accessibilityLabel="Swap sides" onPress={swapSides} />}
       />
       <HeaderContent>
-        <SegmentedControl options={MODES} value={sideSize} onChange={(size) => router.setParams({ sideSize: size })} />
+        <SegmentedControl
+          options={SIDE_SIZE_OPTIONS}
+          value={sideSize}
+          onChange={(size) => router.setParams({ sideSize: size })}
+        />
       </HeaderContent>
     </>
   );

@@ -21,8 +21,8 @@ export function TallyCard({ comparison, totals }: { comparison: Comparison; tota
       </View>
       {totals && totals.winsA + totals.winsB > 0 && (
         <>
-          <ShareBar label="Games" countA={totals.gamesA} countB={totals.gamesB} />
-          <ShareBar label="Points" countA={totals.pointsA} countB={totals.pointsB} />
+          <ProportionBar label="Games" countA={totals.gamesA} countB={totals.gamesB} />
+          <ProportionBar label="Points" countA={totals.pointsA} countB={totals.pointsB} />
         </>
       )}
     </Card>
@@ -44,7 +44,7 @@ function Tally({ totals }: { totals?: HeadToHeadResponse }) {
   );
 }
 
-function ShareBar({ label, countA, countB }: { label: string; countA: number; countB: number }) {
+function ProportionBar({ label, countA, countB }: { label: string; countA: number; countB: number }) {
   const styles = useStyles();
   return (
     <Column accessible aria-label={`${label}: ${countA} to ${countB}`} gap="xs">

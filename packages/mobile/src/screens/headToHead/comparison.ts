@@ -1,6 +1,8 @@
 import type { MatchResponse } from '@featherline/shared';
 import { router, type UnknownOutputParams } from 'expo-router';
 
+import { SIDE_SIZE_OPTIONS } from '@/constants/sideSizes';
+
 export type SideKey = 'sideA' | 'sideB';
 
 /** The state of the head-to-head screen. A side holds up to `sideSize` player ids. */
@@ -8,16 +10,10 @@ export interface Comparison extends Record<SideKey, string[]> {
   sideSize: number;
 }
 
-export const MODES = [
-  { value: 1, label: 'Singles' },
-  { value: 2, label: 'Doubles' },
-  { value: 3, label: '3v3' },
-];
-
 export const SIDE_LABELS = { sideA: 'first side', sideB: 'second side' };
 
 function isSideSize(playerCount: number): boolean {
-  return MODES.some(({ value }) => value === playerCount);
+  return SIDE_SIZE_OPTIONS.some(({ value }) => value === playerCount);
 }
 
 /** Reads `?sideSize=2&sideA=id,id&sideB=id,id`, dropping repeated and surplus ids. */

@@ -49,7 +49,7 @@ function MatchHeader({ match }: { match: MatchResponse | undefined }) {
   const pairing = SIDES.map((side) => formatSideName(getMatchSide(match, side))).join(' v ');
   return (
     <NavigationBar
-      title={joinDetails(match.categoryName ?? match.sessionTitle, match.round)}
+      title={joinDetails(match.categoryName ?? match.sessionTitle, match.round, match.tieId && match.discipline)}
       actions={<ShareButton path={`/matches/${match.id}`} title={pairing} />}
     />
   );

@@ -14,11 +14,12 @@ import { router } from 'expo-router';
 import { ListRow, RowGroup } from '@/components/ui';
 import { useEstimatesQuery } from '@/queries/matchDay';
 import { getMatchComparison } from '@/screens/headToHead/comparison';
+import { openMatch } from '@/utils/navigation';
 
 import { HeadToHeadRow } from './HeadToHeadRow';
 
 export function MatchFacts({ match }: { match: MatchResponse }) {
-  const { court, startedAt, finishedAt, eventName, sessionTitle } = match;
+  const { court, startedAt, finishedAt, tieId, eventName, sessionTitle } = match;
   const durationMinutes = startedAt && finishedAt ? differenceInMinutes(finishedAt, startedAt) : 0;
   const isUpcoming = match.status === 'scheduled';
   const estimates = useEstimatesQuery(isUpcoming ? match.eventId : null).data?.estimates;
@@ -34,6 +35,7 @@ export function MatchFacts({ match }: { match: MatchResponse }) {
       <ListRow icon="scoreboard" title="Scoring" value={formatScoring(match.scoring)} />
       {/* The key refetches the tally when this match's result changes. */}
       {comparison && <HeadToHeadRow key={match.winner} comparison={comparison} />}
+      {!!tieId && <ListRow icon="group" title="Team tie" onPress={() => openMatch(tieId)} />}
       {eventName && <ListRow icon="trophy" title={eventName} onPress={() => router.push(`/events/${match.eventId}`)} />}
       {sessionTitle && (
         <ListRow icon="shuttle" title={sessionTitle} onPress={() => router.push(`/sessions/${match.sessionId}`)} />

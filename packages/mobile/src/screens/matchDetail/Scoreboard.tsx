@@ -36,7 +36,7 @@ export function Scoreboard({ match, rallyLog }: { match: MatchResponse; rallyLog
         style={{ paddingVertical: spacing.xl, paddingHorizontal: spacing.sm }}
       >
         {renderLineUp('A')}
-        <Headline match={match} />
+        <ScoreSummary match={match} />
         {renderLineUp('B')}
       </Layout>
       {match.status !== 'scheduled' && (
@@ -50,11 +50,11 @@ export function Scoreboard({ match, rallyLog }: { match: MatchResponse; rallyLog
   );
 }
 
-function Headline({ match }: { match: MatchResponse }) {
+function ScoreSummary({ match }: { match: MatchResponse }) {
   return (
     <Column align="center" gap="xs" style={{ paddingTop: spacing.sm }}>
       <Text variant="display" isNumeric aria-live="polite" color={match.games.length > 0 ? 'text' : 'textMuted'}>
-        {formatHeadlineScore(match)}
+        {formatScoreSummary(match)}
       </Text>
       <MatchStatusTag match={match} isAlwaysShown />
       {isGameInPlay(match, match.games.length - 1) && match.discipline !== 'team' && (
@@ -67,7 +67,7 @@ function Headline({ match }: { match: MatchResponse }) {
 }
 
 /** The points of the game in play or a tie's rubbers; otherwise the games won. */
-function formatHeadlineScore(match: MatchResponse): string {
+function formatScoreSummary(match: MatchResponse): string {
   const { games, scoring } = match;
   if (games.length === 0) return 'v';
   if (match.discipline === 'team' || isGameInPlay(match, games.length - 1)) return formatGames(games.slice(-1));

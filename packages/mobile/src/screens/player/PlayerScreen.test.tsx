@@ -38,7 +38,7 @@ function serveCareerStats(totals) {
 
 describe('Follow', () => {
   test('updates the button before the server responds', async () => {
-    serveFollows().holdWrites();
+    serveFollows().pauseWrites();
     await renderPlayer();
 
     await pressButton(FOLLOW);
@@ -59,12 +59,12 @@ describe('Follow', () => {
 
   test('sends rapid taps one at a time, so that the last tap wins', async () => {
     const follows = serveFollows();
-    follows.holdWrites();
+    follows.pauseWrites();
     await renderPlayer();
 
     for (const name of [FOLLOW, FOLLOWING, FOLLOW]) await pressButton(name);
     await waitFor(() => expect(follows.writeMethods).toEqual(['PUT']));
-    follows.releaseWrites();
+    follows.resumeWrites();
     await waitUntilIdle();
 
     expect(follows.writeMethods).toEqual(['PUT', 'DELETE', 'PUT']);
@@ -84,14 +84,14 @@ describe('Follow', () => {
 
   test('rolls back to the last change that succeeded', async () => {
     const follows = serveFollows();
-    follows.holdWrites();
+    follows.pauseWrites();
     await renderPlayer();
     failRoute('delete', '/me/follows/{targetType}/{targetId}');
     failRoute('get', '/me/follows');
 
     for (const name of [FOLLOW, FOLLOWING]) await pressButton(name);
     await findButton(FOLLOW);
-    follows.releaseWrites();
+    follows.resumeWrites();
 
     expect(await findButton(FOLLOWING)).toBeOnTheScreen();
   });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { isEntryActive } from '@/components/entries/entryLabels';
 import { canRegister } from '@/components/events/eventLabels';
 import {
+  Button,
   EmptyState,
   ListSkeleton,
   NavigationBar,
@@ -15,6 +16,7 @@ import {
 import { useProfileQuery } from '@/queries/account';
 import { useEventQuery } from '@/queries/events';
 import { useOwnEntriesQuery } from '@/queries/personalArea';
+import { openTab } from '@/utils/navigation';
 
 import { CategoryStep } from './CategoryStep';
 import { DetailsStep } from './DetailsStep';
@@ -51,8 +53,9 @@ export function RegistrationScreen({ eventId }: { eventId: string }) {
               <EmptyState
                 icon="lock"
                 tone="warning"
-                title="Registration is closed"
+                title={context?.event.source === 'bwf' ? 'BWF tournaments are view-only' : 'Registration is closed'}
                 message="This tournament isn’t taking entries."
+                action={<Button label="Find a tournament" onPress={() => openTab('/events')} />}
               />
             </ScrollContent>
           )}

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, useWindowDimensions } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import {
   Button,
@@ -15,11 +15,9 @@ import {
   Text,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import type { RegistrationFlow } from './useRegistrationFlow';
-
-// Below this width, in units of text size, the full step label would crowd out the event's name.
-const MIN_FULL_LABEL_WIDTH = 340;
 
 interface StepScreenProps {
   flow: RegistrationFlow;
@@ -60,11 +58,11 @@ export function StepScreen({ flow, title, description, errorMessage, primaryButt
 }
 
 function StepHeader({ flow: { event, stepIndex, stepCount } }: { flow: RegistrationFlow }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const fullLabel = `Step ${stepIndex + 1} of ${stepCount}`;
   const stepLabel = (
     <Text variant="caption" color="textMuted" aria-label={fullLabel} style={{ paddingHorizontal: spacing.md }}>
-      {width / fontScale < MIN_FULL_LABEL_WIDTH ? `${stepIndex + 1}/${stepCount}` : fullLabel}
+      {isNarrow ? `${stepIndex + 1}/${stepCount}` : fullLabel}
     </Text>
   );
 

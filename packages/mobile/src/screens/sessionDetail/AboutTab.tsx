@@ -1,4 +1,4 @@
-import { formatCalendarDate, formatCount, formatScoring, type SessionResponse } from '@featherline/shared';
+import { formatCalendarDate, formatCount, formatScoring, joinDetails, type SessionResponse } from '@featherline/shared';
 
 import { PlayerRow } from '@/components/players/PlayerRow';
 import { formatAvailability, formatSessionTimes, getSessionDate } from '@/components/sessions/sessionLabels';
@@ -19,7 +19,13 @@ export function AboutTab({ session, phase }: SessionProps) {
       <RowGroup>
         {!!levelNote && <ListRow icon="level" title="Level" value={levelNote} />}
         {!!feeNote && <ListRow icon="fee" title="Fee" value={feeNote} />}
-        {phase === 'upcoming' && <ListRow icon="group" title="Places" value={formatAvailability(session)} />}
+        {phase === 'upcoming' && (
+          <ListRow
+            icon="group"
+            title="Places"
+            value={joinDetails(session.waitlistCount > 0 && 'Full', formatAvailability(session))}
+          />
+        )}
         <ListRow icon="scoreboard" title="Scoring" value={`${formatScoring(scoring)}, cap ${scoring.pointCap}`} />
       </RowGroup>
       {host && (

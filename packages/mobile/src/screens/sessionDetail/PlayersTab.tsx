@@ -6,14 +6,14 @@ import { AddGuestButton } from '@/components/sessions/AddGuestButton';
 import { isActivePhase } from '@/components/sessions/sessionPhase';
 import type { SessionProps } from '@/components/sessions/types';
 import { CardList, Icon, Row, Tag } from '@/components/ui';
-import { useProfileQuery } from '@/queries/account';
+import { useOwnPlayerId } from '@/queries/account';
 import { refetchSession } from '@/queries/sessions';
 import { openPlayer } from '@/utils/navigation';
 
 import { AttendeeSheet } from './AttendeeSheet';
 
 export function PlayersTab({ session, phase }: SessionProps) {
-  const ownPlayerId = useProfileQuery().data?.playerId;
+  const ownPlayerId = useOwnPlayerId();
   const [managedPlayerId, setManagedPlayerId] = useState<string>();
   const { attendees, waitlist } = session;
   const managedAttendee = [...attendees, ...waitlist].find(({ playerId }) => playerId === managedPlayerId);

@@ -1,8 +1,8 @@
-import { hasErrorStatus, type SessionResponse } from '@featherline/shared';
+import type { SessionResponse } from '@featherline/shared';
 import { useState } from 'react';
 
 import { isActivePhase, useSessionPhase } from '@/components/sessions/sessionPhase';
-import { Column, ListSkeleton, NavigationBar, QueryFallback, Screen, ScrollContent, TabStrip } from '@/components/ui';
+import { Column, ListSkeleton, NavigationBar, Screen, ScreenLoader, TabStrip } from '@/components/ui';
 import { useSessionQuery, useSessionUpdates } from '@/queries/sessions';
 import { MatchesTab } from '@/screens/sessionMatches/MatchesTab';
 import { ReportsTab } from '@/screens/sessionReports/ReportsTab';
@@ -24,9 +24,6 @@ const TAB_COMPONENTS = { about: AboutTab, players: PlayersTab, matches: MatchesT
 export function SessionDetailScreen({ sessionId }: { sessionId: string }) {
   const sessionQuery = useSessionQuery(sessionId);
   useSessionUpdates(sessionId);
-  if (sessionQuery.data && !hasErrorStatus(sessionQuery.error, 404))
-    return <SessionDetail session={sessionQuery.data} />;
-
   const skeleton = (
     <Column gap="lg">
       <ListSkeleton rowCount={1} leading="tile" />
@@ -34,11 +31,14 @@ export function SessionDetailScreen({ sessionId }: { sessionId: string }) {
     </Column>
   );
   return (
-    <Screen header={<NavigationBar title="Session" />}>
-      <ScrollContent>
-        <QueryFallback query={sessionQuery} skeleton={skeleton} errorTitle="Couldn’t load this session" />
-      </ScrollContent>
-    </Screen>
+    <ScreenLoader
+      header={<NavigationBar title="Session" />}
+      query={sessionQuery}
+      skeleton={skeleton}
+      errorTitle="Couldn’t load this session"
+    >
+      {(session) => <SessionDetail session={session} />}
+    </ScreenLoader>
   );
 }
 

@@ -16,6 +16,7 @@ export function useAttendanceActions({ session, phase }: SessionProps) {
 
   function buildJoinProps(mutation: typeof joinSession) {
     return {
+      requiresName: true,
       isBusy: mutation.isPending,
       signInDescription: `joining ${session.title}`,
       onPress: () => mutation.mutate(request, { onSuccess: handleJoined }),

@@ -1,7 +1,7 @@
 import { formatForeignTimeZone, type SessionResponse } from '@featherline/shared';
 import { useLocalSearchParams } from 'expo-router';
 
-import { FormLoader } from '@/components/sessions/FormLoader';
+import { FormLoader } from '@/components/ui';
 import { buildSessionRequest, useSessionQuery, useUpdateSessionMutation } from '@/queries/sessions';
 import { navigateBack } from '@/utils/navigation';
 

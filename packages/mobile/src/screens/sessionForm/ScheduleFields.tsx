@@ -18,9 +18,9 @@ export function ScheduleFields({ control }: { control: Control<SessionFormValues
   const endAt = end.field.value;
 
   /** Keeps the session's duration. */
-  function moveStart(movedStartAt: Date): void {
-    start.field.onChange(movedStartAt);
-    end.field.onChange(addMilliseconds(endAt, differenceInMilliseconds(movedStartAt, startAt)));
+  function setStartAt(newStartAt: Date): void {
+    start.field.onChange(newStartAt);
+    end.field.onChange(addMilliseconds(endAt, differenceInMilliseconds(newStartAt, startAt)));
   }
 
   return (
@@ -30,10 +30,10 @@ export function ScheduleFields({ control }: { control: Control<SessionFormValues
         label="Date"
         value={startAt}
         minimumDate={min([startOfToday(), startAt])}
-        onChange={moveStart}
+        onChange={setStartAt}
       />
       <Row wrap gap="lg" align="flex-start">
-        <DateTimeField mode="time" label="Starts" value={startAt} onChange={moveStart} />
+        <DateTimeField mode="time" label="Starts" value={startAt} onChange={setStartAt} />
         <DateTimeField
           mode="time"
           label="Ends"

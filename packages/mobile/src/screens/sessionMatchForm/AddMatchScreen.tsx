@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { FormLoader } from '@/components/sessions/FormLoader';
+import { FormLoader } from '@/components/ui';
 import { useAddMatchMutation } from '@/queries/sessionMatches';
 import { buildSessionRequest, useSessionQuery } from '@/queries/sessions';
 

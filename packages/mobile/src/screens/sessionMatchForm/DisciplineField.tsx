@@ -2,12 +2,7 @@ import type { Discipline } from '@featherline/shared';
 
 import { getSideSize } from '@/components/sessions/lineUp';
 import { Chip, ChipRow, Column, SegmentedControl } from '@/components/ui';
-
-const SIDE_SIZE_OPTIONS = [
-  { value: 1, label: 'Singles' },
-  { value: 2, label: 'Doubles' },
-  { value: 3, label: '3v3' },
-];
+import { SIDE_SIZE_OPTIONS } from '@/constants/sideSizes';
 
 const VARIANTS: { discipline: Discipline; label: string }[] = [
   { discipline: 'MS', label: 'Men’s' },

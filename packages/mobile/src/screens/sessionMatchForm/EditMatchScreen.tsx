@@ -2,7 +2,7 @@ import { ApiError, describeMatch, type MatchResponse, type SessionResponse } fro
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { FormLoader } from '@/components/sessions/FormLoader';
+import { FormLoader } from '@/components/ui';
 import { useMatchQuery } from '@/queries/matches';
 import { buildSessionMatchRequest, useUpdateMatchMutation } from '@/queries/sessionMatches';
 import { useSessionQuery } from '@/queries/sessions';

@@ -41,7 +41,7 @@ export function MatchForm({ title, session, match, saveMatch }: MatchFormProps) 
   const sideSize = getSideSize(discipline);
   const gameCount = listEnteredGames(games, bestOf).length;
   // The server starts a new match that has no games, and notifies its players.
-  const wouldStartMatch = !match && gameCount === 0;
+  const isNewWithoutScore = !match && gameCount === 0;
   const isSessionActive = isActivePhase(getSessionPhase(session));
 
   async function submitFields(fields: MatchFields): Promise<void> {
@@ -74,8 +74,8 @@ export function MatchForm({ title, session, match, saveMatch }: MatchFormProps) 
       )}
       <WriteButton
         fill
-        label={wouldStartMatch && isSessionActive ? 'Start match' : 'Save match'}
-        isDisabled={wouldStartMatch && !isSessionActive}
+        label={isNewWithoutScore && isSessionActive ? 'Start match' : 'Save match'}
+        isDisabled={isNewWithoutScore && !isSessionActive}
         isBusy={isSubmitting}
         onPress={form.handleSubmit(submitFields)}
       />

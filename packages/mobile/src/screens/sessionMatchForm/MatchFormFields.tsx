@@ -47,7 +47,7 @@ export function MatchFormFields({ control, session, match }: MatchFormFieldsProp
     setLineUp(truncateSides(lineUp, getSideSize(selectedDiscipline)));
   }
 
-  // The key returns to the top when the list of players gives way to the score.
+  // The key resets the scroll offset when the score fields replace the list of players.
   return (
     <ScrollContent key={String(hasAllPlayers)}>
       <DisciplineField value={discipline} onChange={changeDiscipline} />

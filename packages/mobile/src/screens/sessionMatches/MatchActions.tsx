@@ -13,7 +13,7 @@ import {
 import { requestConfirmation } from '@/store/confirmation';
 import { openMatch } from '@/utils/navigation';
 
-const GROWING_BUTTON = { flexGrow: 1 };
+const BUTTON_STYLE = { flexGrow: 1 };
 
 interface MatchActionProps {
   sessionId: string;
@@ -38,7 +38,7 @@ export function OpenMatchActions({ sessionId, match }: MatchActionProps) {
           isCompact
           label={match.games.length === 0 ? 'Enter score' : 'Add next game'}
           onPress={() => openMatchForm({ sessionId, match })}
-          style={GROWING_BUTTON}
+          style={BUTTON_STYLE}
         />
         {match.games.length === 1 && (
           <WriteButton
@@ -47,7 +47,7 @@ export function OpenMatchActions({ sessionId, match }: MatchActionProps) {
             label="Finish as one game"
             isBusy={finishAsOneGame.isPending}
             onPress={() => finishAsOneGame.mutate(finishRequest)}
-            style={GROWING_BUTTON}
+            style={BUTTON_STYLE}
           />
         )}
       </Row>

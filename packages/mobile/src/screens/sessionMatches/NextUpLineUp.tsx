@@ -51,7 +51,7 @@ export function NextUpLineUp({ session, nextUp, nextMatch }: NextUpLineUpProps) 
         />
       )}
       <Text variant="caption" color="textMuted">
-        {explainLineUp(nextUp, nextMatch)}
+        {formatLineUpCaption(nextUp, nextMatch)}
       </Text>
       <Row wrap justify="space-between" style={{ rowGap: spacing.xs }}>
         <DisciplinePicker value={nextUp.discipline} onChange={nextUp.selectDiscipline} />
@@ -75,7 +75,7 @@ export function NextUpLineUp({ session, nextUp, nextMatch }: NextUpLineUpProps) 
   );
 }
 
-function explainLineUp({ isEdited, sideSize, query }: NextUp, { suggestion, queue }: NextMatchResponse): string {
+function formatLineUpCaption({ isEdited, sideSize, query }: NextUp, { suggestion, queue }: NextMatchResponse): string {
   if (query.isPlaceholderData) return 'Finding a line-up…';
   if (!suggestion) return `Waiting for ${formatCount(2 * sideSize - queue.length, 'more player')} to be free`;
   if (isEdited) return 'Your own line-up';

@@ -1,19 +1,8 @@
-import { flattenPages, formatCount, isMatchComplete, type SessionSummaryRow } from '@featherline/shared';
+import { flattenPages, isMatchComplete } from '@featherline/shared';
 import { useLocalSearchParams } from 'expo-router';
 
-import {
-  Avatar,
-  CardList,
-  ListRow,
-  ListSkeleton,
-  NavigationBar,
-  QueryState,
-  Row,
-  Screen,
-  StatTile,
-  Text,
-} from '@/components/ui';
-import { useProfileQuery } from '@/queries/account';
+import { WinCountRow } from '@/components/players/WinCountRow';
+import { CardList, ListSkeleton, NavigationBar, QueryState, Row, Screen, StatTile } from '@/components/ui';
 import { useSessionMatchesQuery, useSessionSummaryQuery } from '@/queries/sessionMatches';
 import { useSessionUpdates } from '@/queries/sessions';
 
@@ -30,7 +19,7 @@ export function SessionSummaryScreen() {
             query={summaryQuery}
             header={<SessionTotals sessionId={sessionId} />}
             sections={[{ title: 'Most wins', items: flattenPages(data).map((row) => ({ ...row, id: row.player.id })) }]}
-            renderItem={(row) => <SummaryRow row={row} />}
+            renderItem={(row) => <WinCountRow record={row} />}
           />
         )}
       </QueryState>
@@ -48,24 +37,5 @@ function SessionTotals({ sessionId }: { sessionId: string }) {
       <StatTile value={matches.length} label={matches.length === 1 ? 'Match finished' : 'Matches finished'} />
       <StatTile value={pointCount} label="Points played" />
     </Row>
-  );
-}
-
-function SummaryRow({ row: { player, played, won } }: { row: SessionSummaryRow }) {
-  const isOwnRow = useProfileQuery().data?.playerId === player.id;
-  return (
-    <ListRow
-      accessible
-      aria-label={`${player.name}, ${formatCount(won, 'win')} from ${played} played`}
-      isHighlighted={isOwnRow}
-      leading={<Avatar subject={player} />}
-      title={player.name}
-      subtitle={`${played} played`}
-      trailing={
-        <Text variant="heading" color={won > 0 ? 'text' : 'textMuted'} isNumeric>
-          {won}
-        </Text>
-      }
-    />
   );
 }

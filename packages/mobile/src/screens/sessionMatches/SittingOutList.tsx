@@ -7,15 +7,15 @@ import { Button, Row, Text } from '@/components/ui';
 export function SittingOutList({ session }: { session: SessionResponse }) {
   const setSittingOut = useSetSittingOut(session.id);
   const roster = session.attendees.map(({ player }) => player);
-  const restingAttendees = session.attendees.filter(({ isSittingOut }) => isSittingOut);
-  if (restingAttendees.length === 0) return null;
+  const sittingOutAttendees = session.attendees.filter(({ isSittingOut }) => isSittingOut);
+  if (sittingOutAttendees.length === 0) return null;
 
   return (
     <Row wrap>
       <Text variant="caption" color="textMuted">
         Sitting out
       </Text>
-      {restingAttendees.map(({ player }) => (
+      {sittingOutAttendees.map(({ player }) => (
         <Button
           key={player.id}
           isCompact

@@ -81,7 +81,7 @@ function PhotoPager({ paths, index, onIndexChange }: PhotoPagerProps) {
   );
 }
 
-// Photos are shown on a dark ground in both colour schemes.
+// Photos are shown on a dark background in both colour schemes.
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: darkColors.background },
   bar: { position: 'absolute', top: 0, width: '100%', padding: spacing.xs, backgroundColor: darkColors.scrim },

@@ -25,7 +25,7 @@ export function ReportComposerScreen() {
   const { allowNavigation } = useDiscardWarning(hasContent);
 
   /** The server deletes an upload that stays unused for a day, so a refused photo is offered for another upload. */
-  function markRefusedPhotos({ fields }: ApiError): void {
+  function markRejectedPhotos({ fields }: ApiError): void {
     uploads.forEach(({ photo }, index) => {
       const message = fields[`photoUrls.${index}`];
       if (message) photoUploads.failUpload(photo, message);
@@ -39,7 +39,7 @@ export function ReportComposerScreen() {
       allowNavigation();
       navigateBack();
     } catch (error) {
-      if (error instanceof ApiError) markRefusedPhotos(error);
+      if (error instanceof ApiError) markRejectedPhotos(error);
       applyServerErrors(form, error);
     }
   });

@@ -2,15 +2,16 @@ import { ActivityIndicator } from 'react-native';
 
 import { EmptyState, ListRow, RowGroup } from '@/components/ui';
 import { useColors } from '@/constants/theme';
+import type { DetailSelection } from '@/hooks/useDetailSelection';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUpcomingSessionsQuery } from '@/queries/sessions';
 import { updateLocation, useLocationStore } from '@/store/location';
 import { showToast } from '@/store/toast';
 
 import { CreateSessionButton } from './CreateSessionButton';
-import { type SelectionProps, SessionList } from './SessionList';
+import { SessionList } from './SessionList';
 
-export function NearbySessions(props: SelectionProps) {
+export function NearbySessions(props: DetailSelection) {
   const coordinates = useLocationStore((state) => state.coordinates);
   const { query, isSortedByDistance } = useUpcomingSessionsQuery(coordinates);
   const isOffline = useIsOffline();

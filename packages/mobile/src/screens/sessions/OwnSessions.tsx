@@ -1,9 +1,10 @@
 import { Button, EmptyState } from '@/components/ui';
+import type { DetailSelection } from '@/hooks/useDetailSelection';
 import { useOwnSessionsQuery } from '@/queries/sessions';
 
-import { type SelectionProps, SessionList } from './SessionList';
+import { SessionList } from './SessionList';
 
-export function OwnSessions({ onBrowse, ...props }: SelectionProps & { onBrowse: () => void }) {
+export function OwnSessions({ onBrowse, ...props }: DetailSelection & { onBrowse: () => void }) {
   return (
     <SessionList
       {...props}

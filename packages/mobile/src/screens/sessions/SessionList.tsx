@@ -3,16 +3,12 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { CardList, Column, QueryState } from '@/components/ui';
+import type { DetailSelection } from '@/hooks/useDetailSelection';
 
 import { SessionCard, SessionCardSkeleton } from './SessionCard';
 import { groupByPeriod } from './sessionGroups';
 
-export interface SelectionProps {
-  selectedId: string | undefined;
-  onOpen: (sessionId: string) => void;
-}
-
-interface SessionListProps extends SelectionProps {
+interface SessionListProps extends DetailSelection {
   query: UseInfiniteQueryResult<{ pages: Page<SessionListItem>[] }, unknown>;
   isSortedByDistance?: boolean;
   /** Shown above a list that has sessions. */

@@ -10,7 +10,7 @@ import { groupIntoSections, type ListSection } from '@/utils/sections';
 // Pins that agree to about 10 m would hide each other.
 const PIN_DECIMALS = 4;
 
-export interface VenuePin extends MapPin {
+interface VenuePin extends MapPin {
   sessions: SessionListItem[];
 }
 

@@ -15,11 +15,10 @@ import {
 import {
   Avatar,
   FormFooter,
+  FormLoader,
   FormTextField,
-  ListSkeleton,
   NavigationBar,
   Screen,
-  ScreenLoader,
   ScrollContent,
   Text,
   WriteButton,
@@ -30,16 +29,15 @@ import { useIsUploadingPhoto } from '@/queries/media';
 import { showToast } from '@/store/toast';
 import { navigateBack } from '@/utils/navigation';
 
-const HEADER = <NavigationBar backIcon="close" title="Edit profile" />;
+const TITLE = 'Edit profile';
 
 const profileSchema = personalDetailsSchema.extend({ displayName: nameSchema, avatarUrl: z.string().nullable() });
 
 export function EditProfileScreen() {
   return (
-    <ScreenLoader
-      header={HEADER}
+    <FormLoader
+      title={TITLE}
       query={useProfileQuery()}
-      skeleton={<ListSkeleton />}
       errorTitle="Couldn’t load your profile"
       signInPrompt={{
         icon: 'person',
@@ -48,7 +46,7 @@ export function EditProfileScreen() {
       }}
     >
       {(user) => <ProfileForm key={user.id} user={user} />}
-    </ScreenLoader>
+    </FormLoader>
   );
 }
 
@@ -76,7 +74,7 @@ function ProfileForm({ user }: { user: UserResponse }) {
 
   return (
     <Screen
-      header={HEADER}
+      header={<NavigationBar title={TITLE} backIcon="close" />}
       footer={
         <FormFooter errorMessage={form.formState.errors.root?.message}>
           <WriteButton

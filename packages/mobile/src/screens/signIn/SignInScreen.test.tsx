@@ -65,3 +65,16 @@ test('a server error keeps the token', async () => {
 
   expect(await tokenStorage.getToken()).toBe('stored-token');
 });
+
+test('an account without a name is asked for one before it creates a club', async () => {
+  serveRoute('patch', '/me', buildUser());
+  await renderApp('/me', { user: buildUser({ displayName: null }) });
+  await screen.findByText('Add your name');
+  fireEvent.press(screen.getByRole('tab', { name: 'Clubs' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Create club' }));
+  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Mina Park');
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+
+  expect(await screen.findByLabelText('Club name')).toBeOnTheScreen();
+});

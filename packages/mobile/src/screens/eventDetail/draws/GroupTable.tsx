@@ -6,12 +6,12 @@ import {
   joinDetails,
   type StandingResponse,
 } from '@featherline/shared';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SideAvatars } from '@/components/matches/SideAvatars';
 import { SideName } from '@/components/matches/SideName';
 import { Column, RowContainer, RowGroup, Text } from '@/components/ui';
-import { createStyles, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useOwnPlayerId } from '@/queries/account';
 
 const MIN_TABLE_WIDTH = 340;
@@ -49,7 +49,6 @@ const POINTS_COLUMN: TableColumn = {
 };
 
 export function GroupTable({ draw }: { draw: DrawResponse }) {
-  const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const hasTeams = draw.matches.some((match) => match.discipline === 'team');
   const baseColumns = hasTeams
@@ -88,7 +87,6 @@ export function GroupTable({ draw }: { draw: DrawResponse }) {
 }
 
 function StandingRow({ standing, columns }: { standing: StandingResponse; columns: TableColumn[] }) {
-  const styles = useStyles();
   const ownPlayerId = useOwnPlayerId();
   const side = getEntrySide(standing);
   const note = joinDetails(standing.isQualified && 'Qualified', formatStandingNote(standing));
@@ -123,8 +121,8 @@ function StandingRow({ standing, columns }: { standing: StandingResponse; column
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.md },
   headingRow: { minHeight: 0, paddingVertical: spacing.sm },
-}));
+});
