@@ -24,7 +24,7 @@ export function ComparedSide({ comparison, side, fill }: ComparedSideProps) {
 
   return (
     <Column fill={fill} align="center">
-      <ScalePressable aria-hidden onPress={pickPlayers} style={styles.avatars}>
+      <ScalePressable aria-hidden tabIndex={-1} onPress={pickPlayers} style={styles.avatars}>
         {slots.map((playerId, index) => (
           <View key={playerId ?? index} style={[styles.avatar, index > 0 && styles.overlapping]}>
             {playerId ? (
