@@ -8,6 +8,8 @@ from blinker import Signal
 from featherline.core.clock import get_current_time
 from featherline.core.errors import ConflictError
 from featherline.core.realtime import LIVE_ROOM, emit_after_commit
+from featherline.modules.events.locking import emit_event_update
+from featherline.modules.events.models import EventStatus
 from featherline.modules.matches.models import Match
 from featherline.modules.matches.queries import load_match
 from featherline.modules.matches.schemas import MatchUpdate, StaleVersionDetails
@@ -47,6 +49,11 @@ def update_actual_times(match: Match) -> None:
 
 
 def emit_match_update(match: Match) -> None:
+    if match.event and match.event.status is EventStatus.DRAFT:
+        # Spectators who subscribed before the event stepped back to draft are still in its rooms.
+        emit_event_update(match.event)
+        return
+
     rooms = [f"match:{match.id}"]
     if match.event is None:
         rooms.append(f"session:{match.session_id}")
