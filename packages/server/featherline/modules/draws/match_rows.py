@@ -1,7 +1,8 @@
 """Writes planned matches to their rows. The caller holds the event's lock."""
 
 from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Iterable, Mapping, Sequence
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, and_, select, tuple_
@@ -22,20 +23,30 @@ from featherline.rules.team_ties import MatchResult
 SELECT_MATCHES = select(Match).options(selectinload(Match.participants))
 
 
-def build_key_filter(draw: Draw, keys: Collection[MatchKey]) -> ColumnElement[bool]:
-    return and_(Match.draw_id == draw.id, tuple_(Match.round_number, Match.position).in_(list(keys)))
+class MatchChange(NamedTuple):
+    draw: Draw
+    key: MatchKey
+    planned: PlannedMatch
+    # Names a knockout's rounds.
+    round_count: int
 
 
-def write_matches(draw: Draw, changes: Mapping[MatchKey, PlannedMatch], round_count: int) -> None:
-    """Create or update the row of each of `changes`. `round_count` names a knockout's rounds."""
-    existing_matches = db.session.scalars(SELECT_MATCHES.where(build_key_filter(draw, changes)))
-    matches_by_key = {(match.round_number, match.position): match for match in existing_matches}
-    is_team_draw = draw.category.discipline is Discipline.TEAM
-    player_ids = {} if is_team_draw else load_player_ids(changes.values())
+def build_key_filter(draws: Iterable[Draw], keys: Collection[MatchKey]) -> ColumnElement[bool]:
+    is_in_draws = Match.draw_id.in_([draw.id for draw in draws])
+    return and_(is_in_draws, tuple_(Match.round_number, Match.position).in_(list(keys)))
+
+
+def write_matches(changes: Sequence[MatchChange]) -> None:
+    """Create or update the row of each of `changes`, which belong to one category."""
+    key_filter = build_key_filter({change.draw for change in changes}, {change.key for change in changes})
+    existing_matches = db.session.scalars(SELECT_MATCHES.where(key_filter))
+    matches_by_key = {(match.draw_id, match.round_number, match.position): match for match in existing_matches}
+    is_team_draw = changes[0].draw.category.discipline is Discipline.TEAM
+    player_ids = {} if is_team_draw else load_player_ids([change.planned for change in changes])
 
     plans_by_match = {}
-    for key, planned in changes.items():
-        match = matches_by_key.get(key) or create_match(draw, key, round_count)
+    for draw, key, planned, round_count in changes:
+        match = matches_by_key.get((draw.id, *key)) or create_match(draw, key, round_count)
         write_sides(match, planned)
         write_players(match, planned.state, player_ids)
         plans_by_match[match] = planned

@@ -3,60 +3,68 @@
 Every change to a slot, a result or an entry's status ends here. The caller holds the event's lock.
 """
 
-from collections.abc import Iterable
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, select
 
 from featherline.core.database import db, get_or_404
 from featherline.core.errors import ConflictError
-from featherline.modules.draws.match_rows import build_key_filter, write_matches
+from featherline.modules.draws.match_rows import MatchChange, build_key_filter, write_matches
 from featherline.modules.draws.models import Draw, DrawSlot, DrawType
 from featherline.modules.draws.schemas import StartedMatchDetails
-from featherline.modules.draws.state import load_groups, load_stored_draw
+from featherline.modules.draws.state import load_groups, load_stored_draws
 from featherline.modules.matches.models import Match
 from featherline.modules.matches.queries import load_match
-from featherline.rules.advancement import MatchKey, PlannedMatch, find_blocking_match, plan_group, plan_knockout
+from featherline.rules.advancement import (
+    DrawState,
+    MatchKey,
+    PlannedMatch,
+    find_blocking_match,
+    plan_group,
+    plan_knockout,
+)
 from featherline.rules.knockout import compute_round_count
 from featherline.rules.standings import list_qualified_entry_ids
 
 
-def recompute_draws(draws: Iterable[Draw]) -> None:
-    """Recompute `draws` and the knockout that they feed; raise a 409 if a started match would change sides."""
-    knockout_ids = set()
-    for draw in draws:
-        if draw.draw_type is DrawType.GROUP:
-            plan = recompute_matches(draw)
-            is_complete = all(planned.state.status.is_complete for planned in plan.values())
-            knockout_ids |= update_qualifier_slots(draw, is_complete=is_complete)
-        else:
-            knockout_ids.add(draw.id)
+def recompute_draws(draws: Collection[Draw]) -> None:
+    """Recompute one category's `draws` and the knockout that they feed. A started match changing sides is a 409."""
+    groups = [draw for draw in draws if draw.draw_type is DrawType.GROUP]
+    knockout_ids = {draw.id for draw in draws if draw.draw_type is not DrawType.GROUP}
+    for group, plan in recompute_matches(groups).items():
+        is_complete = all(planned.state.status.is_complete for planned in plan.values())
+        knockout_ids |= update_qualifier_slots(group, is_complete=is_complete)
 
-    for knockout_id in knockout_ids:
-        recompute_matches(get_or_404(Draw, knockout_id))
+    recompute_matches([get_or_404(Draw, knockout_id) for knockout_id in knockout_ids])
 
 
-def recompute_matches(draw: Draw) -> dict[MatchKey, PlannedMatch]:
-    state, labels = load_stored_draw(draw)
+def recompute_matches(draws: Sequence[Draw]) -> dict[Draw, dict[MatchKey, PlannedMatch]]:
+    plans, changes = {}, []
+    for draw, (state, labels) in load_stored_draws(draws).items():
+        plans[draw] = plan = plan_matches(draw, state)
+        if obsolete_keys := state.matches.keys() - plan.keys():
+            db.session.execute(delete(Match).where(build_key_filter([draw], obsolete_keys)))
+
+        changes += [
+            MatchChange(draw, key, planned, compute_round_count(len(state.slots)))
+            for key, planned in plan.items()
+            if planned.state != state.matches.get(key) or (planned.side_a.label, planned.side_b.label) != labels[key]
+        ]
+    if changes:
+        write_matches(changes)
+    return plans
+
+
+def plan_matches(draw: Draw, state: DrawState) -> dict[MatchKey, PlannedMatch]:
     if draw.draw_type is DrawType.GROUP:
         plan = plan_group(state)
     else:
         plan = plan_knockout(state, has_third_place_match=draw.has_third_place_match)
 
     if blocking_key := find_blocking_match(state, plan):
-        match_id = db.session.scalars(select(Match.id).where(build_key_filter(draw, [blocking_key]))).one()
+        match_id = db.session.scalars(select(Match.id).where(build_key_filter([draw], [blocking_key]))).one()
         raise build_started_match_error(match_id)
-
-    if obsolete_keys := state.matches.keys() - plan.keys():
-        db.session.execute(delete(Match).where(build_key_filter(draw, obsolete_keys)))
-
-    changes = {
-        key: planned
-        for key, planned in plan.items()
-        if planned.state != state.matches.get(key) or (planned.side_a.label, planned.side_b.label) != labels[key]
-    }
-    if changes:
-        write_matches(draw, changes, compute_round_count(len(state.slots)))
     return plan
 
 

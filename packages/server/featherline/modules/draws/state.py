@@ -23,10 +23,12 @@ from featherline.rules.team_ties import MatchResult, compute_tie_totals
 
 MATCH_STATE_COLUMNS = (Match.entry_a_id, Match.entry_b_id, Match.status, Match.winner)
 
+SideLabels = dict[MatchKey, tuple[str | None, str | None]]
+
 
 class StoredDraw(NamedTuple):
     state: DrawState
-    labels: dict[MatchKey, tuple[str | None, str | None]]
+    labels: SideLabels
 
 
 def get_match_state(match: Match) -> MatchState:
@@ -55,38 +57,51 @@ def load_withdrawn_entry_ids(category_id: UUID | None) -> set[UUID]:
     return set(db.session.scalars(statement))
 
 
-def load_stored_draw(draw: Draw) -> StoredDraw:
-    statement = select(Match.round_number, Match.position, Match.label_a, Match.label_b, *MATCH_STATE_COLUMNS)
-    rows = db.session.execute(statement.where(Match.draw_id == draw.id)).all()
-
-    matches, labels = {}, {}
-    for round_number, position, label_a, label_b, entry_a_id, entry_b_id, status, winner in rows:
-        matches[round_number, position] = MatchState(entry_a_id, entry_b_id, status, winner)
-        labels[round_number, position] = (label_a, label_b)
-
+def load_stored_draws(draws: Sequence[Draw]) -> dict[Draw, StoredDraw]:
+    """Return the slots and matches of each of `draws`, which belong to one category."""
+    if not draws:
+        return {}
+    participants = load_participants(draws)
     # A withdrawal gives no walkover in a draft, which has to be generated again instead.
-    withdrawn_entry_ids = load_withdrawn_entry_ids(draw.category_id) if draw.published_at else set()
-    return StoredDraw(DrawState(load_participants(draw), matches, withdrawn_entry_ids), labels)
+    withdrawn_ids = load_withdrawn_entry_ids(draws[0].category_id) if draws[0].published_at else set()
 
-
-def load_participants(draw: Draw) -> list[Participant | None]:
-    team_names = load_team_names(draw.category_id)
     statement = (
-        select(DrawSlot.entry_id, DrawSlot.seed, DrawSlot.source_rank, Draw.name)
+        select(Match.draw_id, Match.round_number, Match.position, Match.label_a, Match.label_b)
+        .add_columns(*MATCH_STATE_COLUMNS)
+        .where(Match.draw_id.in_([draw.id for draw in draws]))
+    )
+    rows = db.session.execute(statement).all()
+    matches: dict[UUID | None, dict[MatchKey, MatchState]] = defaultdict(dict)
+    labels: dict[UUID | None, SideLabels] = defaultdict(dict)
+    for draw_id, round_number, position, label_a, label_b, entry_a_id, entry_b_id, status, winner in rows:
+        matches[draw_id][round_number, position] = MatchState(entry_a_id, entry_b_id, status, winner)
+        labels[draw_id][round_number, position] = (label_a, label_b)
+
+    return {
+        draw: StoredDraw(DrawState(participants[draw.id], matches[draw.id], withdrawn_ids), labels[draw.id])
+        for draw in draws
+    }
+
+
+def load_participants(draws: Sequence[Draw]) -> dict[UUID, list[Participant | None]]:
+    team_names = load_team_names(draws[0].category_id)
+    statement = (
+        select(DrawSlot.draw_id, DrawSlot.entry_id, DrawSlot.seed, DrawSlot.source_rank, Draw.name)
         .outerjoin(Draw, Draw.id == DrawSlot.source_draw_id)
-        .where(DrawSlot.draw_id == draw.id)
+        .where(DrawSlot.draw_id.in_([draw.id for draw in draws]))
         .order_by(DrawSlot.position)
     )
 
-    participants: list[Participant | None] = []
-    for entry_id, seed, source_rank, source_name in db.session.execute(statement).all():
+    participants_by_draw_id: dict[UUID, list[Participant | None]] = defaultdict(list)
+    for draw_id, entry_id, seed, source_rank, source_name in db.session.execute(statement).all():
+        participants = participants_by_draw_id[draw_id]
         if entry_id:
             participants.append(Participant(entry_id, seed, team_names.get(entry_id)))
         elif source_rank:
             participants.append(Participant(label=format_qualifier_label(source_name, source_rank), is_pending=True))
         else:
             participants.append(None)
-    return participants
+    return participants_by_draw_id
 
 
 def load_team_names(category_id: UUID) -> dict[UUID, str | None]:
