@@ -30,7 +30,8 @@ logger = structlog.get_logger()
 
 def init_database(app: Flask, settings: Settings, *, is_api_process: bool) -> None:
     """Only an API process limits its statements and lock waits: imports and migrations may take minutes."""
-    options = "-c timezone=UTC -c jit=off"
+    # Compiling a plan or starting parallel workers takes longer than most of these queries.
+    options = "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0"
     if is_api_process:
         options += f" -c statement_timeout={settings.statement_timeout_seconds}s"
         options += f" -c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_SECONDS}s"
