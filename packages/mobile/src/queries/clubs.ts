@@ -2,14 +2,6 @@ import { api, type ClubResponse, CURSOR_PAGINATION, useSocketEvent } from '@feat
 
 import { queryClient, refetchPaths } from './queryClient';
 
-const CLUB_PATHS = [
-  '/clubs',
-  '/clubs/{clubId}',
-  '/clubs/{clubId}/ranking',
-  '/clubs/{clubId}/members',
-  '/clubs/{clubId}/applications',
-];
-
 export function buildClubRequest(clubId: string) {
   return { params: { path: { clubId } } };
 }
@@ -21,7 +13,14 @@ function cacheClub(club: ClubResponse): void {
 /** Clubs have no socket event of their own, so their queries are refetched on each `club_*` notification. */
 export function useClubUpdates(): void {
   useSocketEvent('notification:new', ({ kind }) => {
-    if (kind.startsWith('club_')) void refetchPaths(...CLUB_PATHS);
+    if (!kind.startsWith('club_')) return;
+    void refetchPaths([
+      '/clubs',
+      '/clubs/{clubId}',
+      '/clubs/{clubId}/ranking',
+      '/clubs/{clubId}/members',
+      '/clubs/{clubId}/applications',
+    ]);
   });
 }
 

@@ -22,16 +22,22 @@ const PAGE_REQUEST = { params: { query: { limit: 20 } } };
 const REFETCH_THROTTLE_MS = 1000 + Math.random() * MAX_REFETCH_JITTER_MS;
 
 export function refetchDiscover(): Promise<void> {
-  return refetchPaths('/feed', '/matches/live', '/matches/recent', '/me/next-match', '/me/notifications/unread-count');
+  return refetchPaths([
+    '/feed',
+    '/matches/live',
+    '/matches/recent',
+    '/me/next-match',
+    '/me/notifications/unread-count',
+  ]);
 }
 
 export function refetchFeed(): Promise<void> {
-  return refetchPaths('/feed');
+  return refetchPaths(['/feed']);
 }
 
 /** A match that leaves the first list usually enters the second. */
 function refetchLiveAndRecentMatches(): Promise<void> {
-  return refetchPaths('/matches/live', '/matches/recent');
+  return refetchPaths(['/matches/live', '/matches/recent']);
 }
 
 export function useFeedQuery() {

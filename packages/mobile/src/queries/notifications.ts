@@ -5,7 +5,7 @@ import { queryClient, refetchPaths } from './queryClient';
 const READ_OPTIONS = { meta: { skipInvalidation: true }, onSuccess: refetchInbox };
 
 export function refetchInbox(): Promise<void> {
-  return refetchPaths('/me/notifications', '/me/notifications/unread-count');
+  return refetchPaths(['/me/notifications', '/me/notifications/unread-count']);
 }
 
 export function fetchNotification(notificationId: string): Promise<NotificationResponse> {

@@ -4,8 +4,6 @@ import { useIsSignedIn } from '@/store/auth';
 
 import { refetchPaths } from './queryClient';
 
-const PERSONAL_PATHS = ['/me', '/me/todos', '/me/entries', '/me/matches', '/entries/{entryId}'];
-
 export function useTodosQuery() {
   const query = { limit: MAX_PAGE_SIZE };
   return api.useQuery('get', '/me/todos', { params: { query } }, { enabled: useIsSignedIn() });
@@ -26,7 +24,7 @@ export function useOwnMatchesQuery(period: MatchPeriod) {
 }
 
 export function refetchPersonalData(): Promise<void> {
-  return refetchPaths(...PERSONAL_PATHS);
+  return refetchPaths(['/me', '/me/todos', '/me/entries', '/me/matches', '/entries/{entryId}']);
 }
 
 /** Keeps the profile, entries and to-dos current when someone else changes them. */

@@ -3,9 +3,7 @@ import type { InvalidateOptions } from '@tanstack/react-query';
 
 import type { Coordinates } from '@/services/types';
 
-import { queryClient } from './queryClient';
-
-const LIST_PATHS = ['/sessions', '/me/sessions'];
+import { queryClient, refetchPaths } from './queryClient';
 
 export function buildSessionRequest(sessionId: string) {
   return { params: { path: { sessionId } } };
@@ -31,10 +29,7 @@ export function useSessionUpdates(sessionId: string): void {
 }
 
 export function refetchSessionLists(options?: InvalidateOptions): void {
-  void queryClient.invalidateQueries(
-    { predicate: ({ queryKey }) => LIST_PATHS.includes(String(queryKey[1])) },
-    options,
-  );
+  void refetchPaths(['/sessions', '/me/sessions'], options);
 }
 
 export function useSessionListUpdates(): void {

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { create } from 'zustand';
 
-import { clearCachedData, queryClient } from '@/queries/queryClient';
+import { clearCachedData } from '@/queries/persistence';
+import { queryClient } from '@/queries/queryClient';
 import { getServices, reportError } from '@/services/registry';
 
 /** What the user was doing when sign-in opened. */

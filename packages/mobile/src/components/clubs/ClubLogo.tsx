@@ -10,7 +10,9 @@ export function ClubLogo({ club, size = 48 }: { club: Pick<ClubSummary, 'name' |
   const styles = useStyles();
   const style = [styles.tile, { width: size, height: size }];
   if (club.logoUrl)
-    return <Image alt="" source={getThumbnailUrl(club.logoUrl)} recyclingKey={club.logoUrl} style={style} />;
+    return (
+      <Image accessibilityLabel="" source={getThumbnailUrl(club.logoUrl)} recyclingKey={club.logoUrl} style={style} />
+    );
 
   const initial = getInitial(club.name);
   return (

@@ -46,7 +46,7 @@ export function PhotoField({ value, onChange, placeholder, shape = 'circle', err
     <Field {...fieldProps} error={upload.isError ? `Upload failed. ${getErrorMessage(upload.error)}` : error}>
       <Row gap="lg">
         <View style={[styles.frame, styles[shape]]}>
-          {source ? <Image alt={fieldProps.label} source={source} style={styles.frame} /> : placeholder}
+          {source ? <Image accessibilityLabel={fieldProps.label} source={source} style={styles.frame} /> : placeholder}
           {upload.isPending && <ActivityIndicator aria-label="Uploading" color={colors.onBrand} style={styles.scrim} />}
         </View>
 

@@ -8,7 +8,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CrashBoundary } from '@/components/ui';
 import { createStyles } from '@/constants/theme';
-import { persistOptions, queryClient, realtimeConnection } from '@/queries/queryClient';
+import { persistOptions } from '@/queries/persistence';
+import { queryClient, realtimeConnection } from '@/queries/queryClient';
 import { useAuthStore } from '@/store/auth';
 
 import { ConfirmationDialog } from './ConfirmationDialog';

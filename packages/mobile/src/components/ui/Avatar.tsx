@@ -23,7 +23,7 @@ export function Avatar({ subject, size = 38 }: { subject: AvatarSubject; size?: 
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
       {imageSource ? (
-        <Image alt="" source={imageSource} recyclingKey={String(imageSource)} style={styles.content} />
+        <Image accessibilityLabel="" source={imageSource} recyclingKey={String(imageSource)} style={styles.content} />
       ) : (
         <View style={[styles.content, { backgroundColor: getAvatarColor(name) }]}>
           <Text

@@ -49,7 +49,6 @@ const GLYPHS = {
   person: 'account-outline',
   phone: 'phone-outline',
   profile: 'account-circle-outline',
-  remove: 'minus',
   removePerson: 'account-minus-outline',
   repeat: 'calendar-refresh-outline',
   retry: 'refresh',

@@ -1,20 +1,27 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetHandle,
+  type BottomSheetHandleProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radii, spacing } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 
 const MAX_SHEET_WIDTH = 560;
+
+// By default the library announces the sheet, its background and its handle as sliders, which cannot be adjusted.
+const DECORATIVE_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
 export const IsInSheetContext = createContext(false);
 
@@ -40,17 +47,13 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
     Keyboard.dismiss();
     sheet.present();
     isPresented.current = true;
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.dismiss();
-      return true;
-    });
 
     return () => {
-      backSubscription.remove();
       // Dismissing a sheet that a gesture has already dismissed would stop it from opening again.
       if (isPresented.current) sheet.dismiss();
     };
   }, [isOpen]);
+  useHardwareBack(isOpen, () => sheetRef.current?.dismiss());
 
   function handleDismiss(): void {
     isPresented.current = false;
@@ -60,11 +63,13 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
   return (
     <BottomSheetModal
       ref={sheetRef}
-      accessible={false}
+      {...DECORATIVE_PROPS}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       style={{ marginHorizontal: horizontalMargin }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -98,6 +103,14 @@ function SheetContainer({ children }: { children?: ReactNode }) {
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, { pointerEvents: 'none' }]} />;
+}
+
+function SheetHandle(props: BottomSheetHandleProps) {
+  return <BottomSheetHandle {...props} {...DECORATIVE_PROPS} />;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import type { ReactNode } from 'react';
 
 import {
   Button,
@@ -15,6 +14,7 @@ import {
   Text,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 import type { RegistrationFlow } from './useRegistrationFlow';
@@ -80,18 +80,4 @@ function StepHeader({ flow: { event, stepIndex, stepCount } }: { flow: Registrat
       </HeaderContent>
     </>
   );
-}
-
-/** While `isEnabled`, Android's back button calls `onBack` instead of closing the screen. */
-function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
-
-  useEffect(() => {
-    if (!isEnabled) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled]);
 }

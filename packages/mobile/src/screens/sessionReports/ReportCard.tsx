@@ -68,7 +68,7 @@ function ReportPhotos({ paths }: { paths: string[] }) {
             onPress={() => setOpenIndex(index)}
             style={styles.photo}
           >
-            <Image alt="" source={getSource(path)} style={styles.photo} />
+            <Image accessibilityLabel="" source={getSource(path)} style={styles.photo} />
           </ScalePressable>
         ))}
       </PhotoGrid>

@@ -1,7 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
-import { BackHandler, Linking } from 'react-native';
+import { useRef, useState } from 'react';
+import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
+
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { reportError } from '../registry';
 import type { WebViewProps } from '../types';
@@ -12,16 +14,7 @@ const EXTERNAL_LINK_PATTERN = /^(https?|mailto|tel):/;
 export function NativeWebView({ url, title, onLoad, onError }: WebViewProps) {
   const webViewRef = useRef<WebView>(null);
   const [canGoBack, setCanGoBack] = useState(false);
-  const handlesBackPress = useIsFocused() && canGoBack;
-
-  useEffect(() => {
-    if (!handlesBackPress) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      webViewRef.current?.goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [handlesBackPress]);
+  useHardwareBack(useIsFocused() && canGoBack, () => webViewRef.current?.goBack());
 
   function shouldLoadRequest(request: { url: string }): boolean {
     if (toDirectoryUrl(request.url).startsWith(toDirectoryUrl(url))) return true;

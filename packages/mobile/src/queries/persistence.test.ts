@@ -1,4 +1,4 @@
-import { MAX_PERSISTED_LENGTH, serializeCache } from './queryClient';
+import { MAX_PERSISTED_LENGTH, serializeCache } from './persistence';
 
 test('the persisted cache drops the oldest queries beyond its size limit', () => {
   const data = 'x'.repeat(MAX_PERSISTED_LENGTH * 0.4);
