@@ -9,6 +9,7 @@ import {
 import { memo } from 'react';
 
 import { Column, Row, RowContainer, Tag, Text } from '@/components/ui';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { openMatch } from '@/utils/navigation';
 
 import { MatchStatusTag } from './MatchStatusTag';
@@ -26,10 +27,16 @@ interface MatchRowProps {
 
 /** Memoised: the cache keeps an unchanged match's identity, so a score update renders one row. */
 export const MatchRow = memo(function MatchRow({ match, showsParent, timeLabel, onOpen = openMatch }: MatchRowProps) {
+  const isNarrow = useIsNarrowLayout();
   const isOwnMatch = useIsOwnMatch(match);
   const heading = showsParent
     ? joinDetails(match.eventName ?? match.sessionTitle, match.round)
     : joinDetails(match.round, match.court);
+  const headingText = heading !== '' && (
+    <Text variant="caption" color="textMuted">
+      {heading}
+    </Text>
+  );
   const shownTime = timeLabel === undefined ? formatMatchDateOrTime(match) : timeLabel;
 
   return (
@@ -41,16 +48,15 @@ export const MatchRow = memo(function MatchRow({ match, showsParent, timeLabel, 
     >
       <Row wrap style={{ rowGap: 2 }}>
         <CategoryTag match={match} />
-        <Column fill style={{ minWidth: '30%' }}>
-          <Text variant="caption" color="textMuted">
-            {heading}
-          </Text>
+        <Column fill style={!isNarrow && { minWidth: '30%' }}>
+          {!isNarrow && headingText}
         </Column>
         <MatchStatusTag match={match} />
         {!!shownTime && match.status !== 'live' && (
           <TimeLabel label={shownTime} isEmphasized={isOwnMatch && match.status === 'scheduled'} />
         )}
       </Row>
+      {isNarrow && headingText}
       {SIDES.map((side) => (
         <SideScoreLine key={side} match={match} side={side} />
       ))}

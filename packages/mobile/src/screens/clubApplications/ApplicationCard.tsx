@@ -25,10 +25,10 @@ export function ApplicationCard({
       />
       <Column gap="md" style={{ padding: CARD_PADDING, paddingTop: 0 }}>
         {!!message && <Text selectable>{message}</Text>}
-        <Row>
+        <Row wrap>
           <WriteButton
-            fill
             isCompact
+            style={{ flexGrow: 1 }}
             label="Approve"
             accessibilityLabel={`Approve ${player.name}`}
             isBusy={approve.isPending}
@@ -36,8 +36,8 @@ export function ApplicationCard({
             onPress={() => approve.mutate(request, { onSuccess: () => showToast(`${player.name} has joined`) })}
           />
           <WriteButton
-            fill
             isCompact
+            style={{ flexGrow: 1 }}
             variant="secondary"
             label="Reject"
             accessibilityLabel={`Reject ${player.name}`}

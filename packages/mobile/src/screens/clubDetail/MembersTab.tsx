@@ -7,7 +7,7 @@ import {
 } from '@featherline/shared';
 import { useState } from 'react';
 
-import { Avatar, CardList, EmptyState, Icon, ListRow, ListSkeleton, QueryState, Row, Tag } from '@/components/ui';
+import { Avatar, CardList, EmptyState, Icon, ListRow, ListSkeleton, QueryState, Tag } from '@/components/ui';
 import { useProfileQuery } from '@/queries/account';
 import { useClubMembersQuery } from '@/queries/clubs';
 import { openPlayer } from '@/utils/navigation';
@@ -30,12 +30,8 @@ export function MembersTab({ club }: { club: ClubResponse }) {
         leading={<Avatar subject={member.player} />}
         isHighlighted={member.userId === ownUserId}
         onPress={() => (isManageable ? setManagedMember(member) : openPlayer(member.player.id))}
-        trailing={
-          <Row>
-            {member.isAdmin && <Tag tone="info" label="Admin" />}
-            <Icon name={isManageable ? 'more' : 'forward'} />
-          </Row>
-        }
+        tag={member.isAdmin && <Tag tone="info" label="Admin" />}
+        trailing={isManageable ? <Icon name="more" /> : undefined}
       />
     );
   }

@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { DetailPaneContext, IsScrolledContext } from '@/components/ui/screenContext';
 import { radii, spacing } from '@/constants/theme';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 interface EventHeaderProps {
   event: EventResponse | undefined;
@@ -27,12 +28,14 @@ interface EventHeaderProps {
 
 export function EventHeader({ event, isLoading, isCompact }: EventHeaderProps) {
   const isHeroHidden = useContext(IsScrolledContext) || isCompact;
+  // Large text can push the hero's Follow button below the header's maximum height.
+  const hasFollowStar = useIsNarrowLayout() || isHeroHidden;
   // A detail pane has no Back button, so the hero replaces the bar there.
-  const hasBar = !useContext(DetailPaneContext) || isHeroHidden;
+  const hasBar = !useContext(DetailPaneContext) || hasFollowStar;
 
   const actions = event && (
     <>
-      {isHeroHidden && <FollowStar target={{ ...event, type: 'event' }} />}
+      {hasFollowStar && <FollowStar target={{ ...event, type: 'event' }} />}
       <ShareButton path={`/events/${event.id}`} title={event.name} />
     </>
   );

@@ -58,7 +58,7 @@ export function EventOverview({ event, onRefresh }: EventOverviewProps) {
                 key={category.id}
                 title={category.name}
                 subtitle={joinDetails(DISCIPLINES[category.discipline].label, CATEGORY_FORMAT_LABELS[category.format])}
-                trailing={isOpen && <CapacityTag category={category} />}
+                tag={isOpen && <CapacityTag category={category} />}
               />
             ))}
           </RowGroup>

@@ -65,9 +65,9 @@ export function EventsHeader({ searchText, onSearchChange }: EventsHeaderProps) 
           </Row>
         </Field>
         <DateRangeFilter />
-        <Row>
+        <Row wrap>
           <Button variant="secondary" label="Reset" onPress={resetEventFilters} />
-          <Button fill label="Show tournaments" onPress={() => setIsSheetOpen(false)} />
+          <Button label="Show tournaments" style={{ flexGrow: 1 }} onPress={() => setIsSheetOpen(false)} />
         </Row>
       </Sheet>
     </>

@@ -35,7 +35,7 @@ export function PinPicker({ title, initialPin, onSave, onClose }: PinPickerProps
 
   const header = (
     <NavigationBar
-      title="Tap the map to place the pin"
+      title="Tap to place the pin"
       backIcon="close"
       onBack={onClose}
       actions={<IconButton icon="locate" accessibilityLabel="Show my area" onPress={showOwnArea} />}

@@ -20,7 +20,7 @@ interface BracketProps {
 /** Rounds as columns that scroll sideways. Only the cards within about a screen of the viewport are mounted. */
 export function Bracket({ rounds, championEntryId, scrollOffset }: BracketProps) {
   const styles = useStyles();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   // Rows take the height of the tallest card, so long names and large text never overlap.
   const [cardHeight, setCardHeight] = useState(MIN_CARD_HEIGHT);
   const measureCard = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
@@ -28,7 +28,8 @@ export function Bracket({ rounds, championEntryId, scrollOffset }: BracketProps)
   }, []);
 
   const rowHeight = cardHeight + spacing.md;
-  const cardWidth = CARD_WIDTH * Math.max(1, fontScale);
+  // A card is never wider than the window, so that its names and scores are visible together.
+  const cardWidth = Math.min(CARD_WIDTH * Math.max(1, fontScale), windowWidth - 2 * spacing.lg - CONNECTOR_WIDTH);
 
   function renderCell(cell: BracketCell, columnIndex: number) {
     const height = rowHeight * 2 ** columnIndex;
