@@ -1,11 +1,9 @@
-import path from 'node:path';
-
-import { createEntrant, createEntry, getVisibleText, pressButton } from '../support/entries';
-import { addEntries, publishDraws } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { completeSignIn, storeSession } from '../support/users';
-
-const PHOTO_PATH = path.resolve(__dirname, '../../packages/mobile/assets/icon.png');
+import { PHOTO_PATH } from '../support/sampleData';
+import { storeSession, completeSignIn } from '../support/users';
+import { clickButton, getVisibleText } from '../support/controls';
+import { addEntries, publishDraws, saveResult } from '../support/events';
+import { createEntrant, createEntry } from '../support/entries';
 
 /** Returns the event in whose final `user` has beaten Bea Marr 21–15, 21–15. */
 async function createWonEvent(user) {
@@ -15,11 +13,7 @@ async function createWonEvent(user) {
   const [match] = (await publishDraws(tournament))[0].matches;
 
   const game = match.sideA[0].id === user.playerId ? { a: 21, b: 15 } : { a: 15, b: 21 };
-  await tournament.organiser.api.put(`/organiser/matches/${match.id}/result`, {
-    version: match.version,
-    status: 'finished',
-    games: [game, game],
-  });
+  await saveResult(tournament, match.id, { games: [game, game] });
   return tournament.event;
 }
 
@@ -29,13 +23,13 @@ test('check 10: a deleted account leaves anonymous results and signs in to a fre
   await storeSession(page, user);
   await page.goto('/me');
 
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Delete account');
-  await pressButton(page, 'Yes, delete my account');
-  await pressButton(page, 'Delete for good');
+  await clickButton(page, 'Settings');
+  await clickButton(page, 'Delete account');
+  await clickButton(page, 'Yes, delete my account');
+  await clickButton(page, 'Delete for good');
   await page.getByText('Your badminton, in one place').waitFor();
 
-  await pressButton(page, 'Sign in');
+  await clickButton(page, 'Sign in');
   await completeSignIn(page, user.email, 'Tess Newman');
   await expect(getVisibleText(page, 'No entries yet')).toBeVisible();
 
@@ -46,14 +40,14 @@ test('check 10: a deleted account leaves anonymous results and signs in to a fre
 test('a saved photo is shown on Me as a thumbnail', async ({ page }) => {
   await storeSession(page, await createEntrant('Tess Quinn'));
   await page.goto('/me');
-  await pressButton(page, 'Settings');
-  await pressButton(page, /^Edit profile/);
+  await clickButton(page, 'Settings');
+  await clickButton(page, /^Edit profile/);
 
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose photo')]);
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, 'Choose photo')]);
   await fileChooser.setFiles(PHOTO_PATH);
   await page.getByRole('button', { name: 'Change photo' }).waitFor();
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Go back');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Go back');
 
   await expect(page.getByRole('button', { name: /^Tess Quinn/ }).locator('img')).toHaveAttribute(
     'src',
@@ -66,7 +60,7 @@ test('signing out revokes the token and shows Me as a guest', async ({ page }) =
   await storeSession(page, user);
   await page.goto('/settings');
 
-  await pressButton(page, 'Sign out');
+  await clickButton(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByText('Your badminton, in one place')).toBeVisible();

@@ -1,7 +1,7 @@
-import { API_URL } from '../support/addresses';
-import { addEntries, createOpenEvent, findEvent, publishDraws } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS } from '../support/viewports';
+import { findEvent, createDrawnEvent, saveResult } from '../support/events';
+import { API_URL } from '../support/addresses';
 
 test('check 11: a BWF event shows the coverage banner and no Register button', async ({ page }) => {
   await page.goto(`/events/${(await findEvent('Northern Lights Open')).id}`);
@@ -29,17 +29,12 @@ test.describe('on a tablet in dark mode', () => {
 });
 
 test('Match Detail follows the score without a reload', async ({ page }) => {
-  const tournament = await createOpenEvent();
-  await addEntries(tournament, ['Ann Lowe', 'Bea Marr']);
-  const [match] = (await publishDraws(tournament))[0].matches;
+  const tournament = await createDrawnEvent(['Ann Lowe', 'Bea Marr']);
+  const [match] = tournament.matches;
   await page.goto(`/matches/${match.id}`);
   await page.getByText('Upcoming').waitFor();
 
-  await tournament.organiser.api.put(`/organiser/matches/${match.id}/result`, {
-    version: match.version,
-    status: 'live',
-    games: [{ a: 14, b: 16 }],
-  });
+  await saveResult(tournament, match.id, { status: 'live', games: [{ a: 14, b: 16 }] });
 
   await expect(page.getByText('14–16')).toBeVisible();
 });

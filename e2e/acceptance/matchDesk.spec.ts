@@ -1,21 +1,21 @@
-import { WORKSPACE_URL } from '../support/addresses';
-import { createOpenEvent, publishDraws } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { createDrawnEvent, openMatchDesk, saveResult, updateScheduleSettings } from '../support/matchDay';
-import { createUser, storeSession } from '../support/users';
-import { createEventWithLiveCourts, HALL_SCREEN } from '../support/venueDisplay';
-import { clickButton } from '../support/workspace';
+import { createEventWithLiveCourts } from '../support/venueDisplay';
+import { TEAM_ENTRY_NAMES, TEAM_CATEGORY } from '../support/sampleData';
+import { VIEWPORTS } from '../support/viewports';
+import { selectMenuItem, openWorkspace } from '../support/workspace';
+import { clickButton } from '../support/controls';
+import { addStaffMember, createDrawnEvent, saveResult } from '../support/events';
+import { updateScheduleSettings, openMatchDesk } from '../support/matchDay';
+import { WORKSPACE_URL } from '../support/addresses';
+import { submitScores } from '../support/draws';
 
 const ENTRY_NAMES = ['Ann Lowe', 'Bea Marr', 'Cleo Nash'];
 const WON_GAME = { a: 21, b: 15 };
 
 test('a scorer lands on the match desk', async ({ page }) => {
   const { event, organiser } = await createDrawnEvent(ENTRY_NAMES);
-  const scorer = await createUser('Sam Reed');
-  await organiser.api.post(`/organiser/events/${event.id}/staff`, { email: scorer.email, role: 'scorer' });
-  await storeSession(page, scorer);
-
-  await page.goto(`${WORKSPACE_URL}/events/${event.id}`);
+  const scorer = await addStaffMember({ organiser, event }, 'scorer');
+  await openWorkspace(page, scorer, `events/${event.id}`);
 
   await expect(page.getByRole('button', { name: 'Call to Court 1' })).toBeVisible();
 });
@@ -23,7 +23,7 @@ test('a scorer lands on the match desk', async ({ page }) => {
 test('the venue display follows a call, a start and a result at the desk', async ({ page, openSecondPage }) => {
   const tournament = await createDrawnEvent(ENTRY_NAMES);
   const [match] = tournament.matches;
-  const displayPage = await openSecondPage({ viewport: HALL_SCREEN });
+  const displayPage = await openSecondPage({ viewport: VIEWPORTS.hallScreen });
   await displayPage.goto(`${WORKSPACE_URL}/display/${tournament.event.id}`);
   const displayedCourt = displayPage.getByRole('region', { name: 'Court 1' });
   await expect(displayedCourt).toContainText('Free');
@@ -37,8 +37,7 @@ test('the venue display follows a call, a start and a result at the desk', async
   await expect(displayedCourt).toContainText('LIVE');
 
   await clickButton(court, 'Result');
-  await expect(page.getByRole('dialog').getByRole('textbox').first()).toBeFocused();
-  await page.keyboard.type('21152118\n');
+  await submitScores(page, '21152118');
   await expect(displayedCourt).toContainText('Free');
   expect((await tournament.organiser.api.get(`/matches/${match.id}`)).games).toEqual([WON_GAME, { a: 21, b: 18 }]);
 });
@@ -50,8 +49,7 @@ test('a called player’s other matches wait until the call is undone', async ({
   await queue.getByRole('radio', { name: 'Waiting for players · 2' }).check();
   await expect(queue.getByText('is called to Court 1')).toHaveCount(2);
 
-  await clickButton(court, 'More actions');
-  await page.getByRole('menuitem', { name: 'Undo call' }).click();
+  await selectMenuItem(court, 'More actions', 'Undo call');
   await expect(queue.getByText('Ready · 3')).toBeVisible();
 });
 
@@ -64,8 +62,7 @@ test('calling a resting player needs a confirmation', async ({ page }) => {
 
   await queue.getByRole('radio', { name: 'Waiting for players · 1' }).check();
   await expect(queue).toContainText(`${semiFinal.sideA[0].name} is resting until`);
-  await clickButton(queue, 'Call');
-  await page.getByRole('menuitem', { name: 'Court 1' }).click();
+  await selectMenuItem(queue, 'Call', 'Court 1');
   await clickButton(page, 'Call anyway');
 
   await expect(court).toContainText('Called');
@@ -88,15 +85,7 @@ test('the desk sends the unsent rallies of a pad that was closed', async ({ page
 });
 
 test('a rubber is ready once its line-up is set from the queue', async ({ page }) => {
-  const tournament = await createOpenEvent({ category: { discipline: 'team', rubbers: ['WS'] } });
-  for (const teamName of ['Owls', 'Hawks']) {
-    const players = ['Ann', 'Bea', 'Cleo'].map((name) => ({ name: `${name} ${teamName}` }));
-    await tournament.organiser.api.post(`/organiser/categories/${tournament.category.id}/entries`, {
-      teamName,
-      players,
-    });
-  }
-  await publishDraws(tournament);
+  const tournament = await createDrawnEvent(TEAM_ENTRY_NAMES.slice(0, 2), { ...TEAM_CATEGORY, rubbers: ['MS'] });
   const { court, queue } = await openMatchDesk(page, tournament);
 
   await queue.getByRole('radio', { name: 'Waiting for players · 1' }).check();
@@ -112,7 +101,7 @@ test('a rubber is ready once its line-up is set from the queue', async ({ page }
 
 test('the venue display fits 24 live courts on a hall screen', async ({ page }) => {
   const { event } = await createEventWithLiveCourts(24);
-  await page.setViewportSize(HALL_SCREEN);
+  await page.setViewportSize(VIEWPORTS.hallScreen);
 
   await page.goto(`${WORKSPACE_URL}/display/${event.id}`);
 

@@ -1,18 +1,22 @@
-import { randomUUID } from 'node:crypto';
-
-import { API_URL, WORKSPACE_URL } from '../support/addresses';
-import { guestApi } from '../support/api';
-import { createOpenEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { createSession } from '../support/sessions';
-import { completeSignIn, createUser, generateEmail, getSeedUser, requestSession, storeSession } from '../support/users';
+import {
+  generateEmail,
+  generateName,
+  requestSession,
+  createUser,
+  getSeedUser,
+  storeSession,
+  completeSignIn,
+} from '../support/users';
 import { VIEWPORTS } from '../support/viewports';
-
-const generateName = (prefix: string) => `${prefix} ${randomUUID().slice(0, 6)}`;
+import { guestApi } from '../support/api';
+import { openWorkspace } from '../support/workspace';
+import { createOpenEvent } from '../support/events';
+import { API_URL } from '../support/addresses';
 
 async function openModeration(page) {
-  await storeSession(page, getSeedUser('olivia'));
-  await page.goto(`${WORKSPACE_URL}/moderation`);
+  await openWorkspace(page, getSeedUser('olivia'), 'moderation');
 }
 
 test('a club reported in the app is removed by an admin in the workspace', async ({ page, openSecondPage }) => {
@@ -92,9 +96,7 @@ test('the privacy page leads to account deletion, which names the affected tourn
 });
 
 test('an account without a name reaches deletion without giving one', async ({ page }) => {
-  await storeSession(page, await requestSession(generateEmail()));
-
-  await page.goto(`${WORKSPACE_URL}/account`);
+  await openWorkspace(page, await requestSession(generateEmail()), 'account');
 
   await expect(page.getByRole('region', { name: 'Signed in as' })).toContainText('@example.com');
   await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();

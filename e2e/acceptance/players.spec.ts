@@ -1,28 +1,18 @@
 import { randomUUID } from 'node:crypto';
-
-import { API_URL } from '../support/addresses';
-import { addEntries, createOpenEvent, publishDraws } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { completeSignIn, createUser, generateEmail, storeSession } from '../support/users';
+import { createSession } from '../support/sessions';
+import { generateEmail, generateName, createUser, storeSession, completeSignIn } from '../support/users';
+import { createOpenEvent, addEntries, publishDraws, saveResult } from '../support/events';
+import { API_URL } from '../support/addresses';
 
-const HOUR_MS = 60 * 60 * 1000;
-
-const getButton = (page, name) => page.getByRole('button', { name });
+const getButtonContaining = (page, name) => page.getByRole('button', { name });
 
 /** Creates a session that the new users attend. A random surname lets a search find each of them. */
 async function createSessionPlayers(firstNames: string[]) {
   const surname = randomUUID().slice(0, 6);
   const players = await Promise.all(firstNames.map((firstName) => createUser(`${firstName} ${surname}`)));
   const [host, ...attendees] = players;
-  const session = await host.api.post('/sessions', {
-    title: 'Ladder night',
-    venue: 'Lakeside Hall',
-    startAt: new Date(Date.now() + HOUR_MS),
-    endAt: new Date(Date.now() + 3 * HOUR_MS),
-    capacity: 4,
-    levelNote: '',
-    feeNote: '',
-  });
+  const session = await createSession(host, { startOffsetHours: 1, capacity: 4 });
   for (const attendee of attendees) await attendee.api.put(`/sessions/${session.id}/attendance`);
 
   function recordWin(winners, losers, losingPoints = 15) {
@@ -45,7 +35,7 @@ test('check 6: Follow leaves the match list unchanged, and new matches appear in
   await page.goto('/search');
   await page.getByRole('searchbox').fill(ann.displayName);
   await page.getByText(ann.displayName).click();
-  const loadedRow = await getButton(page, '21–15, 21–15').elementHandle();
+  const loadedRow = await getButtonContaining(page, '21–15, 21–15').elementHandle();
   const initialBox = await loadedRow.boundingBox();
   const matchListUrls = [];
   page.on(
@@ -54,19 +44,19 @@ test('check 6: Follow leaves the match list unchanged, and new matches appear in
   );
 
   const followsResponse = page.waitForResponse(`${API_URL}/me/follows`);
-  await getButton(page, `Follow ${ann.displayName}`).click();
+  await getButtonContaining(page, `Follow ${ann.displayName}`).click();
   await followsResponse;
 
-  await expect(getButton(page, `Following ${ann.displayName}`)).toBeVisible();
+  await expect(getButtonContaining(page, `Following ${ann.displayName}`)).toBeVisible();
   expect(await loadedRow.boundingBox()).toEqual(initialBox);
   expect(matchListUrls).toEqual([]);
 
-  await getButton(page, 'Go back').click();
+  await getButtonContaining(page, 'Go back').click();
   await page.getByRole('searchbox').waitFor();
-  await getButton(page, 'Go back').click();
-  await expect(getButton(page, '21–15, 21–15')).toBeVisible();
+  await getButtonContaining(page, 'Go back').click();
+  await expect(getButtonContaining(page, '21–15, 21–15')).toBeVisible();
   await recordWin([ann], [bea], 9);
-  await expect(getButton(page, '21–9, 21–9')).toBeVisible();
+  await expect(getButtonContaining(page, '21–9, 21–9')).toBeVisible();
 });
 
 test('check 7: failed career stats show Retry in their tab only, and Retry loads them', async ({ page }) => {
@@ -78,12 +68,12 @@ test('check 7: failed career stats show Retry in their tab only, and Retry loads
   await expect(page.getByText('Couldn’t load career stats')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Matches' }).click();
-  await expect(getButton(page, '21–15, 21–15')).toBeVisible();
+  await expect(getButtonContaining(page, '21–15, 21–15')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Career stats' }).click();
-  await getButton(page, 'Retry').waitFor();
+  await getButtonContaining(page, 'Retry').waitFor();
   await page.unrouteAll();
-  await getButton(page, 'Retry').click();
+  await getButtonContaining(page, 'Retry').click();
   await expect(page.getByText('1 win · 0 losses')).toBeVisible();
 });
 
@@ -96,7 +86,7 @@ test('check 8: two pairs with a win each have a 1–1 tally and both matches', a
 
   await page.getByRole('radio', { name: 'Doubles' }).click();
   for (const [sideLabel, pair] of Object.entries({ 'first side': firstPair, 'second side': secondPair })) {
-    await getButton(page, sideLabel).click();
+    await getButtonContaining(page, sideLabel).click();
     for (const { displayName } of pair) {
       await page.getByRole('searchbox').fill(displayName);
       await page.getByRole('checkbox', { name: displayName }).click();
@@ -104,7 +94,7 @@ test('check 8: two pairs with a win each have a 1–1 tally and both matches', a
   }
 
   await expect(page.getByText('1–1', { exact: true })).toBeVisible();
-  await expect(getButton(page, / beat /)).toHaveCount(2);
+  await expect(getButtonContaining(page, / beat /)).toHaveCount(2);
 
   await page.reload();
   await expect(page.getByText('1–1', { exact: true })).toBeVisible();
@@ -114,13 +104,13 @@ test('a guest who taps Follow signs in and then follows the player', async ({ pa
   const { playerId } = await createUser('Gwen Adler');
   await page.goto(`/players/${playerId}`);
 
-  await getButton(page, 'Follow Gwen Adler').click();
+  await getButtonContaining(page, 'Follow Gwen Adler').click();
   const followResponse = page.waitForResponse((response) => response.request().method() === 'PUT');
   await completeSignIn(page, generateEmail(), 'Fay Nolan');
   await followResponse;
 
   await page.goto('/me/following');
-  await expect(getButton(page, 'Following Gwen Adler')).toBeVisible();
+  await expect(getButtonContaining(page, 'Following Gwen Adler')).toBeVisible();
 });
 
 test('search ignores case, accents and name order', async ({ page }) => {
@@ -134,19 +124,19 @@ test('search ignores case, accents and name order', async ({ page }) => {
 
 test('a match enters Live now when it starts and leaves when it ends', async ({ page }) => {
   const tournament = await createOpenEvent({ event: { isPublic: true } });
-  const playerName = `Ann ${randomUUID().slice(0, 6)}`;
+  const playerName = generateName('Ann');
   await addEntries(tournament, [playerName, 'Bea Marr']);
   const [match] = (await publishDraws(tournament))[0].matches;
-  const saveResult = (result) => tournament.organiser.api.put(`/organiser/matches/${match.id}/result`, result);
+
   await page.goto('/');
   const liveStrip = page.getByTestId('live-strip');
   await liveStrip.waitFor();
 
   const game = { a: 21, b: 12 };
-  const { version } = await saveResult({ version: match.version, status: 'live', games: [game] });
+  await saveResult(tournament, match.id, { status: 'live', games: [game] });
   await expect(liveStrip.getByText(playerName)).toHaveCount(1);
 
-  await saveResult({ version, status: 'finished', games: [game, game] });
+  await saveResult(tournament, match.id, { games: [game, game] });
   await expect(liveStrip.getByText(playerName)).toHaveCount(0);
 });
 
@@ -157,8 +147,8 @@ test('a notification reaches the bell, and its row opens the subject', async ({ 
   await storeSession(page, attendee);
   await page.goto('/');
 
-  await getButton(page, 'Notifications, 1 unread').click();
-  await getButton(page, /^Unread/).click();
+  await getButtonContaining(page, 'Notifications, 1 unread').click();
+  await getButtonContaining(page, /^Unread/).click();
 
   await expect(page).toHaveURL(`/sessions/${session.id}`);
 });

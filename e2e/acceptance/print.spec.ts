@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
-import { createDrawnEvent, createScheduledEvent } from '../support/schedule';
+import { createDrawnFutureEvent, createScheduledEvent } from '../support/schedule';
 import { VIEWPORTS } from '../support/viewports';
 import { openEventPage } from '../support/workspace';
 
@@ -15,14 +15,14 @@ async function expectPdfPageCount(page: Page, expectedCount: number) {
 }
 
 test('a bracket of 32 prints as two sections and the final rounds, one page each', async ({ page }) => {
-  await openEventPage(page, await createDrawnEvent(32), 'print');
+  await openEventPage(page, await createDrawnFutureEvent(32), 'print');
   await expect(page.getByText('Final rounds · Part 3 of 3')).toBeVisible();
 
   await expectPdfPageCount(page, 3);
 });
 
 test('score sheets print two to a page', async ({ page }) => {
-  await openEventPage(page, await createDrawnEvent(8), 'print?document=score-sheets');
+  await openEventPage(page, await createDrawnFutureEvent(8), 'print?document=score-sheets');
   await expect(page.getByRole('article')).toHaveCount(4);
 
   await expectPdfPageCount(page, 2);

@@ -1,16 +1,10 @@
-import { API_URL } from '../support/addresses';
-import {
-  answerInvite,
-  createEntrant,
-  createEntry,
-  DOUBLES_CATEGORY,
-  getVisibleText,
-  pressButton,
-  TEAM_CATEGORY,
-} from '../support/entries';
-import { addEntries, createOpenEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { completeSignIn, createUser, generateEmail, storeSession } from '../support/users';
+import { TEAM_CATEGORY, DOUBLES_CATEGORY } from '../support/sampleData';
+import { generateEmail, generateName, createUser, storeSession, completeSignIn } from '../support/users';
+import { clickButton, getVisibleText } from '../support/controls';
+import { createOpenEvent, addEntries } from '../support/events';
+import { createEntrant, createEntry, listOwnEntries, answerInvite } from '../support/entries';
+import { API_URL } from '../support/addresses';
 
 /** Opens the entry form of a new event as a new user with a complete profile. */
 async function openEntryForm(page, category = {}) {
@@ -21,33 +15,31 @@ async function openEntryForm(page, category = {}) {
 }
 
 async function inviteByEmail(page, email) {
-  await pressButton(page, 'Invite someone by email');
+  await clickButton(page, 'Invite someone by email');
   await page.getByLabel('Their email').fill(email);
-  await pressButton(page, 'Add to entry');
+  await clickButton(page, 'Add to entry');
   await expect(page.getByLabel('Their email')).toHaveCount(0);
 }
-
-const listEntries = async (user) => (await user.api.get('/me/entries')).items;
 
 test('check 1: a guest who taps Register signs in and lands on the entry form', async ({ page }) => {
   const { event } = await createOpenEvent();
   await page.goto(`/events/${event.id}`);
 
-  await pressButton(page, 'Register');
+  await clickButton(page, 'Register');
   await completeSignIn(page, generateEmail(), 'Tess Quinn');
 
   await expect(page.getByLabel('Full name')).toHaveValue('Tess Quinn');
 });
 
 test('check 2: a doubles entry waits for the partner, then for review', async ({ page, openSecondPage }) => {
-  const partner = await createEntrant(`Ugo ${generateEmail().slice(5, 13)}`);
+  const partner = await createEntrant(generateName('Ugo'));
   await openEntryForm(page, DOUBLES_CATEGORY);
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await page.getByRole('searchbox', { name: 'Search by name or club' }).fill(partner.displayName);
   await page.getByRole('radio', { name: partner.displayName }).click();
-  await pressButton(page, 'Review entry');
-  await pressButton(page, 'Submit entry');
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Review entry');
+  await clickButton(page, 'Submit entry');
+  await clickButton(page, 'Done');
 
   await page.getByRole('tab', { name: /^Me/ }).click();
   await expect(getVisibleText(page, 'Waiting for partner')).toBeVisible();
@@ -57,7 +49,7 @@ test('check 2: a doubles entry waits for the partner, then for review', async ({
   await storeSession(partnerPage, partner);
   await partnerPage.goto('/events');
   await partnerPage.getByRole('tab', { name: 'Me, 1 to do' }).click();
-  await pressButton(partnerPage, 'Accept');
+  await clickButton(partnerPage, 'Accept');
 
   await expect(getVisibleText(page, 'Pending review')).toBeVisible();
 });
@@ -68,50 +60,50 @@ test('check 3: a full category shows "Category full" and takes no entry', async 
 
   await page.goto(`/events/${tournament.event.id}`);
   await expect(getVisibleText(page, 'Category full')).toBeVisible();
-  await pressButton(page, 'Register');
+  await clickButton(page, 'Register');
 
   await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
   await expect(getVisibleText(page, 'Category full')).toBeVisible();
-  expect(await listEntries(tournament.user)).toEqual([]);
+  expect(await listOwnEntries(tournament.user)).toEqual([]);
 });
 
 test('a category that fills during the review refuses the entry', async ({ page }) => {
   const tournament = await openEntryForm(page, { maxEntries: 2 });
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await addEntries(tournament, ['Ann Lowe', 'Bea Marr']);
 
-  await pressButton(page, 'Submit entry');
+  await clickButton(page, 'Submit entry');
 
   await expect(page.getByRole('alert')).toContainText('Category full');
-  expect(await listEntries(tournament.user)).toEqual([]);
+  expect(await listOwnEntries(tournament.user)).toEqual([]);
 });
 
 test('a retry after a lost response creates no second entry', async ({ page }) => {
   const { user } = await openEntryForm(page);
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await page.route(`${API_URL}/categories/*/entries`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
-  await pressButton(page, 'Submit entry');
-  await pressButton(page, 'Retry');
+  await clickButton(page, 'Submit entry');
+  await clickButton(page, 'Retry');
 
   await expect(page.getByText('Entry submitted')).toBeVisible();
-  expect(await listEntries(user)).toHaveLength(1);
+  expect(await listOwnEntries(user)).toHaveLength(1);
 });
 
 test('the draft survives a revoked token and the sign-in that follows', async ({ page }) => {
   const { user } = await openEntryForm(page);
   await page.getByLabel('Club (optional)').fill('Lakeside BC');
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await page.route(
     `${API_URL}/categories/*/entries`,
     (route) => user.api.post('/auth/sign-out').then(() => route.continue()),
     { times: 1 },
   );
 
-  await pressButton(page, 'Submit entry');
+  await clickButton(page, 'Submit entry');
   await completeSignIn(page, user.email);
-  await pressButton(page, 'Submit entry');
-  await pressButton(page, 'View entry');
+  await clickButton(page, 'Submit entry');
+  await clickButton(page, 'View entry');
 
   await expect(getVisibleText(page, 'Lakeside BC')).toBeVisible();
 });
@@ -120,20 +112,20 @@ test('a team invite by email appears at the first sign-in of that address', asyn
   const email = generateEmail();
   const { user } = await openEntryForm(page, TEAM_CATEGORY);
   await page.getByLabel('Team name').fill('Lakeside Larks');
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await inviteByEmail(page, email);
   await inviteByEmail(page, generateEmail());
-  await pressButton(page, 'Review entry');
-  await pressButton(page, 'Submit entry');
+  await clickButton(page, 'Review entry');
+  await clickButton(page, 'Submit entry');
   await page.getByText('Entry submitted').waitFor();
 
   const inviteePage = await openSecondPage();
-  await inviteePage.goto(`/entries/${(await listEntries(user))[0].id}`);
-  await pressButton(inviteePage, 'Sign in');
+  await inviteePage.goto(`/entries/${(await listOwnEntries(user))[0].id}`);
+  await clickButton(inviteePage, 'Sign in');
   await completeSignIn(inviteePage, email, 'Vera Holt');
-  await pressButton(inviteePage, 'Accept');
+  await clickButton(inviteePage, 'Accept');
 
-  await pressButton(page, 'View entry');
+  await clickButton(page, 'View entry');
   await expect(getVisibleText(page, 'Vera Holt')).toBeVisible();
 });
 
@@ -145,9 +137,9 @@ test('a declined invite leads the submitter to pick another player', async ({ pa
   await storeSession(page, user);
   await page.goto('/me');
 
-  await pressButton(page, /^Pick another player/);
+  await clickButton(page, /^Pick another player/);
   await inviteByEmail(page, email);
-  await pressButton(page, 'Send invite');
+  await clickButton(page, 'Send invite');
 
   await expect(getVisibleText(page, `Waiting for ${email} to accept`)).toBeVisible();
 });
@@ -158,9 +150,9 @@ test('the missing-fields to-do opens the form that resolves it', async ({ page }
   await storeSession(page, user);
   await page.goto('/me');
 
-  await pressButton(page, /^Add your phone number/);
+  await clickButton(page, /^Add your phone number/);
   await page.getByRole('textbox', { name: 'Phone number' }).fill('07700 900456');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect(page.getByRole('tab', { name: 'Me', exact: true })).toBeVisible();
 });
@@ -172,7 +164,7 @@ test('a rejection and its reason appear on the open entry', async ({ page }) => 
   await page.goto('/me');
   // The app joins the user's socket room once the profile has loaded.
   await getVisibleText(page, 'Tess Quinn').waitFor();
-  await pressButton(page, /^Lakeside Open/);
+  await clickButton(page, /^Lakeside Open/);
   await page.getByRole('heading', { name: 'Pending review' }).waitFor();
 
   await organiser.api.post(`/organiser/entries/${entry.id}/reject`, { reason: 'For county players only.' });

@@ -1,16 +1,18 @@
 import { expect, test } from '../support/fixtures';
-import {
-  createDrawnEvent,
-  createFutureEvent,
-  createScheduledEvent,
-  dragOver,
-  getBoardCell,
-  publishSchedule,
-  saveClosingTime,
-  startAutoSchedule,
-} from '../support/schedule';
 import { VIEWPORTS } from '../support/viewports';
-import { clickButton, openEventPage, submitDialog } from '../support/workspace';
+import {
+  createFutureEvent,
+  createDrawnFutureEvent,
+  createScheduledEvent,
+  savePlayEndTime,
+  getBoardCell,
+  dragOver,
+  startAutoSchedule,
+  publishSchedule,
+} from '../support/schedule';
+import { submitDialog, openEventPage } from '../support/workspace';
+import { clickButton } from '../support/controls';
+import { saveResult } from '../support/events';
 
 const FINAL = 'MS A Final';
 
@@ -33,7 +35,7 @@ test('before any draw, the set-up says whether the entries fit and by how much',
 });
 
 test('a schedule is previewed, applied, adjusted by drag and published to the app', async ({ page }) => {
-  const tournament = await createDrawnEvent(4);
+  const tournament = await createDrawnFutureEvent(4);
   await openEventPage(page, tournament, 'schedule');
 
   await startAutoSchedule(page);
@@ -66,7 +68,7 @@ test('a move by keyboard causes a conflict, and Ctrl-Z undoes it', async ({ page
 });
 
 test('a conflict names its player, and the suggested move resolves it', async ({ page }) => {
-  const tournament = await createDrawnEvent(3, { format: 'groups' });
+  const tournament = await createDrawnFutureEvent(3, { format: 'groups' });
   await openEventPage(page, tournament, 'schedule');
   const unscheduledMatch = page
     .getByRole('region', { name: 'Not scheduled' })
@@ -83,8 +85,8 @@ test('a conflict names its player, and the suggested move resolves it', async ({
 });
 
 test('the preview says by how much the matches do not fit', async ({ page }) => {
-  const tournament = await createDrawnEvent(4);
-  await saveClosingTime(tournament, '10:10');
+  const tournament = await createDrawnFutureEvent(4);
+  await savePlayEndTime(tournament, '10:10');
   await openEventPage(page, tournament, 'schedule');
 
   await startAutoSchedule(page);
@@ -108,15 +110,10 @@ test('discarded changes come back with Undo', async ({ page }) => {
 
 test('a match that starts is locked on the board without a reload', async ({ page }) => {
   const tournament = await createScheduledEvent();
-  const [{ id, version }] = tournament.matches;
   await openEventPage(page, tournament, 'schedule');
   await getBoardCell(page, ' 9:00, Court 1').click();
 
-  await tournament.organiser.api.put(`/organiser/matches/${id}/result`, {
-    version,
-    status: 'live',
-    games: [{ a: 1, b: 0 }],
-  });
+  await saveResult(tournament, tournament.matches[0].id, { status: 'live', games: [{ a: 1, b: 0 }] });
 
   await expect(page.getByRole('region', { name: 'Selected match' })).toContainText('Live · It can no longer be moved');
 });

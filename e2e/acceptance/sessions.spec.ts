@@ -1,10 +1,9 @@
-import { API_URL } from '../support/addresses';
-import { guestApi } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { attachPhoto, choosePlayers, createSession, enterGame, GUEST_NAMES } from '../support/sessions';
-import { completeSignIn, createUser, generateEmail, storeSession } from '../support/users';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { GUEST_NAMES, createSession, attachPhoto, choosePlayers, enterGame } from '../support/sessions';
+import { generateEmail, createUser, storeSession, completeSignIn } from '../support/users';
+import { guestApi } from '../support/api';
+import { getButton, clickButton } from '../support/controls';
+import { API_URL } from '../support/addresses';
 
 let host;
 
@@ -28,19 +27,19 @@ async function openHostedSession(page, fields) {
 
 test('check 4: a session match rejects 21–20 and accepts 22–20', async ({ page }) => {
   const session = await openHostedSession(page, { startOffsetHours: -1, guestNames: ['Bea Lowe'] });
-  await getButton(page, 'Add match').click();
+  await clickButton(page, 'Add match');
   await choosePlayers(page, ['Ana Holt', 'Bea Lowe']);
 
   await enterGame(page, 1, 21, 20);
-  await getButton(page, 'Save match').click();
+  await clickButton(page, 'Save match');
   await expect(page.getByRole('group', { name: 'Game 1' }).getByRole('alert')).toContainText('Invalid score 21–20');
   expect((await guestApi.get(`/sessions/${session.id}/matches`)).items).toEqual([]);
 
   await enterGame(page, 1, 22, 20);
-  await getButton(page, 'Save match').click();
+  await clickButton(page, 'Save match');
   await expect(getButton(page, 'MS: Ana Holt against Bea Lowe, live, 22–20')).toBeVisible();
 
-  await getButton(page, 'Finish as one game').click();
+  await clickButton(page, 'Finish as one game');
   await expect(getButton(page, 'MS: Ana Holt beat Bea Lowe, 22–20')).toBeVisible();
 });
 
@@ -55,7 +54,7 @@ test('check 5: the fourth player fills a session of four, and a fifth sees Join 
 
   await storeSession(page, fourth);
   await page.goto(sessionPath);
-  await getButton(page, 'Join').click();
+  await clickButton(page, 'Join');
   await expect(page.getByText('4 of 4 going')).toBeVisible();
   await expect(page.getByText('Full', { exact: true })).toBeVisible();
 
@@ -64,7 +63,7 @@ test('check 5: the fourth player fills a session of four, and a fifth sees Join 
   await fifthPage.goto(sessionPath);
   await expect(getButton(fifthPage, 'Join')).toBeDisabled();
 
-  await getButton(fifthPage, 'Join waitlist').click();
+  await clickButton(fifthPage, 'Join waitlist');
   await expect(fifthPage.getByText('You’re 1st on the waitlist')).toBeVisible();
   await second.api.delete(`${sessionPath}/attendance`);
   await expect(fifthPage.getByText('Going', { exact: true })).toBeVisible();
@@ -74,7 +73,7 @@ test('a signed-out user who presses Join is in the session after signing in', as
   const session = await createSession(host);
   await page.goto(`/sessions/${session.id}`);
 
-  await getButton(page, 'Join').click();
+  await clickButton(page, 'Join');
   await completeSignIn(page, generateEmail(), 'Bo Tran');
 
   await expect(getButton(page, 'Leave')).toBeVisible();
@@ -87,19 +86,19 @@ test('a host swaps a player, starts the suggested match and types its score', as
   const suggestedNames = [...suggestion.sideA, ...suggestion.sideB].map(({ name }) => name);
   const [outgoingName] = suggestedNames;
 
-  await getButton(page, `Swap ${outgoingName}`).click();
-  await getButton(page, queue.find(({ name }) => !suggestedNames.includes(name)).name).click();
-  await getButton(page, 'Start match').click();
+  await clickButton(page, `Swap ${outgoingName}`);
+  await clickButton(page, queue.find(({ name }) => !suggestedNames.includes(name)).name);
+  await clickButton(page, 'Start match');
   await expect(page.getByText('Waiting for 3 more players to be free')).toBeVisible();
 
-  await getButton(page, 'Enter score').click();
+  await clickButton(page, 'Enter score');
   await expect(page.getByRole('textbox').first()).toBeFocused();
   await page.keyboard.type('219');
-  await getButton(page, 'Save match').click();
+  await clickButton(page, 'Save match');
   await expect(getButton(page, /beat .*, 21–9, Court 1$/)).toBeVisible();
   await expect(getButton(page, `Swap ${outgoingName}`)).toBeVisible();
 
-  await getButton(page, 'Summary').click();
+  await clickButton(page, 'Summary');
   await expect(page.getByLabel(`${outgoingName}, 0 wins from 0 played`)).toBeVisible();
 });
 
@@ -111,12 +110,12 @@ test('a session created with a map pin is repeated at the same local time after 
   await page.getByLabel('Venue').fill('Mill Lane Hall');
   await page.getByLabel('Date').fill('2040-10-23');
   await page.getByLabel('Starts').fill('18:30');
-  await getButton(page, /^Add a map pin/).click();
+  await clickButton(page, /^Add a map pin/);
   await page.getByRole('group', { name: 'Map' }).click();
-  await getButton(page, 'Use this pin').click();
-  await getButton(page, 'Create session').click();
-  await getButton(page, 'Manage session').click();
-  await getButton(page, /^Repeat next week/).click();
+  await clickButton(page, 'Use this pin');
+  await clickButton(page, 'Create session');
+  await clickButton(page, 'Manage session');
+  await clickButton(page, /^Repeat next week/);
 
   await expect(page.getByText('Tuesday 30 October 2040')).toBeVisible();
   expect((await host.api.get('/me/sessions')).items).toMatchObject([
@@ -128,31 +127,31 @@ test('a session created with a map pin is repeated at the same local time after 
 test('a host edits a session and then cancels it', async ({ page }) => {
   await openHostedSession(page, {});
 
-  await getButton(page, 'Manage session').click();
-  await getButton(page, 'Edit session').click();
+  await clickButton(page, 'Manage session');
+  await clickButton(page, 'Edit session');
   await page.getByRole('textbox', { name: 'Venue' }).fill('Quay Street Gym');
-  await getButton(page, 'Save changes').click();
+  await clickButton(page, 'Save changes');
   await expect(page.getByText('Quay Street Gym', { exact: true })).toBeVisible();
 
-  await getButton(page, 'Manage session').click();
-  await getButton(page, 'Cancel session').click();
-  await getButton(page, 'Yes, cancel it').click();
+  await clickButton(page, 'Manage session');
+  await clickButton(page, 'Cancel session');
+  await clickButton(page, 'Yes, cancel it');
   await expect(page.getByText('This session has been cancelled.')).toBeVisible();
 });
 
 test('a report keeps its draft when a photo fails to upload, and is posted after Retry', async ({ page }) => {
   await openHostedSession(page, { startOffsetHours: -3 });
   await page.getByRole('tab', { name: 'Reports' }).click();
-  await getButton(page, 'Write a report').click();
+  await clickButton(page, 'Write a report');
   await page.getByLabel('How did it go?').fill('Two courts, no rests.');
 
   await page.route(`${API_URL}/media`, (route) => route.abort(), { times: 1 });
   await attachPhoto(page);
-  await getButton(page, 'Retry photo 1').click();
-  await getButton(page, 'Post report').click();
+  await clickButton(page, 'Retry photo 1');
+  await clickButton(page, 'Post report');
 
   await expect(getButton(page, 'Open photo 1 of 1')).toBeVisible();
   await expect(page.getByText('Two courts, no rests.')).toBeVisible();
-  await getButton(page, 'Open photo 1 of 1').click();
+  await clickButton(page, 'Open photo 1 of 1');
   await expect(page.getByRole('dialog').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 });

@@ -1,34 +1,36 @@
 import type { Page } from '@playwright/test';
-
-import { PREVIEW_URL } from '../support/addresses';
-import {
-  closeEntriesAndPublish,
-  completeNextMatch,
-  getSlot,
-  GROUPS_CATEGORY,
-  PAIR_NAMES,
-  PLAYER_NAMES,
-  playMatches,
-  readSlotName,
-  selectLineups,
-  submitScores,
-  TEAM_CATEGORY,
-  TEAMS,
-} from '../support/draws';
-import { pressButton } from '../support/entries';
-import { createOpenEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
+import {
+  PLAYER_NAMES,
+  PAIR_NAMES,
+  TEAM_NAMES,
+  TEAM_ENTRY_NAMES,
+  TEAM_CATEGORY,
+  GROUPS_CATEGORY,
+} from '../support/sampleData';
 import { generateEmail } from '../support/users';
 import { VIEWPORTS } from '../support/viewports';
 import {
-  addCategoryInWorkspace,
-  addEntriesInWorkspace,
-  createEventInWorkspace,
+  submitDialog,
   openEventPage,
   openSidebarPage,
   signInToWorkspace,
-  submitDialog,
+  createEventInWorkspace,
+  addCategoryInWorkspace,
+  addEntriesInWorkspace,
 } from '../support/workspace';
+import { clickButton } from '../support/controls';
+import { createOpenEvent } from '../support/events';
+import { PREVIEW_URL } from '../support/addresses';
+import {
+  submitScores,
+  completeNextMatch,
+  playMatches,
+  selectLineups,
+  getSlot,
+  readSlotName,
+  closeEntriesAndPublish,
+} from '../support/draws';
 
 test.use({ viewport: VIEWPORTS.laptop });
 
@@ -40,7 +42,7 @@ async function openSpectatorDraws(openSecondPage, eventId: string): Promise<Page
 }
 
 /** Creates an event that is open for entries, with one singles category, and returns the event's id. */
-async function createEventWithEntries(page: Page, playerNames: string[]) {
+async function prepareEventInWorkspace(page: Page, playerNames: string[]) {
   const eventId = await createEventInWorkspace(page, 'Harbour Open');
   await openSidebarPage(page, 'Categories');
   await addCategoryInWorkspace(page, { name: 'MS A', discipline: 'MS' });
@@ -59,7 +61,7 @@ async function submitForfeit(page: Page, outcome: 'Walkover' | 'Retired', sideNa
   await dialog.getByRole('textbox').first().pressSequentially('117');
   await dialog.getByText(outcome, { exact: true }).click();
   await dialog.getByRole('radio', { name: sideNames.toSorted()[1] }).check();
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 }
 
 test('an organiser takes 11 entries from creation to a champion while a spectator follows', async ({
@@ -69,15 +71,15 @@ test('an organiser takes 11 entries from creation to a champion while a spectato
   test.slow();
   const [championName, runnerUpName] = PLAYER_NAMES;
   await signInToWorkspace(page, generateEmail(), 'Robin Hale');
-  const eventId = await createEventWithEntries(page, PLAYER_NAMES.slice(0, 11));
+  const eventId = await prepareEventInWorkspace(page, PLAYER_NAMES.slice(0, 11));
   const spectator = await openSpectatorDraws(openSecondPage, eventId);
   await expect(spectator.getByText('No draws yet')).toBeVisible();
 
   await test.step('seed, generate, swap and publish', async () => {
     await openSidebarPage(page, 'Draws');
-    await pressButton(page, `Seed ${championName}`);
-    await pressButton(page, `Seed ${runnerUpName}`);
-    await pressButton(page, 'Make the draw');
+    await clickButton(page, `Seed ${championName}`);
+    await clickButton(page, `Seed ${runnerUpName}`);
+    await clickButton(page, 'Make the draw');
     await expect(getSlot(page, 1)).toContainText(championName);
     await expect(getSlot(page, 16)).toContainText(runnerUpName);
 
@@ -110,7 +112,7 @@ test('an organiser takes 11 entries from creation to a champion while a spectato
     await playMatches(page, 7);
     await completeNextMatch(page, () => submitScores(page, '18-21 19-21'));
     await expect(spectator.getByLabel(`Final: ${runnerUpName} beat ${championName}`)).toBeVisible();
-    await pressButton(page, / Final: /);
+    await clickButton(page, / Final: /);
     await submitScores(page, '21-18 21-19');
   });
 
@@ -126,7 +128,7 @@ test('a doubles category goes through groups and a knockout to its winners', asy
 
   await page.getByLabel('Number of groups').fill('2');
   await page.getByLabel('Play a third-place match').check();
-  await pressButton(page, 'Make the draw');
+  await clickButton(page, 'Make the draw');
   await closeEntriesAndPublish(page);
   await playMatches(page, 6);
   await expect(page.getByRole('row', { name: 'Qualified' })).toHaveCount(4);
@@ -143,27 +145,24 @@ test('a doubles category goes through groups and a knockout to its winners', asy
 test('a team category goes through line-ups and rubbers to its winner', async ({ page, openSecondPage }) => {
   const tournament = await createOpenEvent({ category: TEAM_CATEGORY });
   await openEventPage(page, tournament, 'entries');
-  await addEntriesInWorkspace(
-    page,
-    TEAMS.map(({ teamName, playerNames }) => `${teamName}: ${playerNames.join(' / ')}`),
-  );
+  await addEntriesInWorkspace(page, TEAM_ENTRY_NAMES);
   await openSidebarPage(page, 'Draws');
-  await pressButton(page, 'Make the draw');
+  await clickButton(page, 'Make the draw');
   await closeEntriesAndPublish(page);
 
   async function playTie() {
     const tieDialog = page.getByRole('dialog', { name: 'Team tie' });
-    await pressButton(page, 'Set line-ups');
+    await clickButton(page, 'Set line-ups');
     await selectLineups(page);
-    await pressButton(page, 'Save line-ups');
+    await clickButton(page, 'Save line-ups');
     await playMatches(page, 2, tieDialog);
     await expect(tieDialog.getByText('Not played')).toBeVisible();
-    await pressButton(page, 'Close');
+    await clickButton(page, 'Close');
   }
   await completeNextMatch(page, playTie);
   await completeNextMatch(page, playTie);
 
-  await expect(page.getByRole('region', { name: 'Champion' })).toContainText(TEAMS[0].teamName);
+  await expect(page.getByRole('region', { name: 'Champion' })).toContainText(TEAM_NAMES[0]);
   const spectator = await openSpectatorDraws(openSecondPage, tournament.event.id);
   await spectator.getByRole('tab', { name: 'Team ties' }).click();
   await expect(spectator.getByLabel(/Club teams Final: Ashby Aces beat .+, 2–0/)).toBeVisible();

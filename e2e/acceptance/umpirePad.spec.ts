@@ -1,6 +1,7 @@
-import { guestApi } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { blockOrganiserApi, createDrawnEvent, openUmpirePad, saveResult, startUmpiring } from '../support/matchDay';
+import { guestApi } from '../support/api';
+import { createDrawnEvent, saveResult } from '../support/events';
+import { openUmpirePad, startUmpiring, blockOrganiserApi } from '../support/matchDay';
 
 const SINGLES_ENTRIES = ['Ann Lowe', 'Bea Marr'];
 const SHORT_SCORING = { gameTarget: 3, pointCap: 5, bestOf: 3 };

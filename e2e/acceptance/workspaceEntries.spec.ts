@@ -1,31 +1,34 @@
 import { readFileSync } from 'node:fs';
-
-import { addEntries, createOpenEvent, publishDraws } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { createUser } from '../support/users';
+import { PAIR_NAMES, DOUBLES_CATEGORY } from '../support/sampleData';
+import { generateName } from '../support/users';
 import { VIEWPORTS } from '../support/viewports';
-import { addEntriesInWorkspace, clickButton, openEventPage, submitDialog, uploadEntryList } from '../support/workspace';
+import {
+  submitDialog,
+  selectMenuItem,
+  openEventPage,
+  addEntriesInWorkspace,
+  getEntryLinks,
+  downloadExport,
+  uploadEntryList,
+} from '../support/workspace';
+import { clickButton } from '../support/controls';
+import {
+  createOpenEvent,
+  addCategory,
+  addEntries,
+  listEventEntries,
+  publishDraws,
+  createEventWithEntries,
+  createDrawnEvent,
+} from '../support/events';
+import { createEntrant, submitEntry, listOwnEntries, answerInvite } from '../support/entries';
 
 test.use({ viewport: VIEWPORTS.laptop });
 
-const getEntryLinks = (page) => page.getByRole('table', { name: 'Entries' }).getByRole('link');
-const getOwnEntry = async (user) => (await user.api.get('/me/entries')).items[0];
-
-async function listEntries({ organiser, event }) {
-  return (await organiser.api.get(`/organiser/events/${event.id}/entries`)).items;
-}
-
-function addSecondCategory({ organiser, event }) {
-  const category = { name: 'MS B', discipline: 'MS', maxEntries: 8, format: 'knockout' };
-  return organiser.api.post(`/organiser/events/${event.id}/categories`, category);
-}
-
 async function registerPlayer(category, name, gender = 'm') {
-  const user = await createUser(name);
-  await user.api.post(`/categories/${category.id}/entries`, {
-    formData: { name, gender, birthYear: 1994, phone: '07700 900123' },
-    invitees: [],
-  });
+  const user = await createEntrant(name, gender);
+  await submitEntry(user, category);
   return user;
 }
 
@@ -53,8 +56,8 @@ test('an organiser reviews details, rejects with a reason and approves in bulk',
   await clickButton(page.getByRole('group', { name: '2 selected' }), 'Approve');
   await expect(page.getByText('2 entries approved')).toBeVisible();
 
-  expect(await getOwnEntry(ivo)).toMatchObject({ status: 'approved' });
-  expect(await getOwnEntry(wren)).toMatchObject({ status: 'rejected', statusReason: 'Please enter WS A.' });
+  expect(await listOwnEntries(ivo)).toMatchObject([{ status: 'approved' }]);
+  expect(await listOwnEntries(wren)).toMatchObject([{ status: 'rejected', statusReason: 'Please enter WS A.' }]);
 });
 
 test('entries typed by hand can be marked as paid, and filters survive a reload', async ({ page }) => {
@@ -89,7 +92,7 @@ test('a name that is already entered can be added as a different person', async 
 
 test('an entry is moved, seeded and corrected from its details', async ({ page }) => {
   const tournament = await createOpenEvent();
-  await addSecondCategory(tournament);
+  await addCategory(tournament, { name: 'MS B' });
   await addEntries(tournament, ['Ivo Lnag']);
   await openEventPage(page, tournament, 'entries');
   await getEntryLinks(page).click();
@@ -106,7 +109,7 @@ test('an entry is moved, seeded and corrected from its details', async ({ page }
   await page.getByLabel('Name', { exact: true }).fill('Ivo Lang');
   await submitDialog(page, 'Save details');
 
-  expect(await listEntries(tournament)).toMatchObject([
+  expect(await listEventEntries(tournament)).toMatchObject([
     { categoryName: 'MS B', seed: 2, members: [{ player: { name: 'Ivo Lang' } }] },
   ]);
 });
@@ -149,7 +152,7 @@ test('an import stores nothing until its corrected preview is confirmed', async 
   await page.getByLabel('Meaning of Verein').selectOption('Club');
   await expect(page.getByRole('group', { name: 'Row 2' })).toContainText(/BC Nord.*Ready/);
   await expect(page.getByRole('group', { name: 'Row 3' })).toContainText(/Problem.*birth year/i);
-  expect(await listEntries(tournament)).toEqual([]);
+  expect(await listEventEntries(tournament)).toEqual([]);
 
   await clickButton(page, 'Import 1 entry');
 
@@ -158,7 +161,7 @@ test('an import stores nothing until its corrected preview is confirmed', async 
 
 test('an import waits for the answer to a question about namesakes', async ({ page }) => {
   const tournament = await createOpenEvent();
-  await addSecondCategory(tournament);
+  await addCategory(tournament, { name: 'MS B' });
   await openEventPage(page, tournament, 'entries/import');
 
   await uploadEntryList(page, ['Category,Name,Club', 'MS A,Ivo Lang,North', 'MS A,Ivo Lang,South', 'MS B,Ivo Lang,']);
@@ -180,10 +183,46 @@ test('a long list is shown in pages and exported whole', async ({ page }) => {
   await clickButton(page, 'Next');
   await expect(getEntryLinks(page)).toHaveText(['Entrant 200']);
 
-  const downloadPromise = page.waitForEvent('download');
-  await clickButton(page, 'Export');
-  await page.getByRole('menuitem', { name: 'Entries as CSV' }).click();
-  const download = await downloadPromise;
+  const download = await downloadExport(page, 'Entries as CSV');
   expect(download.suggestedFilename()).toBe('lakeside-open-entries.csv');
   expect(readFileSync(await download.path(), 'utf8').match(/Entrant \d+/g)).toHaveLength(101);
+});
+
+test('entries marked as paid in bulk keep the mark through an XLSX export and import', async ({ page }) => {
+  await openEventPage(page, await createEventWithEntries(['Ivo Lang', 'Kit Moss']), 'entries');
+  await page.getByLabel('Select all').check();
+  await selectMenuItem(page, 'More actions', 'Mark as paid');
+  await expect(page.getByText('2 entries · 2 paid')).toBeVisible();
+
+  const workbook = await downloadExport(page, 'Entries as Excel');
+  const workbookPath = test.info().outputPath(workbook.suggestedFilename());
+  await workbook.saveAs(workbookPath);
+  await openEventPage(page, await createOpenEvent(), 'entries/import');
+  await page.getByLabel('Choose a file').setInputFiles(workbookPath);
+  await clickButton(page, 'Import 2 entries');
+
+  await expect(page.getByText('2 entries · 2 paid')).toBeVisible();
+});
+
+test('a replacement who has an account joins the entry on accepting the invite', async ({ page }) => {
+  const [tournament, replacement] = await Promise.all([
+    createDrawnEvent(PAIR_NAMES.slice(0, 2), DOUBLES_CATEGORY),
+    createEntrant(generateName('Zara')),
+  ]);
+  await openEventPage(page, tournament, 'entries');
+  await page.getByRole('link', { name: 'Adam Keller / Ivan Sato' }).click();
+
+  await clickButton(page, 'Replace a player');
+  await page.getByRole('radio', { name: 'Ivan Sato' }).check();
+  await page.getByLabel('New player').fill(replacement.displayName);
+  await page.getByRole('option', { name: replacement.displayName }).click();
+  await submitDialog(page, 'Preview change');
+  await expect(page.getByText('nothing changes until they accept')).toBeVisible();
+  await submitDialog(page, 'Replace');
+  await expect(page.getByRole('region', { name: 'Invites' })).toContainText(replacement.displayName);
+
+  await answerInvite(replacement, 'accept');
+  await expect(
+    page.getByRole('dialog', { name: `Adam Keller / ${replacement.displayName}`, exact: true }),
+  ).toBeVisible();
 });

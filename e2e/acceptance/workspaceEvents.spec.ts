@@ -1,19 +1,20 @@
-import { WORKSPACE_URL } from '../support/addresses';
-import { guestApi } from '../support/api';
-import { createOpenEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { createUser, generateEmail, getSeedUser, storeSession } from '../support/users';
+import { generateEmail, createUser, getSeedUser, storeSession } from '../support/users';
 import { VIEWPORTS } from '../support/viewports';
+import { guestApi } from '../support/api';
 import {
-  addCategoryInWorkspace,
-  clickButton,
-  createEventInWorkspace,
+  submitDialog,
+  selectMenuItem,
+  openWorkspace,
   openEventPage,
   openSidebarPage,
   signInToWorkspace,
-  submitDialog,
+  createEventInWorkspace,
+  addCategoryInWorkspace,
   uploadBwfFiles,
 } from '../support/workspace';
+import { clickButton } from '../support/controls';
+import { createOpenEvent, addStaffMember } from '../support/events';
 
 test.use({ viewport: VIEWPORTS.laptop });
 
@@ -51,8 +52,7 @@ test('a 3v3 category has its own game target, and a team category its own rubber
 
   await clickButton(page, 'Edit Club Cup');
   await clickButton(page, 'Remove rubber 1');
-  await clickButton(page, 'Add a rubber');
-  await page.getByRole('menuitem', { name: 'Mixed doubles' }).click();
+  await selectMenuItem(page, 'Add a rubber', 'Mixed doubles');
   await submitDialog(page, 'Save category');
 
   await clickButton(page, 'Add category');
@@ -116,9 +116,43 @@ test('a scorer gets no page with entries or personal details', async ({ page, op
   await expect(scorer.api.get(`/organiser/events/${tournament.event.id}/entries`)).rejects.toThrow(/returned 403/);
 });
 
+test('the owner changes a staff member’s role, and then removes them', async ({ page }) => {
+  const tournament = await createOpenEvent();
+  const member = await addStaffMember(tournament, 'scorer');
+  await openEventPage(page, tournament, 'settings?tab=staff');
+  const staffList = page.getByRole('region', { name: 'Who has access' });
+
+  await selectMenuItem(page, 'Actions for Sam Reed', 'Make co-organiser');
+  await expect(staffList).toContainText('Co-organiser');
+  await selectMenuItem(page, 'Actions for Sam Reed', 'Remove');
+  await submitDialog(page, 'Remove');
+
+  await expect(staffList).not.toContainText('Sam Reed');
+  expect((await member.api.get('/organiser/events')).items).toEqual([]);
+});
+
+test('a co-organiser leaves the staff from Settings', async ({ page }) => {
+  const tournament = await createOpenEvent();
+  await openEventPage(page, { ...tournament, organiser: await addStaffMember(tournament, 'organiser') }, 'settings');
+
+  await clickButton(page, 'Leave the staff');
+  await submitDialog(page, 'Leave');
+
+  await expect(page.getByText('Run your first tournament')).toBeVisible();
+});
+
+test('a scorer leaves the staff from the match desk', async ({ page }) => {
+  const tournament = await createOpenEvent();
+  await openEventPage(page, { ...tournament, organiser: await addStaffMember(tournament, 'scorer') }, 'match-desk');
+
+  await selectMenuItem(page, 'Staff options', 'Leave the staff');
+  await submitDialog(page, 'Leave');
+
+  await expect(page.getByText('Run your first tournament')).toBeVisible();
+});
+
 test('a platform admin uploads BWF files and sees which one was skipped', async ({ page }) => {
-  await storeSession(page, getSeedUser('olivia'));
-  await page.goto(`${WORKSPACE_URL}/`);
+  await openWorkspace(page, getSeedUser('olivia'));
   await openSidebarPage(page, 'BWF upload');
 
   await uploadBwfFiles(page);

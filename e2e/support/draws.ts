@@ -1,61 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-
-import { addEntries, createOpenEvent } from './events';
-
-/** In alphabetical order, which is also the order of strength in `playMatches`. */
-export const PLAYER_NAMES = [
-  'Adam Keller',
-  'Ben Osei',
-  'Carl Novak',
-  'Dev Shah',
-  'Emil Berg',
-  'Finn Walsh',
-  'Gus Marsh',
-  'Hugo Costa',
-  'Ivan Sato',
-  'Jon Brandt',
-  'Kai Mori',
-  'Leo Vogt',
-  'Max Aziz',
-  'Nils Falk',
-  'Omar Hadi',
-  'Piers Featherstonehaugh-Cholmondeley Jr',
-];
-export const PAIR_NAMES = PLAYER_NAMES.slice(0, 8).map((name, index) => `${name} / ${PLAYER_NAMES[index + 8]}`);
-export const TEAMS = ['Ashby Aces', 'Brook Park', 'Castle Hill'].map((teamName, teamIndex) => ({
-  teamName,
-  playerNames: PLAYER_NAMES.slice(teamIndex * 3, teamIndex * 3 + 3),
-}));
-export const TEAM_CATEGORY = { name: 'Club teams', discipline: 'team', rubbers: ['MS', 'MD', '3v3'] };
-export const GROUPS_CATEGORY = { name: 'MD A', discipline: 'MD', format: 'groups_knockout' };
-
-export async function createTournament(entryNames: string[], category = {}) {
-  const tournament = await createOpenEvent({ category });
-  await addEntries(tournament, entryNames);
-  return tournament;
-}
-
-export async function createTeamTournament() {
-  const tournament = await createOpenEvent({ category: TEAM_CATEGORY });
-  for (const { teamName, playerNames } of TEAMS) {
-    const players = playerNames.map((name) => ({ name }));
-    await tournament.organiser.api.post(`/organiser/categories/${tournament.category.id}/entries`, {
-      teamName,
-      players,
-    });
-  }
-  return tournament;
-}
-
-/** Saves a result through the API at the match's current version. Side A wins unless `result` overrides it. */
-export async function saveResult({ organiser }, matchId: string, result = {}) {
-  const { version } = await organiser.api.get(`/matches/${matchId}`);
-  const games = [
-    { a: 21, b: 12 },
-    { a: 21, b: 17 },
-  ];
-  await organiser.api.put(`/organiser/matches/${matchId}/result`, { version, status: 'finished', games, ...result });
-}
+import { selectMenuItem } from './workspace';
+import { clickButton } from './controls';
 
 export function getUnplayedMatches(scope: Page | Locator) {
   return scope.getByRole('button', { name: / against (?!.*, (live|not played))/ });
@@ -105,13 +50,12 @@ export async function readSlotName(page: Page, position: number) {
   return (await getSlot(page, position).getAttribute('aria-label')).split(': ')[1];
 }
 
-export async function selectSlotAction(page: Page, entryName: string, actionName: string) {
-  await page.getByRole('button', { name: `Change ${entryName}` }).click();
-  await page.getByRole('menuitem', { name: actionName }).click();
+export function selectSlotAction(page: Page, entryName: string, actionName: string) {
+  return selectMenuItem(page, `Change ${entryName}`, actionName);
 }
 
 export async function closeEntriesAndPublish(page: Page) {
-  await page.getByRole('button', { name: 'Publish', exact: true }).click();
-  await page.getByRole('button', { name: 'Close entries and publish' }).click();
+  await clickButton(page, 'Publish');
+  await clickButton(page, 'Close entries and publish');
   await expect(page.getByText('Published', { exact: true })).toBeVisible();
 }

@@ -1,29 +1,12 @@
 import { expect, type Page } from '@playwright/test';
-
-import { WORKSPACE_URL } from './addresses';
-import { addEntries, createOpenEvent, publishDraws } from './events';
-import { storeSession } from './users';
-import { clickButton, openEventPage } from './workspace';
-
-/** Creates an event in play with one drawn category, and returns it with the category's `matches`. */
-export async function createDrawnEvent(entryNames: string[], category = {}) {
-  const tournament = await createOpenEvent({ category });
-  await addEntries(tournament, entryNames);
-  const draws = await publishDraws(tournament);
-  return { ...tournament, matches: draws.flatMap((draw) => draw.matches) };
-}
+import { selectMenuItem, openWorkspace, openEventPage } from './workspace';
+import { clickButton } from './controls';
 
 export async function updateScheduleSettings({ organiser, event }, changes: object) {
   const path = `/organiser/events/${event.id}/schedule/settings`;
   const { courtNames, restMinutes } = await organiser.api.get(path);
   const days = [{ date: event.startDate, startTime: '00:00', endTime: '00:00' }];
   await organiser.api.put(path, { courtNames, restMinutes, days, ...changes });
-}
-
-/** Writes a result or a running score as the match desk would. */
-export async function saveResult({ organiser }, matchId: string, result: object) {
-  const { version } = await organiser.api.get(`/matches/${matchId}`);
-  await organiser.api.put(`/organiser/matches/${matchId}/result`, { version, ...result });
 }
 
 /** Opens the match desk as the event's organiser, and returns the first court's card and the queue. */
@@ -34,8 +17,7 @@ export async function openMatchDesk(page: Page, tournament) {
 
 /** Opens the umpire pad of the event's first match as its organiser, and returns the pad's page object. */
 export async function openUmpirePad(page: Page, { organiser, matches: [match] }) {
-  await storeSession(page, organiser);
-  await page.goto(`${WORKSPACE_URL}/umpire/${match.id}`);
+  await openWorkspace(page, organiser, `umpire/${match.id}`);
 
   const getPointButton = (side: string) =>
     page.getByRole('button', { name: `Point to ${match[`side${side}`][0].name}` });
@@ -51,10 +33,7 @@ export async function openUmpirePad(page: Page, { organiser, matches: [match] })
       for (const side of rallyWinners) await getPointButton(side).click();
     },
 
-    async selectMenuItem(name: string) {
-      await clickButton(page, 'More actions');
-      await page.getByRole('menuitem', { name }).click();
-    },
+    selectMenuItem: (name: string) => selectMenuItem(page, 'More actions', name),
   };
 }
 

@@ -1,10 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-
-import { addEntries, createOpenEvent, publishDraws } from './events';
-import { clickButton, submitDialog } from './workspace';
+import { submitDialog } from './workspace';
+import { clickButton } from './controls';
+import { createOpenEvent, addEntries, publishDraws } from './events';
 
 // London is on UTC in January, and no playing hour of next year has passed.
-export const EVENT_DATE = `${new Date().getFullYear() + 1}-01-15`;
+const EVENT_DATE = `${new Date().getFullYear() + 1}-01-15`;
 
 const FIRST_NAMES = ['Adam', 'Ben', 'Carl', 'Dev', 'Emil', 'Finn', 'Gus', 'Hugo'];
 const LAST_NAMES = ['Keller', 'Osei', 'Novak', 'Shah', 'Berg', 'Walsh', 'Marsh', 'Costa', 'Sato'];
@@ -21,7 +21,7 @@ export async function createFutureEvent(entryCount: number, categoryFields = {})
 }
 
 /** Also publishes the draw. `matches` are by round, then position, and have no times. */
-export async function createDrawnEvent(entryCount: number, categoryFields = {}) {
+export async function createDrawnFutureEvent(entryCount: number, categoryFields = {}) {
   const tournament = await createFutureEvent(entryCount, categoryFields);
   const [{ matches }] = await publishDraws(tournament);
   return { ...tournament, matches };
@@ -29,7 +29,7 @@ export async function createDrawnEvent(entryCount: number, categoryFields = {}) 
 
 /** Publishes two semi-finals at 9:00 on Court 1 and Court 2, and the final at 10:00 on Court 1. */
 export async function createScheduledEvent() {
-  const tournament = await createDrawnEvent(4);
+  const tournament = await createDrawnFutureEvent(4);
   for (const { id, roundNumber, position } of tournament.matches) {
     const scheduledAt = `${EVENT_DATE}T${roundNumber === 1 ? '09' : '10'}:00:00Z`;
     await tournament.organiser.api.put(`/organiser/matches/${id}/schedule`, {
@@ -40,7 +40,7 @@ export async function createScheduledEvent() {
   return tournament;
 }
 
-export function saveClosingTime({ organiser, event }, endTime: string) {
+export function savePlayEndTime({ organiser, event }, endTime: string) {
   return organiser.api.put(`/organiser/events/${event.id}/schedule/settings`, {
     courtNames: ['Court 1', 'Court 2'],
     restMinutes: 30,

@@ -1,11 +1,8 @@
-import path from 'node:path';
-
 import type { Page } from '@playwright/test';
-
 import type { TestUser } from './users';
+import { PHOTO_PATH } from './sampleData';
 
 const HOUR_MS = 60 * 60 * 1000;
-const PHOTO_PATH = path.resolve(__dirname, '../../packages/mobile/assets/icon.png');
 
 export const GUEST_NAMES = ['Bea Lowe', 'Cal Reed', 'Dev Shah', 'Eli Ward'];
 

@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 
 import { TEST_DATA_DIRECTORY } from '../../dev/server';
 import { createApiClient, guestApi } from './api';
-import { takeSignInCode } from './mailbox';
+import { consumeSignInCode } from './mailbox';
 
 export const SEED_SESSIONS_PATH = path.join(TEST_DATA_DIRECTORY, 'seed-sessions.json');
 
@@ -20,9 +20,14 @@ export function generateEmail() {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
+/** Adds a random suffix, so that a search finds only this test's record. */
+export function generateName(prefix: string) {
+  return `${prefix} ${randomUUID().slice(0, 6)}`;
+}
+
 export async function requestSession(email: string) {
   await guestApi.post('/auth/code', { email });
-  return guestApi.post('/auth/verify', { email, code: await takeSignInCode(email) });
+  return guestApi.post('/auth/verify', { email, code: await consumeSignInCode(email) });
 }
 
 export async function createUser(displayName: string, profile = {}) {
@@ -49,7 +54,7 @@ export async function storeSession(page: Page, user: TestUser) {
 export async function completeSignIn(page: Page, email: string, displayName?: string) {
   await page.getByLabel('Email address').fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('Sign-in code').fill(await takeSignInCode(email));
+  await page.getByLabel('Sign-in code').fill(await consumeSignInCode(email));
 
   if (displayName) {
     await page.getByLabel('Your name').fill(displayName);

@@ -1,9 +1,19 @@
-import { createDrawnEvent, saveResult, updateScheduleSettings } from './matchDay';
-
-export const HALL_SCREEN = { width: 1920, height: 1080 };
+import { createDrawnEvent, saveResult } from './events';
+import { updateScheduleSettings } from './matchDay';
 
 const FIRST_NAMES = ['Ann', 'Beatrice', 'Cleo', 'Dara', 'Elif', 'Freya', 'Gita', 'Hana', 'Imogen', 'Jo', 'Katarzyna'];
-const LAST_NAMES = ['Lowe', 'Marr', 'Nakamura', 'Okafor', 'Petrov', 'Quinn', 'Rasmussen', 'Singh', 'Tan', 'Underwood'];
+const LAST_NAMES = [
+  'Lowe',
+  'Marr',
+  'Nakamura',
+  'Okafor',
+  'Petrov',
+  'Quinn',
+  'Rasmussen',
+  'Singh',
+  'Tan',
+  'Underwood-Featherstonehaugh',
+];
 const NEXT_MATCH_DELAY_MS = 30 * 60_000;
 
 /** The lists' lengths are coprime, so the first 110 names are distinct. */

@@ -1,11 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-
+import { type TestUser, storeSession, completeSignIn } from './users';
+import { clickButton } from './controls';
+import { getCurrentDate, parseEntryName } from './events';
 import { WORKSPACE_URL } from './addresses';
-import { completeSignIn, storeSession } from './users';
-
-export function clickButton(scope: Page | Locator, name: string) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
 
 /** Clicks the button `name` in the open dialog, and waits for that dialog to close. */
 export async function submitDialog(page: Page, name: string) {
@@ -14,10 +11,21 @@ export async function submitDialog(page: Page, name: string) {
   await expect(button).toHaveCount(0);
 }
 
+/** Opens the menu of the button `menuName` in `scope`, and selects its item `itemName`. */
+export async function selectMenuItem(scope: Page | Locator, menuName: string, itemName: string) {
+  await clickButton(scope, menuName);
+  const page = 'page' in scope ? scope.page() : scope;
+  await page.getByRole('menuitem', { name: itemName }).click();
+}
+
+export async function openWorkspace(page: Page, user: TestUser, path = '') {
+  await storeSession(page, user);
+  await page.goto(`${WORKSPACE_URL}/${path}`);
+}
+
 /** Opens `path` of the event's workspace, signed in as its organiser. */
-export async function openEventPage(page: Page, { organiser, event }, path: string) {
-  await storeSession(page, organiser);
-  await page.goto(`${WORKSPACE_URL}/events/${event.id}/${path}`);
+export function openEventPage(page: Page, { organiser, event }, path: string) {
+  return openWorkspace(page, organiser, `events/${event.id}/${path}`);
 }
 
 /** Follows a link in the sidebar, which needs a laptop's viewport. */
@@ -38,7 +46,7 @@ export async function signInToWorkspace(page: Page, email: string, displayName: 
 /** Creates an event of today from the home page, and returns its id. */
 export async function createEventInWorkspace(page: Page, name: string) {
   await clickButton(page, 'New tournament');
-  await page.getByLabel('First day').fill(new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/London' }));
+  await page.getByLabel('First day').fill(getCurrentDate());
   await page.getByLabel('Tournament name').fill(name);
   await page.getByLabel('Venue').fill('Lakeside Hall');
   await submitDialog(page, 'Create tournament');
@@ -54,19 +62,28 @@ export async function addCategoryInWorkspace(page: Page, { name, discipline, for
   await submitDialog(page, 'Save category');
 }
 
-/** Types entries into the Entries page's first or filtered category. A pair is "Ann / Bea", and a team "Owls: Ann / Bea / Cy". */
+/** Types entries into the Entries page's first or filtered category. */
 export async function addEntriesInWorkspace(page: Page, entryNames: string[]) {
   await clickButton(page, 'Add entries');
   for (const [entryIndex, entryName] of entryNames.entries()) {
-    const [playerNames, teamName] = entryName.split(': ').reverse();
+    const { teamName, players } = parseEntryName(entryName);
     if (teamName) await page.getByLabel('Team name').fill(teamName);
-    for (const [index, name] of playerNames.split(' / ').entries()) {
+    for (const [index, { name }] of players.entries()) {
       await page.getByLabel(`Player ${index + 1}`, { exact: true }).fill(name);
     }
     await page.keyboard.press('Enter');
     await expect(page.getByText(`(${entryIndex + 1} so far)`)).toBeVisible();
   }
   await submitDialog(page, 'Done');
+}
+
+export function getEntryLinks(page: Page) {
+  return page.getByRole('table', { name: 'Entries' }).getByRole('link');
+}
+
+export async function downloadExport(page: Page, itemName: string) {
+  const [download] = await Promise.all([page.waitForEvent('download'), selectMenuItem(page, 'Export', itemName)]);
+  return download;
 }
 
 /** Chooses a CSV file with `lines` on the import page. */

@@ -1,7 +1,7 @@
 import { test } from '../../support/fixtures';
 import { getSeedUser, storeSession } from '../../support/users';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test.beforeEach(async ({ page }) => {
   await storeSession(page, getSeedUser('mina'));
@@ -15,29 +15,29 @@ test('finding and joining a club', async ({ page, captureScreen }) => {
   await captureScreen('clubs-empty');
 
   await page.getByRole('searchbox').fill('Harbour');
-  await pressButton(page, /^Harbour Shuttlers/);
+  await clickButton(page, /^Harbour Shuttlers/);
   await captureScreen('club-ranking');
 
-  await pressButton(page, 'Apply to join');
+  await clickButton(page, 'Apply to join');
   await captureScreen('club-apply');
 });
 
 test('running a club', async ({ page, captureScreen }) => {
-  await pressButton(page, /^Riverside Smash/);
-  await pressButton(page, /^Applications/);
+  await clickButton(page, /^Riverside Smash/);
+  await clickButton(page, /^Applications/);
   await captureScreen('club-applications');
 
-  await pressButton(page, 'Go back');
-  await pressButton(page, 'Edit club');
+  await clickButton(page, 'Go back');
+  await clickButton(page, 'Edit club');
   await captureScreen('club-edit');
 
-  await pressButton(page, 'Close');
+  await clickButton(page, 'Close');
   await page.getByRole('tab', { name: 'Members' }).click();
   await captureScreen('club-members');
 
-  await pressButton(page, /^Theo Marsh/);
+  await clickButton(page, /^Theo Marsh/);
   await captureScreen('club-member-actions');
 
-  await pressButton(page, 'Remove from club');
+  await clickButton(page, 'Remove from club');
   await captureScreen('club-remove-member');
 });

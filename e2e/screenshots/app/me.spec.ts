@@ -1,14 +1,9 @@
-import { API_URL } from '../../support/addresses';
-import {
-  answerInvite,
-  createEntrant,
-  createEntry,
-  DOUBLES_CATEGORY,
-  pressButton,
-  TEAM_CATEGORY,
-} from '../../support/entries';
 import { test } from '../../support/fixtures';
-import { generateEmail, getSeedUser, requestSession, storeSession } from '../../support/users';
+import { TEAM_CATEGORY, DOUBLES_CATEGORY } from '../../support/sampleData';
+import { generateEmail, requestSession, getSeedUser, storeSession } from '../../support/users';
+import { clickButton } from '../../support/controls';
+import { createEntrant, createEntry, answerInvite } from '../../support/entries';
+import { API_URL } from '../../support/addresses';
 
 async function openMe(page, user) {
   await storeSession(page, user);
@@ -19,28 +14,28 @@ test('Me', async ({ page, context, captureScreen }) => {
   await openMe(page, getSeedUser('mina'));
   await captureScreen('me');
 
-  await pressButton(page, /^Add your phone number/);
+  await clickButton(page, /^Add your phone number/);
   await captureScreen('entry-edit');
 
-  await pressButton(page, 'Close');
-  await pressButton(page, 'My matches');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'My matches');
   await captureScreen('me-matches');
 
-  await pressButton(page, 'Go back');
+  await clickButton(page, 'Go back');
   await context.setOffline(true);
   await captureScreen('me-offline');
 
   await context.setOffline(false);
-  await pressButton(page, /^Lena Vogt invited you/);
+  await clickButton(page, /^Lena Vogt invited you/);
   await captureScreen('entry-invited');
 });
 
 test('all entries', async ({ page, captureScreen }) => {
   await openMe(page, getSeedUser('mina'));
-  await pressButton(page, /^All \d+ entries/);
+  await clickButton(page, /^All \d+ entries/);
   await captureScreen('me-entries');
 
-  await pressButton(page, /XD A with Theo Marsh Waiting for partner/);
+  await clickButton(page, /XD A with Theo Marsh Waiting for partner/);
   await captureScreen('entry-waiting');
 });
 
@@ -68,14 +63,14 @@ test('declined invite and rejected entry', async ({ page, captureScreen }) => {
   const { organiser, entry } = await createEntry(user, [partner], DOUBLES_CATEGORY);
   await answerInvite(partner, 'decline');
   await openMe(page, user);
-  await pressButton(page, /^Lakeside Open/);
+  await clickButton(page, /^Lakeside Open/);
   await captureScreen('entry-declined');
 
-  await pressButton(page, 'Pick another player');
+  await clickButton(page, 'Pick another player');
   await captureScreen('entry-pick-player');
 
   await organiser.api.post(`/organiser/entries/${entry.id}/reject`, { reason: 'A grade is for county players.' });
-  await pressButton(page, 'Close');
+  await clickButton(page, 'Close');
   await page.getByRole('heading', { name: 'Rejected' }).waitFor();
   await captureScreen('entry-rejected');
 });
@@ -87,9 +82,9 @@ test('team entry', async ({ page, captureScreen }) => {
   for (const teammate of teammates) await answerInvite(teammate, 'accept');
 
   await openMe(page, user);
-  await pressButton(page, /^Lakeside Open/);
+  await clickButton(page, /^Lakeside Open/);
   await captureScreen('entry-team');
 
-  await pressButton(page, 'Withdraw entry');
+  await clickButton(page, 'Withdraw entry');
   await captureScreen('entry-withdraw');
 });

@@ -1,8 +1,10 @@
-import { API_URL } from '../../support/addresses';
-import { createEntrant, pressButton, TEAM_CATEGORY } from '../../support/entries';
-import { createOpenEvent, findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
+import { TEAM_CATEGORY } from '../../support/sampleData';
 import { getSeedUser, storeSession } from '../../support/users';
+import { clickButton } from '../../support/controls';
+import { findEvent, createOpenEvent } from '../../support/events';
+import { createEntrant } from '../../support/entries';
+import { API_URL } from '../../support/addresses';
 
 async function openRegistration(page, user, event) {
   await storeSession(page, user);
@@ -15,21 +17,21 @@ test('doubles registration', async ({ page, captureScreen }) => {
   await page.getByRole('radio', { name: 'WD A' }).click();
   await captureScreen('register-category');
 
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await captureScreen('register-details');
 
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await page.getByRole('radio', { name: 'Theo Marsh' }).click();
   await captureScreen('register-partner');
 
-  await pressButton(page, 'Invite someone by email');
+  await clickButton(page, 'Invite someone by email');
   await captureScreen('register-email-invite');
 
-  await pressButton(page, 'Close Invite by email');
-  await pressButton(page, 'Review entry');
+  await clickButton(page, 'Close Invite by email');
+  await clickButton(page, 'Review entry');
   await captureScreen('register-review');
 
-  await pressButton(page, 'Submit entry');
+  await clickButton(page, 'Submit entry');
   await captureScreen('register-failed');
 });
 
@@ -37,14 +39,14 @@ test('team registration', async ({ page, captureScreen }) => {
   const { event, organiser } = await createOpenEvent({ category: TEAM_CATEGORY });
   await openRegistration(page, organiser, event);
   await page.getByLabel('Birth year').fill('95');
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await captureScreen('register-invalid');
 });
 
 test('submitted entry', async ({ page, captureScreen }) => {
   await openRegistration(page, await createEntrant('Tess Quinn'), (await createOpenEvent()).event);
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Submit entry');
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Submit entry');
   await page.getByText('Entry submitted').waitFor();
   await captureScreen('register-submitted');
 });

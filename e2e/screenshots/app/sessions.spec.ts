@@ -6,7 +6,7 @@ import { createUser, getSeedUser, storeSession } from '../../support/users';
 
 const LONG_NAME = 'Maximiliane Featherstonehaugh-Villanueva';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const selectTab = (page, name) => page.getByRole('tab', { name }).click();
 const selectView = (page, name) => page.getByRole('radio', { name }).click();
 
@@ -19,7 +19,7 @@ test('session lists', async ({ page, context, captureScreen }) => {
   await openSessionsTab(page);
   await captureScreen('sessions-by-date');
 
-  await pressButton(page, 'Show closest first');
+  await clickButton(page, 'Show closest first');
   await page.getByText('Closest first', { exact: true }).waitFor();
   await captureScreen('sessions-by-distance');
 
@@ -33,7 +33,7 @@ test('session lists', async ({ page, context, captureScreen }) => {
   await context.setOffline(true);
   await captureScreen('sessions-offline');
 
-  await pressButton(page, /After-work doubles/);
+  await clickButton(page, /After-work doubles/);
   await captureScreen('session-offline');
 
   await context.setOffline(false);
@@ -51,7 +51,7 @@ test('session list states', async ({ page, captureScreen }) => {
   await captureScreen('sessions-error');
 
   await page.route(`${API_URL}/sessions*`, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
-  await pressButton(page, 'Retry');
+  await clickButton(page, 'Retry');
   await captureScreen('sessions-empty');
 
   await selectView(page, 'Mine');
@@ -75,20 +75,20 @@ test('full session', async ({ page, captureScreen }) => {
 
 test('session form', async ({ page, captureScreen }) => {
   await openSessionsTab(page);
-  await pressButton(page, 'Create session');
+  await clickButton(page, 'Create session');
   await captureScreen('session-new');
 
   await page.getByRole('textbox', { name: 'Venue' }).fill('Mill Lane Hall');
-  await pressButton(page, /^Add a map pin/);
+  await clickButton(page, /^Add a map pin/);
   await page.getByRole('group', { name: 'Map' }).click();
   await captureScreen('session-new-pin');
 
-  await pressButton(page, 'Use this pin');
+  await clickButton(page, 'Use this pin');
   await page.getByRole('checkbox', { name: 'Custom' }).click();
   await page.getByText('Wins outright').scrollIntoViewIfNeeded();
   await captureScreen('session-new-scoring');
 
-  await pressButton(page, 'Create session');
+  await clickButton(page, 'Create session');
   await captureScreen('session-new-invalid');
 });
 
@@ -107,23 +107,23 @@ test('session in progress', async ({ page, captureScreen }) => {
     .getByRole('button', { name: /^Swap / })
     .first()
     .getAttribute('aria-label');
-  await pressButton(page, swapLabel);
+  await clickButton(page, swapLabel);
   await captureScreen('session-swap');
 
-  await pressButton(page, /^Sit out/);
+  await clickButton(page, /^Sit out/);
   await page.getByRole('button', { name: swapLabel, exact: true }).waitFor({ state: 'detached' });
-  await pressButton(page, 'Start match');
+  await clickButton(page, 'Start match');
   await page.getByRole('button', { name: 'Enter score' }).scrollIntoViewIfNeeded();
   await captureScreen('session-on-court');
 
-  await pressButton(page, 'Add match');
+  await clickButton(page, 'Add match');
   await choosePlayers(page, ['Ana Holt', 'Bea Lowe', 'Cal Reed']);
   await captureScreen('session-match-players');
 
   await choosePlayers(page, [LONG_NAME]);
   await page.getByRole('checkbox', { name: 'Best of 3 to 21' }).click();
   await enterGame(page, 1, 21, 20);
-  await pressButton(page, 'Save match');
+  await clickButton(page, 'Save match');
   await page.getByText('Invalid score').scrollIntoViewIfNeeded();
   await captureScreen('session-match-invalid');
 
@@ -136,15 +136,15 @@ test('session in progress', async ({ page, captureScreen }) => {
     ['Add a guest', 'session-add-guest'],
     [/^Bea Lowe/, 'session-player-actions'],
   ]) {
-    await pressButton(page, buttonName);
+    await clickButton(page, buttonName);
     await captureScreen(screenName);
-    await pressButton(page, /^Close /);
+    await clickButton(page, /^Close /);
   }
 
-  await pressButton(page, 'Manage session');
-  await pressButton(page, 'Edit session');
+  await clickButton(page, 'Manage session');
+  await clickButton(page, 'Edit session');
   await captureScreen('session-edit');
-  await pressButton(page, 'Close');
+  await clickButton(page, 'Close');
 
   // Cancelling also keeps this session out of the other screenshots' lists.
   await host.api.post(`/sessions/${session.id}/cancel`);
@@ -166,19 +166,19 @@ test('past session', async ({ page, captureScreen }) => {
     .click();
   await captureScreen('session-match-actions');
 
-  await pressButton(page, /^Close /);
-  await pressButton(page, 'Summary');
+  await clickButton(page, /^Close /);
+  await clickButton(page, 'Summary');
   await captureScreen('session-summary');
 
-  await pressButton(page, 'Go back');
+  await clickButton(page, 'Go back');
   await selectTab(page, 'Reports');
   await captureScreen('session-reports');
 
-  await pressButton(page, 'Open photo 2 of 3');
+  await clickButton(page, 'Open photo 2 of 3');
   await captureScreen('session-photo');
 
-  await pressButton(page, 'Close photos');
-  await pressButton(page, 'Write a report');
+  await clickButton(page, 'Close photos');
+  await clickButton(page, 'Write a report');
   await page.getByLabel('How did it go?').fill('Three courts busy all evening.');
   const uploadOutcomes = [
     ['Photo 1, uploaded', (route) => route.fulfill({ status: 201, json: { url: '/media/photo.jpg' } })],

@@ -1,6 +1,6 @@
 import { findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
-import { takeSignInCode } from '../../support/mailbox';
+import { consumeSignInCode } from '../../support/mailbox';
 import { generateEmail, getSeedUser, storeSession } from '../../support/users';
 
 test('sign-in', async ({ page, captureScreen }) => {
@@ -11,7 +11,7 @@ test('sign-in', async ({ page, captureScreen }) => {
 
   await page.getByLabel('Email address').fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
-  const code = await takeSignInCode(email);
+  const code = await consumeSignInCode(email);
   await page.getByLabel('Sign-in code').fill(code === '482913' ? '482914' : '482913');
   await captureScreen('sign-in-wrong-code');
 

@@ -1,10 +1,10 @@
-import { API_URL, WORKSPACE_URL } from '../../support/addresses';
 import { test } from '../../support/fixtures';
-import { getSeedUser, storeSession } from '../../support/users';
+import { getSeedUser } from '../../support/users';
+import { openWorkspace } from '../../support/workspace';
+import { API_URL } from '../../support/addresses';
 
 test('the account page and its two confirmations', async ({ page, captureScreen }) => {
-  await storeSession(page, getSeedUser('mina'));
-  await page.goto(`${WORKSPACE_URL}/account`);
+  await openWorkspace(page, getSeedUser('mina'), 'account');
   await captureScreen('account');
 
   await page.getByRole('button', { name: 'Delete account' }).click();

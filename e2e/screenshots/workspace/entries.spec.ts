@@ -1,23 +1,13 @@
-import { createOpenEvent, findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
-import { getSeedUser } from '../../support/users';
-import {
-  addEntriesInWorkspace,
-  clickButton,
-  openEventPage,
-  submitDialog,
-  uploadEntryList,
-} from '../../support/workspace';
-
-async function openSeedEventPage(page, path) {
-  await openEventPage(page, { organiser: getSeedUser('olivia'), event: await findEvent('Northern Doubles Cup') }, path);
-}
+import { submitDialog, openEventPage, addEntriesInWorkspace, uploadEntryList } from '../../support/workspace';
+import { clickButton } from '../../support/controls';
+import { findSeedTournament, createOpenEvent } from '../../support/events';
 
 test('entries', async ({ page, captureScreen }) => {
-  await openSeedEventPage(page, 'overview');
+  await openEventPage(page, await findSeedTournament('Northern Doubles Cup'), 'overview');
   await captureScreen('overview-open');
 
-  await openSeedEventPage(page, 'entries');
+  await openEventPage(page, await findSeedTournament('Northern Doubles Cup'), 'entries');
   await captureScreen('entries');
 
   await page.getByRole('checkbox', { name: 'Select' }).nth(1).click();
@@ -43,7 +33,7 @@ test('entries', async ({ page, captureScreen }) => {
 });
 
 test('entry details', async ({ page, captureScreen }) => {
-  await openSeedEventPage(page, 'entries?status=pending_partner');
+  await openEventPage(page, await findSeedTournament('Northern Doubles Cup'), 'entries?status=pending_partner');
   await page.locator('a[href*="entry="]').first().click();
   await captureScreen('entry-details');
 

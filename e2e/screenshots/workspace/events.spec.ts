@@ -1,23 +1,16 @@
-import { API_URL, WORKSPACE_URL } from '../../support/addresses';
-import { findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
-import { takeSignInCode } from '../../support/mailbox';
-import { createUser, generateEmail, getSeedUser, storeSession } from '../../support/users';
+import { generateEmail, createUser, getSeedUser, storeSession } from '../../support/users';
+import { consumeSignInCode } from '../../support/mailbox';
 import {
-  clickButton,
-  createEventInWorkspace,
-  openEventPage,
   submitDialog,
+  openWorkspace,
+  openEventPage,
+  createEventInWorkspace,
   uploadBwfFiles,
 } from '../../support/workspace';
-
-async function openSeedEventPage(page, path) {
-  await openEventPage(
-    page,
-    { organiser: getSeedUser('olivia'), event: await findEvent('Riverside Winter Open') },
-    path,
-  );
-}
+import { clickButton } from '../../support/controls';
+import { findSeedTournament } from '../../support/events';
+import { API_URL, WORKSPACE_URL } from '../../support/addresses';
 
 test('sign-in', async ({ page, captureScreen }) => {
   const email = generateEmail();
@@ -30,15 +23,14 @@ test('sign-in', async ({ page, captureScreen }) => {
   await clickButton(page, 'Sign in');
   await captureScreen('sign-in-wrong-code');
 
-  await page.getByLabel('Sign-in code').fill(await takeSignInCode(email));
+  await page.getByLabel('Sign-in code').fill(await consumeSignInCode(email));
   await clickButton(page, 'Sign in');
   await page.getByLabel('Your name').waitFor();
   await captureScreen('sign-in-name');
 });
 
 test('first tournament', async ({ page, captureScreen }) => {
-  await storeSession(page, await createUser('Robin Hale'));
-  await page.goto(`${WORKSPACE_URL}/`);
+  await openWorkspace(page, await createUser('Robin Hale'));
   await captureScreen('home-empty');
 
   await clickButton(page, 'Get started');
@@ -75,7 +67,7 @@ test('home', async ({ page, context, captureScreen }) => {
 });
 
 test('overview', async ({ page, captureScreen }) => {
-  await openSeedEventPage(page, 'overview');
+  await openEventPage(page, await findSeedTournament(), 'overview');
   await captureScreen('overview');
 
   await clickButton(page, 'Finish tournament');
@@ -83,7 +75,7 @@ test('overview', async ({ page, captureScreen }) => {
 });
 
 test('categories', async ({ page, captureScreen }) => {
-  await openSeedEventPage(page, 'categories');
+  await openEventPage(page, await findSeedTournament(), 'categories');
   await captureScreen('categories');
 
   await clickButton(page, 'Add category');
@@ -93,7 +85,7 @@ test('categories', async ({ page, captureScreen }) => {
 });
 
 test('settings', async ({ page, captureScreen }) => {
-  await openSeedEventPage(page, 'settings');
+  await openEventPage(page, await findSeedTournament(), 'settings');
   await clickButton(page, 'Duplicate tournament');
   await captureScreen('settings-duplicate');
   await submitDialog(page, 'Cancel');
@@ -112,8 +104,7 @@ test('settings', async ({ page, captureScreen }) => {
 });
 
 test('BWF upload', async ({ page, captureScreen }) => {
-  await storeSession(page, getSeedUser('olivia'));
-  await page.goto(`${WORKSPACE_URL}/bwf-upload`);
+  await openWorkspace(page, getSeedUser('olivia'), 'bwf-upload');
   await captureScreen('bwf-upload');
 
   await uploadBwfFiles(page);

@@ -1,14 +1,9 @@
-import { createOpenEvent, findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
-import { createDrawnEvent, openMatchDesk } from '../../support/matchDay';
-import { getSeedUser } from '../../support/users';
-
-async function openSeedMatchDesk(page) {
-  await openMatchDesk(page, { organiser: getSeedUser('olivia'), event: await findEvent('Riverside Winter Open') });
-}
+import { findSeedTournament, createOpenEvent, createDrawnEvent } from '../../support/events';
+import { openMatchDesk } from '../../support/matchDay';
 
 test('match desk', async ({ page, captureScreen }) => {
-  await openSeedMatchDesk(page);
+  await openMatchDesk(page, await findSeedTournament());
   await captureScreen('desk');
 
   await page.getByRole('radio', { name: 'Waiting for players' }).check();
@@ -43,7 +38,7 @@ test('match desk before any draw', async ({ page, captureScreen }) => {
 
 test('match desk loading and error', async ({ page, captureScreen }) => {
   await page.route('**/organiser/**/match-desk', () => undefined);
-  await openSeedMatchDesk(page);
+  await openMatchDesk(page, await findSeedTournament());
   await captureScreen('desk-loading', { isLoading: true });
 
   await page.route('**/organiser/**/match-desk', (route) => route.abort());

@@ -1,11 +1,10 @@
-import { createOpenEvent, findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
-import { getSeedUser } from '../../support/users';
 import { openEventPage } from '../../support/workspace';
+import { findSeedTournament, createOpenEvent } from '../../support/events';
 
 for (const documentName of ['draws', 'order-of-play', 'score-sheets', 'poster']) {
   test(`print ${documentName}`, async ({ page, captureScreen }) => {
-    const tournament = { organiser: getSeedUser('olivia'), event: await findEvent('Riverside Winter Open') };
+    const tournament = await findSeedTournament();
     await openEventPage(page, tournament, `print?document=${documentName}`);
     await page.getByRole('document', { name: 'Preview' }).waitFor();
     await captureScreen(`print-${documentName}`);

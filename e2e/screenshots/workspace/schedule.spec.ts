@@ -1,17 +1,16 @@
 import type { Page } from '@playwright/test';
-
-import { findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
 import {
-  createDrawnEvent,
   createFutureEvent,
+  createDrawnFutureEvent,
   createScheduledEvent,
+  savePlayEndTime,
   getBoardCell,
-  saveClosingTime,
   startAutoSchedule,
 } from '../../support/schedule';
-import { getSeedUser } from '../../support/users';
-import { clickButton, openEventPage } from '../../support/workspace';
+import { openEventPage } from '../../support/workspace';
+import { clickButton } from '../../support/controls';
+import { findSeedTournament } from '../../support/events';
 
 /** A laptop shows both panes, and has no switch. */
 async function showPane(page: Page, name: string | RegExp) {
@@ -20,11 +19,7 @@ async function showPane(page: Page, name: string | RegExp) {
 }
 
 test('schedule board', async ({ page, captureScreen }) => {
-  await openEventPage(
-    page,
-    { organiser: getSeedUser('olivia'), event: await findEvent('Riverside Winter Open') },
-    'schedule',
-  );
+  await openEventPage(page, await findSeedTournament(), 'schedule');
   await page.getByRole('application').waitFor();
   await captureScreen('schedule');
 
@@ -57,14 +52,14 @@ test('editing the schedule', async ({ page, captureScreen }) => {
 
 test('schedule before any draw', async ({ page, captureScreen }) => {
   const tournament = await createFutureEvent(24);
-  await saveClosingTime(tournament, '14:30');
+  await savePlayEndTime(tournament, '14:30');
   await openEventPage(page, tournament, 'schedule');
   await page.getByText('What would help').waitFor();
   await captureScreen('schedule-no-draw');
 });
 
 test('auto-schedule previews', async ({ page, captureScreen }) => {
-  const tournament = await createDrawnEvent(16);
+  const tournament = await createDrawnFutureEvent(16);
   await openEventPage(page, tournament, 'schedule');
   await page.getByText('Start with Auto-schedule').waitFor();
   await captureScreen('schedule-empty');
@@ -73,7 +68,7 @@ test('auto-schedule previews', async ({ page, captureScreen }) => {
   await page.getByText('Every match fits').waitFor();
   await captureScreen('schedule-preview');
 
-  await saveClosingTime(tournament, '12:30');
+  await savePlayEndTime(tournament, '12:30');
   await page.reload();
   await page.getByText('This proposal is out of date').waitFor();
   await captureScreen('schedule-preview-outdated');
@@ -86,7 +81,7 @@ test('auto-schedule previews', async ({ page, captureScreen }) => {
 test('auto-schedule progress and failure', async ({ page, captureScreen }) => {
   const job = { status: 'running', progressPercent: 60, result: null };
   await page.route('**/organiser/schedule-jobs/*', (route) => route.fulfill({ json: job }));
-  await openEventPage(page, await createDrawnEvent(4), 'schedule');
+  await openEventPage(page, await createDrawnFutureEvent(4), 'schedule');
   await startAutoSchedule(page);
   await captureScreen('schedule-auto-progress');
 

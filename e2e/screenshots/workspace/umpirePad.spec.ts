@@ -1,17 +1,18 @@
 import { test } from '../../support/fixtures';
-import { blockOrganiserApi, createDrawnEvent, openUmpirePad, saveResult, startUmpiring } from '../../support/matchDay';
+import { DOUBLES_CATEGORY } from '../../support/sampleData';
 import { VIEWPORTS } from '../../support/viewports';
+import { createDrawnEvent, saveResult } from '../../support/events';
+import { openUmpirePad, startUmpiring, blockOrganiserApi } from '../../support/matchDay';
 
-const LANDSCAPE_PHONE = { width: 844, height: 340 };
 const SINGLES_ENTRIES = ['Ann Lowe', 'Bea Marr', 'Cleo Nash'];
 const DOUBLES_ENTRIES = ['Ann Lowe / Omar Holt', 'Bea Marr / Luca Quinn'];
-const DOUBLES_CATEGORY = { name: 'XD A', discipline: 'XD', scoring: { gameTarget: 15, pointCap: 21, bestOf: 3 } };
+const DOUBLES_SCORING = { gameTarget: 15, pointCap: 21, bestOf: 3 };
 
-const createDoublesEvent = () => createDrawnEvent(DOUBLES_ENTRIES, DOUBLES_CATEGORY);
+const createDoublesEvent = () => createDrawnEvent(DOUBLES_ENTRIES, { ...DOUBLES_CATEGORY, scoring: DOUBLES_SCORING });
 
 // The pad is made for a phone, so the laptop's variant shows it on a phone in landscape.
 test.beforeEach(async ({ page, viewport }) => {
-  if (viewport.width === VIEWPORTS.laptop.width) await page.setViewportSize(LANDSCAPE_PHONE);
+  if (viewport.width === VIEWPORTS.laptop.width) await page.setViewportSize(VIEWPORTS.landscapePhone);
 });
 
 test('umpire pad through a match', async ({ page, context, captureScreen }) => {
@@ -79,7 +80,7 @@ test('umpire pad on a second device, in 3v3', async ({ page, openSecondPage, cap
 
 test('umpire pad in a deciding singles game, on a small phone', async ({ page, captureScreen }) => {
   const { width, height } = VIEWPORTS.smallPhone;
-  const isLandscape = page.viewportSize().width === LANDSCAPE_PHONE.width;
+  const isLandscape = page.viewportSize().width === VIEWPORTS.landscapePhone.width;
   await page.setViewportSize(isLandscape ? { width: height, height: width } : { width, height });
   const scoring = { gameTarget: 3, pointCap: 5, bestOf: 1 };
   const tournament = await createDrawnEvent(SINGLES_ENTRIES, { scoring });

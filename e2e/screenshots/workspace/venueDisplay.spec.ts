@@ -1,13 +1,13 @@
 import { WORKSPACE_URL } from '../../support/addresses';
 import { findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
-import { createEventWithLiveCourts, HALL_SCREEN } from '../../support/venueDisplay';
+import { createEventWithLiveCourts } from '../../support/venueDisplay';
 import { VIEWPORTS } from '../../support/viewports';
 
 const openDisplay = (page, event) => page.goto(`${WORKSPACE_URL}/display/${event.id}`);
 
 test.beforeEach(async ({ page, viewport }) => {
-  if (viewport.width === VIEWPORTS.laptop.width) await page.setViewportSize(HALL_SCREEN);
+  if (viewport.width === VIEWPORTS.laptop.width) await page.setViewportSize(VIEWPORTS.hallScreen);
 });
 
 test('venue display', async ({ page, context, captureScreen }) => {

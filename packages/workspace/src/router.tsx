@@ -2,9 +2,9 @@ import { createBrowserRouter, type RouteObject } from 'react-router';
 
 import { EventLayout } from './components/shell/EventLayout';
 import { HomeLayout } from './components/shell/HomeLayout';
-import { RequireSignIn } from './components/shell/RequireSignIn';
+import { RequireSignIn } from './pages/signIn/RequireSignIn';
 import { RouteError } from './components/shell/RouteError';
-import { PageSkeleton } from './components/ui';
+import { LoadingState, PageSkeleton } from './components/ui';
 import { EVENT_PAGES, FULL_SCREEN_PAGES, HOME_PAGES, type PageDefinition, PUBLIC_PAGES } from './pageDefinitions';
 
 function buildRoutes({ path, load, subpages = [] }: PageDefinition): RouteObject[] {
@@ -26,7 +26,11 @@ export function createRouter() {
     [
       {
         ErrorBoundary: RouteError,
-        HydrateFallback: PageSkeleton,
+        hydrateFallbackElement: (
+          <LoadingState>
+            <PageSkeleton p="lg" />
+          </LoadingState>
+        ),
         children: [...PUBLIC_PAGES.flatMap(buildRoutes), { Component: RequireSignIn, children: signedInRoutes }],
       },
     ],

@@ -4,9 +4,17 @@ import { useRef } from 'react';
 import { useFocusRestoration } from './useFocusRestoration';
 
 const CAPTURE_PHASE = { capture: true };
+const DIALOG_SELECTOR = '[role="dialog"]';
+const OPEN_DROPDOWN_SELECTOR = '[data-mantine-stop-propagation="true"], [role="menu"]';
+
+/** `target` is outside every dialog once the element that had focus has unmounted. */
+function isActiveDialog(root: Element | null, target: Element): boolean {
+  if (target.closest(DIALOG_SELECTOR)) return root?.contains(target) ?? false;
+  return document.querySelectorAll(DIALOG_SELECTOR).length === 1;
+}
 
 /** Props for a Mantine modal or drawer that is open while it is mounted. */
-export function useDialogProps(onClose: () => void, closeOnEscape = true) {
+export function useDialogProps(onClose: () => void) {
   const ref = useRef<HTMLDivElement>(null);
   useFocusRestoration();
 
@@ -14,10 +22,8 @@ export function useDialogProps(onClose: () => void, closeOnEscape = true) {
   useWindowEvent(
     'keydown',
     ({ key, isComposing, target }) => {
-      if (key !== 'Escape' || isComposing || !closeOnEscape || !(target instanceof Element)) return;
-      const isOnlyDialog = document.querySelectorAll('[role="dialog"]').length === 1;
-      const hasOpenDropdown = target.closest('[data-mantine-stop-propagation="true"], [role="menu"]') !== null;
-      if (!hasOpenDropdown && (isOnlyDialog || ref.current?.contains(target))) onClose();
+      if (key !== 'Escape' || isComposing || !(target instanceof Element)) return;
+      if (!target.closest(OPEN_DROPDOWN_SELECTOR) && isActiveDialog(ref.current, target)) onClose();
     },
     CAPTURE_PHASE,
   );

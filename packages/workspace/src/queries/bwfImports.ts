@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { INLINE_ERROR } from './mutationOptions';
 
-const POLL_INTERVAL_MS = 1000;
+const JOB_POLL_INTERVAL_MS = 1000;
 
 export function useBwfImportsQuery() {
   return api.useInfiniteQuery(
@@ -12,7 +12,7 @@ export function useBwfImportsQuery() {
     { params: { query: { limit: 10 } } },
     {
       ...CURSOR_PAGINATION,
-      refetchInterval: ({ state }) => flattenPages(state.data).some((job) => !job.finishedAt) && POLL_INTERVAL_MS,
+      refetchInterval: ({ state }) => flattenPages(state.data).some((job) => !job.finishedAt) && JOB_POLL_INTERVAL_MS,
     },
   );
 }

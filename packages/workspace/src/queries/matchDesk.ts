@@ -1,7 +1,6 @@
 import { api, POLL_INTERVAL_MS } from '@featherline/shared';
 import { keepPreviousData } from '@tanstack/react-query';
-
-import { queryClient } from './queryClient';
+import { AWAIT_REFETCH_ON_SETTLED, addInlineError } from './mutationOptions';
 
 /** Polled as well as refetched on `event:update`, because no socket event marks the end of a player's rest. */
 export function useMatchDeskQuery(eventId: string, categoryId: string | undefined) {
@@ -13,20 +12,14 @@ export function useMatchDeskQuery(eventId: string, categoryId: string | undefine
   );
 }
 
-/** Keeps a mutation pending until the desk shows its effect, so that a second click cannot repeat it. */
-function buildDeskMutationOptions({ hasInlineError = false } = {}) {
-  return { meta: { hasInlineError, skipInvalidation: true }, onSettled: () => queryClient.invalidateQueries() };
-}
-
 export function useCallMatchMutation() {
-  const options = buildDeskMutationOptions({ hasInlineError: true });
-  return api.useMutation('post', '/organiser/matches/{matchId}/call', options);
+  return api.useMutation('post', '/organiser/matches/{matchId}/call', addInlineError(AWAIT_REFETCH_ON_SETTLED));
 }
 
 export function useStartMatchMutation() {
-  return api.useMutation('post', '/organiser/matches/{matchId}/start', buildDeskMutationOptions());
+  return api.useMutation('post', '/organiser/matches/{matchId}/start', AWAIT_REFETCH_ON_SETTLED);
 }
 
 export function useUndoCallMutation() {
-  return api.useMutation('delete', '/organiser/matches/{matchId}/call', buildDeskMutationOptions());
+  return api.useMutation('delete', '/organiser/matches/{matchId}/call', AWAIT_REFETCH_ON_SETTLED);
 }

@@ -31,7 +31,3 @@ export function useSetLineupMutation() {
 export function useScheduleMatchMutation() {
   return api.useMutation('put', '/organiser/matches/{matchId}/schedule', INLINE_ERROR);
 }
-
-export function useScheduleSettingsQuery(eventId: string) {
-  return api.useQuery('get', '/organiser/events/{eventId}/schedule/settings', { params: { path: { eventId } } });
-}

@@ -1,18 +1,12 @@
 import { api, CURSOR_PAGINATION } from '@featherline/shared';
-
-import { INLINE_ERROR } from './mutationOptions';
-import { queryClient } from './queryClient';
+import { INLINE_ERROR, AWAIT_REFETCH_ON_SETTLED } from './mutationOptions';
 
 export function useFlaggedSubjectsQuery() {
   return api.useInfiniteQuery('get', '/admin/flagged-subjects', {}, CURSOR_PAGINATION);
 }
 
-/** Refetches after a failure too, because another admin may have resolved the flags first. */
 export function useResolveFlagsMutation(resolution: 'dismiss' | 'remove') {
-  return api.useMutation('post', `/admin/flagged-subjects/{subjectId}/${resolution}`, {
-    meta: { skipInvalidation: true },
-    onSettled: () => queryClient.invalidateQueries(),
-  });
+  return api.useMutation('post', `/admin/flagged-subjects/{subjectId}/${resolution}`, AWAIT_REFETCH_ON_SETTLED);
 }
 
 export function useOwnerlessEventsQuery() {

@@ -7,8 +7,7 @@ import {
   useSocketEvent,
 } from '@featherline/shared';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-
-import { AWAIT_REFETCH, INLINE_ERROR } from './mutationOptions';
+import { AWAIT_REFETCH, addInlineError } from './mutationOptions';
 
 const JOB_POLL_INTERVAL_MS = 500;
 
@@ -95,6 +94,10 @@ export function useSchedulePreviewQuery(jobId: string) {
   return api.useQuery('get', '/organiser/schedule-jobs/{jobId}/preview', { params: { path: { jobId } } });
 }
 
+export function useScheduleSettingsQuery(eventId: string) {
+  return api.useQuery('get', '/organiser/events/{eventId}/schedule/settings', { params: { path: { eventId } } });
+}
+
 export function useCapacityQuery(eventId: string, basis: CapacityBasis) {
   const params = { path: { eventId }, query: { basis } };
   const options = { placeholderData: keepPreviousData };
@@ -103,8 +106,7 @@ export function useCapacityQuery(eventId: string, basis: CapacityBasis) {
 
 export function useSaveScheduleSetupMutation(eventId: string) {
   return useMutation({
-    ...AWAIT_REFETCH,
-    meta: { ...AWAIT_REFETCH.meta, ...INLINE_ERROR.meta },
+    ...addInlineError(AWAIT_REFETCH),
     async mutationFn({ settings, categories }: ScheduleSetup) {
       const params = { path: { eventId } };
       await fetchClient.PUT('/organiser/events/{eventId}/schedule/settings', { params, body: settings });

@@ -2,7 +2,7 @@ import { fetchClient, getErrorMessage } from '@featherline/shared';
 import { create } from 'zustand';
 
 import { queryClient } from '@/queries/queryClient';
-import { markInsideApp } from '@/utils/embedding';
+import { setWebViewFlag } from '@/utils/embedding';
 import { showToast } from '@/utils/feedback';
 
 const TOKEN_KEY = 'featherline.workspace-token';
@@ -26,7 +26,7 @@ export async function redeemHandoffCode(): Promise<void> {
   const code = new URLSearchParams(location.hash.slice(1)).get('handoff');
   if (!code) return;
 
-  markInsideApp();
+  setWebViewFlag();
   history.replaceState(null, '', location.pathname + location.search);
   // The web view's storage can still hold the token of whoever used the app before.
   endSession();

@@ -18,13 +18,9 @@ h1 {
   overflow-wrap: anywhere;
 }
 
-.mantine-Chip-label {
-  font-weight: 600;
-}
-
-.mantine-Chip-label:not([data-checked]) {
-  border: 1px solid var(--color-border);
-  background: var(--color-surface);
+/* A focused field scrolls clear of the dialog's sticky header and footer. */
+.mantine-Modal-content {
+  scroll-padding-block: 80px;
 }
 
 .mantine-Checkbox-icon,

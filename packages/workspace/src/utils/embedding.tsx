@@ -5,12 +5,12 @@ import { CopyField } from '@/components/ui';
 
 const STORAGE_KEY = 'featherline.is-inside-app';
 
-export function markInsideApp(): void {
+export function setWebViewFlag(): void {
   sessionStorage.setItem(STORAGE_KEY, 'true');
 }
 
 /** Whether the page is in the app's web view, which can neither save a file nor print. */
-export function isInsideApp(): boolean {
+export function isInWebView(): boolean {
   return sessionStorage.getItem(STORAGE_KEY) !== null;
 }
 

@@ -7,3 +7,7 @@ export function getMatchDeskPath({ eventId }: MatchResponse): string {
 export function getUmpirePadPath({ id }: MatchResponse): string {
   return `/umpire/${id}`;
 }
+
+export function getVenueDisplayPath(eventId: string): string {
+  return `/display/${eventId}`;
+}

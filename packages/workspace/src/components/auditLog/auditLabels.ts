@@ -1,13 +1,11 @@
 import {
   type AuditAction,
   type AuditRecordResponse,
-  formatCount,
   formatGames,
-  formatSideName,
-  getMatchSide,
   type MatchResponse,
+  formatCount,
 } from '@featherline/shared';
-
+import { formatMatchCount, formatPairing } from '@/components/matches/matchLabels';
 import { formatEntryCount } from '@/components/entries/entryLabels';
 
 export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
@@ -75,7 +73,7 @@ export function describeAuditRecord(record: AuditRecordResponse): string {
     result_entered: `entered ${formatResult(details)} for ${match}`,
     result_corrected: `corrected ${match} from ${formatResult(previous)} to ${formatResult(details)}`,
     result_cleared: `cleared ${formatResult(previous)} from ${match}`,
-    schedule_published: `published the time and court of ${record.match ? match : formatCount(matchCount, 'match', 'matches')}`,
+    schedule_published: `published the time and court of ${record.match ? match : formatMatchCount(matchCount)}`,
   };
   return sentences[record.action];
 }
@@ -93,10 +91,6 @@ function describeEntryEdit(entry: string, { field, value }: AuditDetails): strin
     default:
       return `corrected the details of ${entry}`;
   }
-}
-
-function formatPairing(match: MatchResponse): string {
-  return `${formatSideName(getMatchSide(match, 'A'))} v ${formatSideName(getMatchSide(match, 'B'))}`;
 }
 
 function formatResult(result: ResultDetails | null | undefined): string {

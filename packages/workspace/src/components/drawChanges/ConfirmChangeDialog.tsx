@@ -1,9 +1,7 @@
 import { type DrawChangePreview, getErrorMessage } from '@featherline/shared';
-import { Button, Group, Skeleton, Stack, Text } from '@mantine/core';
+import { Skeleton, Text, Button, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
-
-import { Banner, Dialog } from '@/components/ui';
-
+import { Dialog, DialogFooter, LoadingState, Banner } from '@/components/ui';
 import { ChangePreview } from './ChangePreview';
 
 interface ConfirmChangeDialogProps {
@@ -26,8 +24,7 @@ export function ConfirmChangeDialog({
   cancelLabel = 'Cancel',
   ...props
 }: ConfirmChangeDialogProps) {
-  const error = previewQuery.error ?? mutation.error;
-  const retryButton = previewQuery.error !== null && (
+  const retryButton = (
     <Button variant="light" size="xs" onClick={() => previewQuery.refetch()}>
       Retry
     </Button>
@@ -37,12 +34,20 @@ export function ConfirmChangeDialog({
     <Dialog title={props.title} size="lg" onClose={props.onClose}>
       <Stack>
         <Text size="sm">{props.description}</Text>
-        {previewQuery.isFetching && <Skeleton role="progressbar" aria-label="Loading" height={200} radius="lg" />}
+        {previewQuery.isFetching && (
+          <LoadingState>
+            <Skeleton height={200} radius="lg" />
+          </LoadingState>
+        )}
         {previewQuery.data && <ChangePreview preview={previewQuery.data} />}
         {props.children}
-        <Banner tone="danger" message={error !== null && getErrorMessage(error)} action={retryButton} />
+        <Banner
+          tone="danger"
+          message={previewQuery.error !== null && getErrorMessage(previewQuery.error)}
+          action={retryButton}
+        />
 
-        <Group justify="flex-end" gap={8}>
+        <DialogFooter error={mutation.error !== null && getErrorMessage(mutation.error)}>
           <Button variant="light" onClick={props.onClose}>
             {cancelLabel}
           </Button>
@@ -54,7 +59,7 @@ export function ConfirmChangeDialog({
           >
             {props.confirmLabel}
           </Button>
-        </Group>
+        </DialogFooter>
       </Stack>
     </Dialog>
   );

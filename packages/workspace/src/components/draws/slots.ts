@@ -7,6 +7,8 @@ import {
   type SlotReference,
 } from '@featherline/shared';
 
+export const MIN_DRAW_ENTRY_COUNT = 2;
+
 export type LocatedSlot = DrawSlotResponse & SlotReference;
 
 export function listSlots(draw: DrawResponse): LocatedSlot[] {

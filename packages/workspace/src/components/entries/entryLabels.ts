@@ -17,9 +17,12 @@ export function formatEntryName(entry: ManagedEntryResponse): string {
   return entry.teamName ?? (names.join(' / ') || 'No players yet');
 }
 
+export function formatClubNames(clubNames: (string | null)[]): string {
+  return [...new Set(clubNames.filter(Boolean))].join(' / ');
+}
+
 export function formatEntryClubs(entry: ManagedEntryResponse): string {
-  const clubs = entry.members.map((member) => member.formData?.club ?? member.player.clubName);
-  return [...new Set(clubs.filter(Boolean))].join(' / ');
+  return formatClubNames(entry.members.map((member) => member.formData?.club ?? member.player.clubName));
 }
 
 export function isEntryActive({ status }: ManagedEntryResponse): boolean {

@@ -1,9 +1,8 @@
 import { Select, SimpleGrid, TextInput } from '@mantine/core';
 import { useController, type UseFormReturn } from 'react-hook-form';
-
 import { bindField } from '@/utils/forms';
-
 import type { EventFormValues } from './eventForm';
+import { formatTimeZoneName } from '@/utils/dates';
 
 export function EventFields({ form }: { form: UseFormReturn<EventFormValues> }) {
   const { field: timeZoneField, fieldState } = useController({ control: form.control, name: 'timeZone' });
@@ -34,7 +33,7 @@ export function EventFields({ form }: { form: UseFormReturn<EventFormValues> }) 
         {...timeZoneField}
         label="Time zone"
         description="Match times are shown in the venue’s time."
-        data={[...timeZones].map((value) => ({ value, label: value.replaceAll('_', ' ') }))}
+        data={[...timeZones].map((value) => ({ value, label: formatTimeZoneName(value) }))}
         searchable
         allowDeselect={false}
         nothingFoundMessage="Try the nearest large city"

@@ -4,7 +4,7 @@ import { mdiFileDelimitedOutline, mdiFileTableOutline, mdiTrayArrowDown } from '
 import { ActionMenu, Icon } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { type ExportRequest, useExportMutation } from '@/queries/entryLists';
-import { isInsideApp, showBrowserOnlyNotice } from '@/utils/embedding';
+import { isInWebView, showBrowserOnlyNotice } from '@/utils/embedding';
 
 // Safari reads the object URL only after the user has confirmed the download.
 const OBJECT_URL_LIFETIME_MS = 60_000;
@@ -26,7 +26,7 @@ export function ExportMenu({ variant = 'light' }: Pick<ButtonProps, 'variant'>) 
   const exportFile = useExportMutation(useManagedEvent().id);
 
   function startExport(request: ExportRequest) {
-    if (isInsideApp()) showBrowserOnlyNotice('Exporting');
+    if (isInWebView()) showBrowserOnlyNotice('Exporting');
     else exportFile.mutate(request, { onSuccess: downloadFile });
   }
 

@@ -1,7 +1,6 @@
-import { tz } from '@date-fns/tz';
 import { type CreateEventRequest, type EventSummary, toZonedDate } from '@featherline/shared';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { convertToUtc } from '@/utils/dates';
 
 export type EventFormValues = ReturnType<typeof buildEventFormValues>;
 
@@ -24,6 +23,6 @@ export function buildEventFormValues(event?: EventSummary) {
 }
 
 export function buildEventRequest(values: EventFormValues): CreateEventRequest {
-  const closesAt = values.registrationClosesAt && parseISO(values.registrationClosesAt, { in: tz(values.timeZone) });
-  return { ...values, registrationClosesAt: closesAt ? new Date(closesAt.getTime()).toISOString() : null };
+  const { registrationClosesAt: closesAt, timeZone } = values;
+  return { ...values, registrationClosesAt: closesAt ? convertToUtc(closesAt, timeZone) : null };
 }

@@ -1,8 +1,10 @@
-import { describeMatch, formatDateTime, isMatchComplete, joinDetails, type MatchResponse } from '@featherline/shared';
+import { describeMatch, isMatchComplete, type MatchResponse } from '@featherline/shared';
 import { UnstyledButton } from '@mantine/core';
+import { MatchSides, MatchStatusTag } from './MatchSummary';
+import { formatTimeAndCourt } from './matchLabels';
+import { hasBothSides } from '@/rules/matchReadiness';
 
 import classes from './MatchCard.module.css';
-import { MatchSides, MatchStatusTag } from './MatchSummary';
 
 interface MatchCardProps {
   match: MatchResponse;
@@ -31,13 +33,4 @@ export function MatchCard({ match, caption, onSelect }: MatchCardProps) {
       {content}
     </UnstyledButton>
   );
-}
-
-export function hasBothSides(match: MatchResponse): boolean {
-  return match.entryAId !== null && match.entryBId !== null;
-}
-
-/** "Sat 9 Jan, 9:30 · Court 2", or an empty string when neither is set. */
-export function formatTimeAndCourt({ scheduledAt, timeZone, court }: MatchResponse): string {
-  return joinDetails(scheduledAt && formatDateTime(scheduledAt, timeZone), court);
 }

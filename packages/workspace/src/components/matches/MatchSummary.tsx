@@ -4,44 +4,47 @@ import {
   getPoints,
   hasWonGame,
   isGameInPlay,
-  MATCH_STATUSES,
   type MatchResponse,
   type Side,
   SIDES,
+  getMatchStatusLabel,
 } from '@featherline/shared';
 import { mdiCheck } from '@mdi/js';
-import type { ReactNode } from 'react';
-
-import { CategoryTag, Icon, LiveTag, Tag } from '@/components/ui';
+import { Icon, LiveTag, Tag, CategoryTag } from '@/components/ui';
+import { SideLabel } from './SideLabel';
 
 import classes from './MatchSummary.module.css';
-import { SideLabel } from './SideLabel';
 
 interface MatchProps {
   match: MatchResponse;
 }
 
-/** A match's heading above its sides and score. `aside` goes at the end of the heading. */
-export function MatchSummary({ match, aside }: MatchProps & { aside?: ReactNode }) {
+export function MatchSummary({ match }: MatchProps) {
   return (
     <div className={classes.summary}>
-      <div className={classes.heading}>
-        <CategoryTag name={match.categoryName} discipline={match.discipline} />
-        <span className={classes.round}>{match.round}</span>
-        <MatchStatusTag match={match} />
-        {aside}
-      </div>
+      <MatchHeading match={match} />
       <MatchSides match={match} />
     </div>
   );
 }
 
+function MatchHeading({ match }: MatchProps) {
+  return (
+    <div className={classes.heading}>
+      <CategoryTag name={match.categoryName} discipline={match.discipline} />
+      <span className={classes.round}>{match.round}</span>
+      <MatchStatusTag match={match} />
+    </div>
+  );
+}
+
 /** Renders nothing for a scheduled or finished match, whose score already shows its status. */
-export function MatchStatusTag({ match: { status, winner, tieId } }: MatchProps) {
+export function MatchStatusTag({ match }: MatchProps) {
+  const { status, winner, tieId } = match;
   if (status === 'scheduled' || status === 'finished') return null;
   if (status === 'live') return <LiveTag />;
-  if (winner) return <Tag {...MATCH_STATUSES[status]} />;
-  return tieId ? <Tag label="Not played" /> : <Tag label="Double walkover" tone="warning" />;
+  if (!winner && !tieId) return <Tag label="Double walkover" tone="warning" />;
+  return <Tag {...getMatchStatusLabel(match)} />;
 }
 
 export function MatchSides({ match }: MatchProps) {

@@ -31,6 +31,7 @@ export function ResultDialog({ match: initialMatch, onClose }: ResultDialogProps
   return (
     <FormDialog
       title={isMatchComplete(match) ? 'Correct result' : 'Enter result'}
+      size="md"
       form={form}
       submitLabel="Save"
       isPending={actions.isSaving}

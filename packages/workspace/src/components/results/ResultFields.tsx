@@ -1,12 +1,11 @@
 import { formatSideName, getMatchSide, type MatchResponse, SIDES } from '@featherline/shared';
-import { Card, Radio, SegmentedControl, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Card, Radio, SegmentedControl, SimpleGrid, Text, Stack } from '@mantine/core';
 import type { FieldErrors } from 'react-hook-form';
-
 import { SideLabel } from '@/components/matches/SideLabel';
 import { getColor } from '@/theme/theme';
-
-import { acceptsScores, getResultWinner, type ResultStatus, type ResultValues } from './resultValues';
+import { getResultWinner, type ResultStatus, type ResultValues } from './resultValues';
 import { ScoreInputs } from './ScoreInputs';
+import { acceptsScores } from '@/rules/matchReadiness';
 
 const STATUS_OPTIONS: { value: ResultStatus; label: string }[] = [
   { value: 'finished', label: 'Finished' },
@@ -31,6 +30,7 @@ export function ResultFields({ match, values, errors, onChange }: ResultFieldsPr
       {acceptsScores(match) ? (
         <SegmentedControl
           aria-label="Outcome"
+          styles={{ label: { paddingInline: 4 } }}
           data={STATUS_OPTIONS}
           value={values.status}
           onChange={(status) => onChange({ status })}

@@ -8,6 +8,7 @@ import {
   type ScoringResponse,
   type Side,
 } from '@featherline/shared';
+import { acceptsScores } from '@/rules/matchReadiness';
 
 export type ResultStatus = Exclude<MatchStatus, 'scheduled'>;
 export type GameValues = Record<keyof GameResponse, string>;
@@ -17,11 +18,6 @@ export interface ResultValues {
   games: GameValues[];
   /** The side that retired or gave the walkover. */
   forfeitingSide: Side | 'both' | '';
-}
-
-/** False for a team tie and for a rubber that lacks a line-up, which take only a walkover. */
-export function acceptsScores({ discipline, tieId, sideA, sideB }: MatchResponse): boolean {
-  return discipline !== 'team' && (!tieId || (sideA.length > 0 && sideB.length > 0));
 }
 
 /** A match in play opens as `finished`, since its final score is the usual next input. */

@@ -1,13 +1,10 @@
 import { useRoom } from '@featherline/shared';
-import { Box } from '@mantine/core';
 import { mdiArrowLeft } from '@mdi/js';
 import { Navigate, Outlet, useMatch } from 'react-router';
-
 import { PageSkeleton, QueryState } from '@/components/ui';
 import { useRouteParameter } from '@/hooks/useRouteParameter';
 import { EVENT_PAGES } from '@/pageDefinitions';
 import { useManagedEventQuery } from '@/queries/events';
-
 import { Shell } from './Shell';
 
 const HOME_LINK = { path: '/', label: 'Tournaments', icon: mdiArrowLeft };
@@ -21,15 +18,10 @@ export function EventLayout() {
   const isScorer = eventQuery.data?.role === 'scorer';
   const pages = eventQuery.data ? EVENT_PAGES.filter((page) => page.allowsScorers || !isScorer) : [];
   const isPageAllowed = pages.some((page) => page.path === pagePath);
-  const skeleton = (
-    <Box p="lg">
-      <PageSkeleton />
-    </Box>
-  );
 
   return (
     <Shell links={[HOME_LINK, ...pages]}>
-      <QueryState query={eventQuery} skeleton={skeleton} errorTitle="Couldn’t open this tournament">
+      <QueryState query={eventQuery} skeleton={<PageSkeleton p="lg" />} errorTitle="Couldn’t open this tournament">
         {(event) =>
           isPageAllowed ? (
             <Outlet key={event.id} context={event} />

@@ -1,5 +1,6 @@
 /* The padding leaves room for the focus ring, which the scroll container would clip. */
 .group {
+  position: relative;
   display: flex;
   gap: 6px;
   overflow-x: auto;

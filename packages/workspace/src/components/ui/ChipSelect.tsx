@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, useLayoutEffect, useRef } from 'react';
 
 import classes from './ChipSelect.module.css';
 
@@ -11,9 +11,17 @@ interface ChipSelectProps<Value> {
 
 export function ChipSelect<Value extends string | null>({ label, options, value, onChange }: ChipSelectProps<Value>) {
   const groupName = useId();
+  const groupRef = useRef<HTMLDivElement>(null);
+
+  // At phone width the group scrolls sideways, and a link can select any of its options.
+  useLayoutEffect(() => {
+    const group = groupRef.current;
+    const chip = group?.querySelector(':checked')?.parentElement;
+    if (group && chip) group.scrollLeft = chip.offsetLeft - (group.clientWidth - chip.offsetWidth) / 2;
+  }, [value]);
 
   return (
-    <div role="radiogroup" aria-label={label} className={classes.group}>
+    <div ref={groupRef} role="radiogroup" aria-label={label} className={classes.group}>
       {options.map((option) => (
         <label key={String(option.value)} className={classes.chip}>
           <input

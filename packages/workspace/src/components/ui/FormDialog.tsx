@@ -1,11 +1,9 @@
-import { Button, Group, type ModalProps, Stack } from '@mantine/core';
+import { type ModalProps, Button, Stack } from '@mantine/core';
 import type { ReactNode, SyntheticEvent } from 'react';
 import { type FieldValues, type SubmitHandler, type UseFormReturn, useFormState } from 'react-hook-form';
-
 import { confirmDiscard, useUnloadWarning } from '@/hooks/useDiscardWarning';
-
-import { Banner } from './Banner';
 import { Dialog } from './Dialog';
+import { DialogFooter } from './DialogFooter';
 
 interface FormDialogProps<Values extends FieldValues> extends Pick<ModalProps, 'size' | 'onClose'> {
   title: string;
@@ -49,15 +47,14 @@ export function FormDialog<Values extends FieldValues>({
       <form noValidate onSubmit={submitForm}>
         <Stack>
           {children}
-          <Banner tone="danger" message={errors.root?.message} />
-          <Group justify="flex-end" gap={8}>
+          <DialogFooter error={errors.root?.message}>
             <Button variant="light" onClick={requestClose}>
               {cancelLabel}
             </Button>
             <Button type="submit" variant={isDestructive ? 'danger' : 'filled'} loading={isPending}>
               {submitLabel}
             </Button>
-          </Group>
+          </DialogFooter>
         </Stack>
       </form>
     </Dialog>

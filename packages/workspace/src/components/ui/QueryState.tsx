@@ -1,10 +1,10 @@
 import { getErrorMessage } from '@featherline/shared';
-import { Button, Skeleton, Stack } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiCloudOffOutline, mdiRefresh } from '@mdi/js';
 import type { ReactNode } from 'react';
-
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
+import { LoadingState } from './LoadingState';
+import { Button } from '@mantine/core';
 
 interface QueryStateProps<Data> {
   query: { data: Data | undefined; error: unknown; isPaused: boolean; refetch: () => unknown };
@@ -14,7 +14,7 @@ interface QueryStateProps<Data> {
 }
 
 /** Renders a query's content or else its skeleton, offline state or error. Loaded data outlives a failed refetch. */
-export function QueryState<Data>({ query, errorTitle, skeleton = <PageSkeleton />, children }: QueryStateProps<Data>) {
+export function QueryState<Data>({ query, errorTitle, skeleton, children }: QueryStateProps<Data>) {
   if (query.data !== undefined) return children(query.data);
 
   if (query.isPaused) {
@@ -27,13 +27,7 @@ export function QueryState<Data>({ query, errorTitle, skeleton = <PageSkeleton /
       />
     );
   }
-  if (!query.error) {
-    return (
-      <div role="progressbar" aria-label="Loading">
-        {skeleton}
-      </div>
-    );
-  }
+  if (!query.error) return <LoadingState>{skeleton}</LoadingState>;
 
   const retryButton = (
     <Button variant="light" leftSection={<Icon path={mdiRefresh} />} onClick={() => query.refetch()}>
@@ -48,14 +42,5 @@ export function QueryState<Data>({ query, errorTitle, skeleton = <PageSkeleton /
       message={getErrorMessage(query.error)}
       action={retryButton}
     />
-  );
-}
-
-export function PageSkeleton() {
-  return (
-    <Stack gap="sm">
-      <Skeleton height={64} radius="lg" />
-      <Skeleton height={240} radius="lg" />
-    </Stack>
   );
 }

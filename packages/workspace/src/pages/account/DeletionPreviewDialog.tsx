@@ -1,7 +1,6 @@
 import { type DeletionEffect, formatDateTime, joinDetails } from '@featherline/shared';
-import { Button, Group, Stack, Text } from '@mantine/core';
-
-import { Dialog, QueryState, RowList, RowListSkeleton, RowText, Section } from '@/components/ui';
+import { Text, Button, Stack } from '@mantine/core';
+import { Dialog, QueryState, RowList, RowListSkeleton, RowText, Section, DialogFooter } from '@/components/ui';
 import { useDeletionPreviewQuery } from '@/queries/accountDeletion';
 
 export function DeletionPreviewDialog({ onContinue, onClose }: { onContinue: () => void; onClose: () => void }) {
@@ -33,14 +32,14 @@ export function DeletionPreviewDialog({ onContinue, onClose }: { onContinue: () 
             </>
           )}
         </QueryState>
-        <Group justify="flex-end" gap={8}>
+        <DialogFooter>
           <Button variant="light" onClick={onClose}>
             Keep account
           </Button>
           <Button variant="danger" disabled={!previewQuery.data} onClick={onContinue}>
             Continue
           </Button>
-        </Group>
+        </DialogFooter>
       </Stack>
     </Dialog>
   );

@@ -1,7 +1,6 @@
-import { Button, Checkbox, Group, Stack, Text } from '@mantine/core';
+import { Checkbox, Text, Button, Stack } from '@mantine/core';
 import { useState } from 'react';
-
-import { Banner, Dialog } from '@/components/ui';
+import { Dialog, DialogFooter } from '@/components/ui';
 import { useDeleteAccountMutation } from '@/queries/accountDeletion';
 
 export function FinalConfirmationDialog({ onClose }: { onClose: () => void }) {
@@ -20,8 +19,7 @@ export function FinalConfirmationDialog({ onClose }: { onClose: () => void }) {
           checked={isAcknowledged}
           onChange={(event) => setIsAcknowledged(event.currentTarget.checked)}
         />
-        <Banner tone="danger" message={deleteAccount.error?.message} />
-        <Group justify="flex-end" gap={8}>
+        <DialogFooter error={deleteAccount.error?.message}>
           <Button variant="light" disabled={deleteAccount.isPending} onClick={onClose}>
             Keep account
           </Button>
@@ -33,7 +31,7 @@ export function FinalConfirmationDialog({ onClose }: { onClose: () => void }) {
           >
             Delete permanently
           </Button>
-        </Group>
+        </DialogFooter>
       </Stack>
     </Dialog>
   );

@@ -3,16 +3,16 @@ import {
   type BwfImportResponse,
   type BwfImportStatus,
   type ColorName,
-  formatCount,
   formatDateTime,
   joinDetails,
   type TonedLabel,
+  formatCount,
 } from '@featherline/shared';
-import { Group, Progress, Stack, Text } from '@mantine/core';
+import { Group, Progress, Text, Stack } from '@mantine/core';
 import { useState } from 'react';
-
-import { Banner, RowText, Tag } from '@/components/ui';
+import { RowText, Tag, Banner } from '@/components/ui';
 import { getColor } from '@/theme/theme';
+import { formatMatchCount } from '@/components/matches/matchLabels';
 
 const IMPORT_STATUSES: Record<BwfImportStatus, TonedLabel> = {
   queued: { label: 'Waiting', tone: 'neutral' },
@@ -26,7 +26,7 @@ export function BwfImportRow({ job }: { job: BwfImportResponse }) {
   const detail = job.finishedAt
     ? joinDetails(
         fileCountLabel,
-        formatCount(job.matchCount, 'match', 'matches'),
+        formatMatchCount(job.matchCount),
         `${formatCount(job.changedEventCount, 'tournament')} changed`,
       )
     : `${job.processedFileCount} of ${fileCountLabel}`;

@@ -52,7 +52,7 @@ function PublishButton({ category }: { category: CategoryResponse }) {
   const publishDraws = usePublishDrawsMutation(category);
   const mustCloseRegistration = event.status === 'draft' || event.status === 'registration_open';
 
-  function sendPublication() {
+  function submitPublishRequest() {
     publishDraws.mutate({ params: { path: { categoryId: category.id } } });
   }
 
@@ -69,11 +69,11 @@ function PublishButton({ category }: { category: CategoryResponse }) {
       confirmLabel: mustCloseRegistration ? 'Close entries and publish' : 'Publish draw',
     });
     if (!isConfirmed) return;
-    if (!mustCloseRegistration) return sendPublication();
+    if (!mustCloseRegistration) return submitPublishRequest();
 
     setEventStatus.mutate(
       { params: { path: { eventId: event.id } }, body: { status: 'registration_closed' } },
-      { onSuccess: sendPublication },
+      { onSuccess: submitPublishRequest },
     );
   }
 

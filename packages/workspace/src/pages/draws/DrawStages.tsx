@@ -31,11 +31,11 @@ export function DrawStages({ category, drawPage, isEditing }: DrawStagesProps) {
   const isKnockoutFilled = knockout?.slots.every((slot) => slot.entryId !== null || slot.isBye);
 
   const [stage, setStage] = useState(isKnockoutFilled || groups.length === 0 ? 'knockout' : 'groups');
-  const [foundEntryId, setFoundEntryId] = useState<string | null>(null);
+  const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);
   const [selectedMatch, setSelectedMatch] = useState<MatchResponse>();
 
   const winner = findCategoryWinner(draws);
-  const stageProps = { isEditing, foundEntryId, onSelectMatch: isEditing ? undefined : setSelectedMatch };
+  const stageProps = { isEditing, selectedEntryId, onSelectMatch: isEditing ? undefined : setSelectedMatch };
 
   return (
     <>
@@ -67,13 +67,13 @@ export function DrawStages({ category, drawPage, isEditing }: DrawStagesProps) {
           limit={30}
           nothingFoundMessage="Nobody by that name"
           data={listEntrySlots(draws).map(([entryId, slot]) => ({ value: entryId, label: formatSlotName(slot) }))}
-          value={foundEntryId}
-          onChange={setFoundEntryId}
+          value={selectedEntryId}
+          onChange={setSelectedEntryId}
         />
 
         <SlotEditor key={`${stage}/${isEditing}`} category={category} isPublished={isPublished}>
           {knockout && stage === 'knockout' ? (
-            <KnockoutStage key={foundEntryId} draw={knockout} {...stageProps} />
+            <KnockoutStage key={selectedEntryId} draw={knockout} {...stageProps} />
           ) : (
             <GroupStage groups={groups} {...stageProps} />
           )}

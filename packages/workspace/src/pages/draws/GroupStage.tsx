@@ -16,11 +16,11 @@ const GROUPS_PER_PAGE = 16;
 export function GroupStage({
   groups,
   isEditing,
-  foundEntryId,
+  selectedEntryId,
   onSelectMatch,
 }: StageProps & { groups: DrawResponse[] }) {
   const filteredGroups = groups.filter(
-    ({ slots }) => !foundEntryId || slots.some((slot) => slot.entryId === foundEntryId),
+    ({ slots }) => !selectedEntryId || slots.some((slot) => slot.entryId === selectedEntryId),
   );
   const { pageItems, pagination } = usePagedItems(filteredGroups, GROUPS_PER_PAGE);
 

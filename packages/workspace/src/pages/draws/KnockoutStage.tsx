@@ -12,16 +12,23 @@ import type { StageProps } from './types';
 // Bounds the rendered cards to 63, whatever the size of the draw.
 const SLOTS_PER_SECTION = 64;
 
-export function KnockoutStage({ draw, isEditing, foundEntryId, onSelectMatch }: StageProps & { draw: DrawResponse }) {
-  const foundSlotIndex = draw.slots.findIndex((slot) => foundEntryId !== null && slot.entryId === foundEntryId);
-  const [sectionIndex, setSectionIndex] = useState(Math.floor(Math.max(0, foundSlotIndex) / SLOTS_PER_SECTION));
+export function KnockoutStage({
+  draw,
+  isEditing,
+  selectedEntryId,
+  onSelectMatch,
+}: StageProps & { draw: DrawResponse }) {
+  const selectedSlotIndex = draw.slots.findIndex(
+    (slot) => selectedEntryId !== null && slot.entryId === selectedEntryId,
+  );
+  const [sectionIndex, setSectionIndex] = useState(Math.floor(Math.max(0, selectedSlotIndex) / SLOTS_PER_SECTION));
   const [firstRoundIndex, setFirstRoundIndex] = useState(0);
   const scrollerRef = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
-    if (!foundEntryId) return;
+    if (!selectedEntryId) return;
     scrollerRef.current?.querySelector('[data-highlighted="true"]')?.scrollIntoView({ block: 'center' });
-  }, [foundEntryId]);
+  }, [selectedEntryId]);
 
   const sections = buildBracketSections(draw, SLOTS_PER_SECTION);
   const rounds = (sections[sectionIndex] ?? sections[0])?.rounds ?? [];
@@ -54,7 +61,7 @@ export function KnockoutStage({ draw, isEditing, foundEntryId, onSelectMatch }: 
         <Bracket
           draw={draw}
           rounds={rounds.slice(firstRoundIndex)}
-          highlightedEntryId={foundEntryId}
+          highlightedEntryId={selectedEntryId}
           onSelectMatch={onSelectMatch}
           renderSlots={isEditing ? (slots) => <SlotList slots={slots} /> : undefined}
         />

@@ -11,6 +11,7 @@
   flex: 1 1 100%;
   grid-template-columns: repeat(auto-fit, minmax(min(32rem, 100%), 1fr));
   gap: 24px 20px;
+  min-width: 0;
 }
 
 .groups[data-editing='true'] {

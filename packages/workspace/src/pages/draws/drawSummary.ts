@@ -2,12 +2,13 @@ import {
   type DrawResponse,
   type DrawSlotResponse,
   findChampion,
-  formatCount,
   getEntrySide,
   isMatchComplete,
   joinDetails,
   type MatchSide,
+  formatCount,
 } from '@featherline/shared';
+import { formatEntryCount } from '@/components/entries/entryLabels';
 
 /** Returns each drawn entry's id and slot once, although a qualifier has a slot in two draws. */
 export function listEntrySlots(draws: DrawResponse[]): [string, DrawSlotResponse][] {
@@ -18,7 +19,7 @@ export function listEntrySlots(draws: DrawResponse[]): [string, DrawSlotResponse
 export function formatDrawProgress(draws: DrawResponse[]): string {
   const matches = draws.flatMap((draw) => draw.matches);
   return joinDetails(
-    formatCount(listEntrySlots(draws).length, 'entry', 'entries'),
+    formatEntryCount(listEntrySlots(draws).length),
     `${matches.filter(isMatchComplete).length} of ${formatCount(matches.length, 'result')} in`,
   );
 }

@@ -1,15 +1,12 @@
 import type { EntryTotals } from '@featherline/shared';
-import { Button, Group, NativeSelect, type NativeSelectProps, Stack, TextInput } from '@mantine/core';
+import { Group, NativeSelect, type NativeSelectProps, Button, Stack } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
-import { mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
-
-import { Banner, ChipSelect, Icon } from '@/components/ui';
+import { ChipSelect, SearchInput, Banner } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useSearchParameter, useUpdateSearchParameters } from '@/hooks/useSearchParameter';
 import type { EntryQuery } from '@/queries/entries';
-import { buildCategoryOptions, buildOptions } from '@/utils/forms';
-
+import { buildOptions, buildCategoryOptions } from '@/utils/forms';
 import { SORT_OPTIONS, STATUS_OPTIONS } from './entryFilters';
 
 const SEARCH_DELAY_MS = 200;
@@ -31,7 +28,7 @@ export function EntryFilterBar({ filters, statusCounts = {} }: EntryFilterBarPro
   return (
     <Stack gap="sm">
       <Group gap={8}>
-        <SearchInput />
+        <SearchFilter />
         <FilterSelect
           parameterName="category"
           aria-label="Filter by category"
@@ -74,18 +71,17 @@ function FilterSelect({ parameterName, ...selectProps }: NativeSelectProps & { p
   );
 }
 
-function SearchInput() {
+function SearchFilter() {
   const [appliedText, setAppliedText] = useSearchParameter('search');
   const [pendingText, setPendingText] = useState<string | null>(null);
   const applyText = useDebouncedCallback(setAppliedText, SEARCH_DELAY_MS);
   if (pendingText === (appliedText ?? '')) setPendingText(null);
 
   return (
-    <TextInput
-      type="search"
+    <SearchInput
       aria-label="Search entries"
       placeholder="Name or club"
-      leftSection={<Icon path={mdiMagnify} />}
+
       flex={{ base: '1 1 8.5rem', md: '4 1 8.5rem' }}
       value={pendingText ?? appliedText ?? ''}
       onChange={(event) => {

@@ -1,21 +1,19 @@
 import { ApiError, type EntryImportReport, getErrorMessage } from '@featherline/shared';
-import { Button } from '@mantine/core';
 import { useState } from 'react';
 import { Link, Navigate } from 'react-router';
-
-import { formatEntryCount } from '@/components/entries/entryLabels';
-import { Banner, Page, RowListSkeleton, SplitLayout } from '@/components/ui';
+import { Page, RowListSkeleton, SplitLayout, LoadingState, Banner } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { type EntryListUpload, useImportEntriesMutation, usePreviewImportMutation } from '@/queries/entryLists';
 import { showToast } from '@/utils/feedback';
-
 import { CategoryMapping } from './CategoryMapping';
 import { ColumnMapping } from './ColumnMapping';
 import { FileCard } from './FileCard';
 import { FileChoice } from './FileChoice';
 import type { ImportOptionsProps } from './importOptions';
 import { RowPreviews } from './RowPreviews';
+import { formatEntryCount } from '@/components/entries/entryLabels';
+import { Button } from '@mantine/core';
 
 export function EntryImportPage() {
   const event = useManagedEvent();
@@ -113,9 +111,9 @@ function ImportPreview({ upload, report, error, onPreview, onSelectFile }: Impor
       {error && <Banner tone="danger" message={getErrorMessage(error)} action={retryButton} />}
       {report && <RowPreviews report={report} {...optionsProps} />}
       {!report && !error && (
-        <div role="progressbar" aria-label="Loading">
+        <LoadingState>
           <RowListSkeleton rowCount={6} />
-        </div>
+        </LoadingState>
       )}
     </SplitLayout>
   );

@@ -5,7 +5,7 @@ import { useRef } from 'react';
 import { RowList, RowText, Section } from '@/components/ui';
 import { buildOptions } from '@/utils/forms';
 
-import { ENTRY_LIST_EXTENSIONS } from './FileChoice';
+import { ENTRY_LIST_FILE_TYPES } from './FileChoice';
 import { changeMapping, ENCODING_LABELS, type ImportOptionsProps, type TextEncoding } from './importOptions';
 
 const ENCODING_OPTIONS = [{ value: '', label: 'Choose…', disabled: true }, ...buildOptions(ENCODING_LABELS)];
@@ -30,7 +30,7 @@ export function FileCard({ file, report, options, onChange, onSelectFile }: File
       <RowList>
         <Group wrap="nowrap">
           <RowText title={file.name} detail={report && formatCount(report.rows.length, 'row')} />
-          <FileButton accept={ENTRY_LIST_EXTENSIONS} resetRef={resetInputRef} onChange={selectFile}>
+          <FileButton accept={ENTRY_LIST_FILE_TYPES} resetRef={resetInputRef} onChange={selectFile}>
             {(buttonProps) => (
               <Button {...buttonProps} variant="light">
                 Change

@@ -1,6 +1,7 @@
 import { FileDropZone, RowList, RowText, Section, SplitLayout } from '@/components/ui';
 
-export const ENTRY_LIST_EXTENSIONS = '.csv,.tsv,.txt,.xlsx';
+// Android's web view maps `.csv` to one MIME type, and storage providers label CSV files with either of two.
+export const ENTRY_LIST_FILE_TYPES = '.csv,.tsv,.txt,.xlsx,text/csv';
 
 export function FileChoice({ onSelect }: { onSelect: (file: File | undefined) => void }) {
   const aside = (
@@ -22,7 +23,7 @@ export function FileChoice({ onSelect }: { onSelect: (file: File | undefined) =>
         <FileDropZone
           label="Choose a file, or drop it here"
           hint="CSV or XLSX, up to 5 MB. You check a preview before anything is saved."
-          accept={ENTRY_LIST_EXTENSIONS}
+          accept={ENTRY_LIST_FILE_TYPES}
           onSelect={([file]) => onSelect(file)}
         />
       </Section>

@@ -6,13 +6,12 @@ import {
   type TonedLabel,
   tones,
 } from '@featherline/shared';
-import { Group, Radio, Stack, Text } from '@mantine/core';
-
-import { CategoryTag, RowText, Tag } from '@/components/ui';
+import { Group, Radio, Text, Stack } from '@mantine/core';
+import { RowText, Tag, CategoryTag } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { getColor } from '@/theme/theme';
-
 import type { ImportOptionsProps } from './importOptions';
+import { formatClubNames } from '@/components/entries/entryLabels';
 
 export const ROW_OUTCOMES: Record<RowOutcome, TonedLabel> = {
   question: { label: 'Question', tone: 'warning' },
@@ -29,7 +28,7 @@ export function RowPreviewItem({
   const category = useManagedEvent().categories.find(({ id }) => id === row.categoryId);
   const outcome = ROW_OUTCOMES[row.outcome];
   const playerNames = row.players.flatMap(({ name }) => name ?? []).join(' / ');
-  const clubs = [...new Set(row.players.flatMap(({ club }) => club ?? []))].join(' / ');
+  const clubs = formatClubNames(row.players.map(({ club }) => club));
   const rowLabel = sheetName ? `Sheet ${sheetName}, row ${row.rowNumber}` : `Row ${row.rowNumber}`;
 
   return (

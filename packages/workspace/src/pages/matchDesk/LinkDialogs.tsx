@@ -1,13 +1,12 @@
 import type { MatchResponse } from '@featherline/shared';
-import { Button, Center, Stack, Text } from '@mantine/core';
+import { Center, Text, Button, Stack } from '@mantine/core';
 import { QRCodeSVG } from 'qrcode.react';
-import { Link, useHref } from 'react-router';
-
+import { Link } from 'react-router';
 import { CopyField, Dialog } from '@/components/ui';
-import { isInsideApp } from '@/utils/embedding';
-import { getUmpirePadPath } from '@/utils/matchDayPaths';
-
-import { formatPairing } from './deskLabels';
+import { isInWebView } from '@/utils/embedding';
+import { getUmpirePadPath, getVenueDisplayPath } from '@/utils/matchDayPaths';
+import { formatPairing } from '@/components/matches/matchLabels';
+import { useAbsoluteUrl } from '@/hooks/useAbsoluteUrl';
 
 // The quiet zone that the QR code standard requires, in modules.
 const QR_MARGIN_SIZE = 4;
@@ -21,7 +20,7 @@ interface LinkDialogProps {
 }
 
 function LinkDialog({ title, message, path, opensNewTab, onClose }: LinkDialogProps) {
-  const url = location.origin + useHref(path);
+  const url = useAbsoluteUrl(path);
 
   return (
     <Dialog title={title} onClose={onClose}>
@@ -57,8 +56,8 @@ export function DisplayLinkDialog({ eventId, onClose }: { eventId: string; onClo
     <LinkDialog
       title="Venue display"
       message="Live scores and the next matches on each court, for a hall screen or a phone. It needs no sign-in."
-      path={`/display/${eventId}`}
-      opensNewTab={!isInsideApp()}
+      path={getVenueDisplayPath(eventId)}
+      opensNewTab={!isInWebView()}
       onClose={onClose}
     />
   );

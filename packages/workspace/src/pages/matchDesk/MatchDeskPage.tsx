@@ -1,22 +1,23 @@
 import type { MatchDeskResponse, MatchResponse } from '@featherline/shared';
-import { Button, Skeleton } from '@mantine/core';
-import { mdiScoreboardOutline, mdiTelevision } from '@mdi/js';
+import { Skeleton, Button } from '@mantine/core';
+import { mdiScoreboardOutline, mdiTelevision, mdiAccountRemoveOutline } from '@mdi/js';
 import { useState } from 'react';
-
 import { ResultDialog } from '@/components/results/ResultDialog';
 import { TieDialog } from '@/components/ties/TieDialog';
-import { Banner, EmptyState, Icon, Page, QueryState } from '@/components/ui';
+import { EmptyState, Icon, Page, QueryState, Banner , ActionMenu } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useSearchParameter } from '@/hooks/useSearchParameter';
 import { useMatchDeskQuery } from '@/queries/matchDesk';
 import { getFreeCourtNames } from '@/rules/courtSuggestions';
-
 import { CourtGrid } from './CourtGrid';
 import type { DeskControls, DeskDialogKind } from './deskControls';
 import { DisplayLinkDialog, PadLinkDialog } from './LinkDialogs';
-import classes from './MatchDesk.module.css';
 import { MatchQueue } from './MatchQueue';
 import { UnsentPadBanners } from './UnsentPadBanners';
+import { OpenDrawsButton } from '@/components/draws/OpenDrawsButton';
+import { useLeaveStaff } from '@/hooks/useLeaveStaff';
+
+import classes from './MatchDesk.module.css';
 
 const SKELETON_COURT_COUNT = 6;
 
@@ -26,14 +27,23 @@ export function MatchDeskPage() {
   const deskQuery = useMatchDeskQuery(event.id, event.categories.find(({ id }) => id === categoryId)?.id);
   const [isDisplayDialogOpen, setIsDisplayDialogOpen] = useState(false);
 
-  const displayButton = (
-    <Button variant="light" leftSection={<Icon path={mdiTelevision} />} onClick={() => setIsDisplayDialogOpen(true)}>
-      Venue display
-    </Button>
+  const actions = (
+    <>
+      {event.status !== 'draft' && (
+        <Button
+          variant="light"
+          leftSection={<Icon path={mdiTelevision} />}
+          onClick={() => setIsDisplayDialogOpen(true)}
+        >
+          Venue display
+        </Button>
+      )}
+      {event.role === 'scorer' && <ScorerMenu />}
+    </>
   );
 
   return (
-    <Page title="Match desk" caption={event.name} actions={event.status !== 'draft' && displayButton}>
+    <Page title="Match desk" caption={event.name} actions={actions}>
       <Banner tone="warning" message={deskQuery.isRefetchError && 'This page may be out of date. Reconnecting…'} />
       <UnsentPadBanners />
       {event.categories.some((category) => category.hasPublishedDraw) ? (
@@ -45,10 +55,22 @@ export function MatchDeskPage() {
           icon={mdiScoreboardOutline}
           title="No matches to call yet"
           message="Once a draw is published, you call its matches to court and enter their results here."
+          action={<OpenDrawsButton />}
         />
       )}
       {isDisplayDialogOpen && <DisplayLinkDialog eventId={event.id} onClose={() => setIsDisplayDialogOpen(false)} />}
     </Page>
+  );
+}
+
+/** Scorers have no Settings page. */
+function ScorerMenu() {
+  const { leaveStaff } = useLeaveStaff();
+  return (
+    <ActionMenu
+      label="Staff options"
+      actions={[{ label: 'Leave the staff', icon: mdiAccountRemoveOutline, isDestructive: true, onClick: leaveStaff }]}
+    />
   );
 }
 

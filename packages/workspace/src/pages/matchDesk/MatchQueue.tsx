@@ -1,14 +1,14 @@
 import type { MatchDeskResponse, WaitingMatch } from '@featherline/shared';
 import { NativeSelect, Text } from '@mantine/core';
 import { useState } from 'react';
-
 import { ChipSelect, RowList, Section } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useSearchParameter } from '@/hooks/useSearchParameter';
-
 import type { DeskControls } from './deskControls';
-import classes from './MatchDesk.module.css';
 import { QueueRow } from './QueueRow';
+import { buildCategoryOptions } from '@/utils/forms';
+
+import classes from './MatchDesk.module.css';
 
 type QueueName = 'ready' | 'waiting';
 
@@ -56,15 +56,13 @@ export function MatchQueue({ desk, controls }: { desk: MatchDeskResponse; contro
 
 function CategoryFilter() {
   const [categoryId, setCategoryId] = useSearchParameter('category');
-  const options = useManagedEvent()
-    .categories.filter((category) => category.hasPublishedDraw)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const categories = useManagedEvent().categories.filter((category) => category.hasPublishedDraw);
 
   return (
     <NativeSelect
       aria-label="Category"
       maw={200}
-      data={[{ value: '', label: 'All categories' }, ...options]}
+      data={buildCategoryOptions(categories, 'All categories')}
       value={categoryId ?? ''}
       onChange={(event) => setCategoryId(event.currentTarget.value)}
     />

@@ -1,20 +1,12 @@
 import {
   formatGames,
   formatMatchDateOrTime,
-  formatSideName,
   formatTime,
-  getMatchSide,
   type MatchResponse,
-  SIDES,
   type UnavailablePlayer,
 } from '@featherline/shared';
 
 const NAME_LIST_FORMAT = new Intl.ListFormat('en-GB');
-
-/** "Ann Lowe v Bea Marr" */
-export function formatPairing(match: MatchResponse): string {
-  return SIDES.map((side) => formatSideName(getMatchSide(match, side))).join(' v ');
-}
 
 /** "Due 10:30", or null for an unscheduled match. */
 export function formatPlannedStart(match: MatchResponse): string | null {

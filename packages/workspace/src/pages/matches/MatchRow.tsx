@@ -1,12 +1,10 @@
 import { describeMatch, formatDateTime, isMatchComplete, type MatchResponse } from '@featherline/shared';
-import { Button, Group, Text } from '@mantine/core';
+import { Group, Text, Button } from '@mantine/core';
 import { mdiCalendarClockOutline } from '@mdi/js';
 import { memo } from 'react';
-
-import { hasBothSides } from '@/components/matches/MatchCard';
 import { MatchSides, MatchStatusTag } from '@/components/matches/MatchSummary';
-import { acceptsScores } from '@/components/results/resultValues';
-import { CategoryTag, IconButton } from '@/components/ui';
+import { IconButton, CategoryTag } from '@/components/ui';
+import { hasBothSides, acceptsScores } from '@/rules/matchReadiness';
 
 import classes from './MatchRow.module.css';
 

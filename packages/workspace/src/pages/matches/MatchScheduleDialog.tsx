@@ -1,15 +1,20 @@
-import { type MatchResponse } from '@featherline/shared';
+import type { MatchResponse } from '@featherline/shared';
 import { Autocomplete, Card, NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { Controller, useForm } from 'react-hook-form';
-
 import { MatchSummary } from '@/components/matches/MatchSummary';
 import { FormDialog } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
-import { useScheduleMatchMutation, useScheduleSettingsQuery } from '@/queries/matches';
+import { useScheduleMatchMutation } from '@/queries/matches';
 import { getColor } from '@/theme/theme';
 import { buildSubmitCallbacks } from '@/utils/forms';
-
-import { buildDateOptions, buildScheduleRequest, buildScheduleValues, type ScheduleValues } from './scheduleValues';
+import {
+  buildDateOptions,
+  buildScheduleRequest,
+  buildScheduleValues,
+  type ScheduleValues,
+} from '@/components/matches/scheduleValues';
+import { formatTimeZoneName } from '@/utils/dates';
+import { useScheduleSettingsQuery } from '@/queries/schedule';
 
 export function MatchScheduleDialog({ match, onClose }: { match: MatchResponse; onClose: () => void }) {
   const event = useManagedEvent();
@@ -56,8 +61,8 @@ export function MatchScheduleDialog({ match, onClose }: { match: MatchResponse; 
         )}
       />
       <Text size="xs" c="dimmed">
-        Times are the venue’s ({event.timeZone?.replaceAll('_', ' ')}). Players see the change at once. Leave the time
-        or court empty to remove it.
+        Times are the venue’s ({event.timeZone && formatTimeZoneName(event.timeZone)}). Players see the change at once.
+        Leave the time or court empty to remove it.
       </Text>
     </FormDialog>
   );

@@ -1,20 +1,18 @@
 import type { MatchResponse } from '@featherline/shared';
-import { Button, Group, NativeSelect, Pagination, TextInput } from '@mantine/core';
+import { Group, NativeSelect, Pagination, Button } from '@mantine/core';
 import { mdiBadminton, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
-import { Link } from 'react-router';
-
 import { MatchDialog } from '@/components/results/MatchDialog';
-import { ChipSelect, EmptyState, Icon, Page, QueryState, RowList, RowListSkeleton } from '@/components/ui';
+import { ChipSelect, EmptyState, Page, QueryState, RowList, RowListSkeleton, SearchInput } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { useSearchParameter, useUpdateSearchParameters } from '@/hooks/useSearchParameter';
 import { useEventMatchesQuery } from '@/queries/matches';
-import { buildCategoryOptions } from '@/utils/forms';
-
-import { filterMatches, getMatchPhase, MATCH_PHASES } from './matchFilters';
+import { filterMatches, getMatchPhase, MATCH_PHASES } from '@/components/matches/matchFilters';
 import { MatchRow } from './MatchRow';
 import { MatchScheduleDialog } from './MatchScheduleDialog';
+import { buildCategoryOptions } from '@/utils/forms';
+import { OpenDrawsButton } from '@/components/draws/OpenDrawsButton';
 
 const MATCHES_PER_PAGE = 50;
 
@@ -27,13 +25,7 @@ export function MatchesPage() {
       icon={mdiBadminton}
       title="No matches yet"
       message="Matches appear here once a draw is published."
-      action={
-        event.role !== 'scorer' && (
-          <Button component={Link} to="../draws">
-            Open draws
-          </Button>
-        )
-      }
+      action={<OpenDrawsButton />}
     />
   );
 
@@ -85,13 +77,12 @@ function MatchList({ matches }: { matches: MatchResponse[] }) {
           openFirstPlayableMatch();
         }}
       >
-        <TextInput
-          type="search"
+        <SearchInput
           aria-label="Search matches"
           placeholder="Player, team, round or court"
           flex="1 1 14rem"
           maw={{ sm: 380 }}
-          leftSection={<Icon path={mdiMagnify} />}
+
           value={query}
           onChange={({ currentTarget }) => setQuery(currentTarget.value)}
         />

@@ -10,7 +10,7 @@ export function ModerationPage() {
   const subjectsQuery = useFlaggedSubjectsQuery();
 
   return (
-    <Page title="Moderation">
+    <Page title="Moderation" caption="Platform admin">
       <SplitLayout aside={<OwnerlessEvents />}>
         <Section title="Reported content">
           <PagedList

@@ -1,18 +1,20 @@
-import type { NextStep } from '@featherline/shared';
+import type { EventOverview } from '@featherline/shared';
 import { Button, Stack, Text, Title } from '@mantine/core';
 import { Link } from 'react-router';
 
 import { ExportMenu } from '@/components/events/ExportMenu';
 
 import classes from './NextStepCard.module.css';
-import { NEXT_STEPS } from './nextSteps';
+import { buildStepPath, NEXT_STEPS } from './nextSteps';
 import { StatusButton } from './StatusButton';
 
 /** A doubles court from above, in centimetres. */
 const COURT_PATH =
   'M0 0H1340V610H0ZM0 46H1340M0 564H1340M76 0V610M472 0V610M670 0V610M868 0V610M1264 0V610M0 305H472M868 305H1340';
 
-export function NextStepCard({ nextStep }: { nextStep: NextStep }) {
+type NextStepProps = Pick<EventOverview, 'nextStep' | 'categories'>;
+
+export function NextStepCard({ nextStep, categories }: NextStepProps) {
   const { title, message } = NEXT_STEPS[nextStep];
 
   return (
@@ -29,18 +31,18 @@ export function NextStepCard({ nextStep }: { nextStep: NextStep }) {
       <Text size="sm" mb="sm">
         {message}
       </Text>
-      <NextStepButton nextStep={nextStep} />
+      <NextStepButton nextStep={nextStep} categories={categories} />
     </Stack>
   );
 }
 
-function NextStepButton({ nextStep }: { nextStep: NextStep }) {
+function NextStepButton({ nextStep, categories }: NextStepProps) {
   const { action } = NEXT_STEPS[nextStep];
   if (action === 'export') return <ExportMenu variant="onBrand" />;
   if ('status' in action) return <StatusButton change={action} variant="onBrand" />;
 
   return (
-    <Button component={Link} to={`../${action.path}`} variant="onBrand">
+    <Button component={Link} to={buildStepPath(action.path, categories)} variant="onBrand">
       {action.label}
     </Button>
   );

@@ -44,7 +44,7 @@ function OverviewContent({ nextStep, attention, categories }: EventOverview) {
 
   return (
     <SplitLayout aside={aside}>
-      <NextStepCard nextStep={nextStep} />
+      <NextStepCard nextStep={nextStep} categories={categories} />
       <EventTotals categories={categories} />
       {!hasTwoColumns && attentionList}
       {categories.length > 0 && <CategoryProgress categories={categories} />}

@@ -1,18 +1,32 @@
-import { Button, type ButtonProps } from '@mantine/core';
-
+import { type ButtonProps, Button, Stack } from '@mantine/core';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
-import { useSetEventStatusMutation } from '@/queries/events';
+import { useSetEventStatusMutation, useEventOverviewQuery } from '@/queries/events';
 import { requestConfirmation } from '@/utils/feedback';
-
 import type { StatusChange } from './statusChanges';
+import { Banner } from '@/components/ui';
+import { formatCount } from '@featherline/shared';
 
 export function StatusButton({ change, variant }: { change: StatusChange; variant: ButtonProps['variant'] }) {
   const eventId = useManagedEvent().id;
   const setStatus = useSetEventStatusMutation();
-  const { status, label, consequence } = change;
+  const categories = useEventOverviewQuery(eventId).data?.categories ?? [];
+  const unplayedCount = categories.reduce(
+    (sum, category) => sum + category.matchCount - category.completedMatchCount,
+    0,
+  );
+  const { status, label, confirmationMessage } = change;
+
+  const message = (
+    <Stack gap="sm">
+      {confirmationMessage}
+      {status === 'finished' && unplayedCount > 0 && (
+        <Banner tone="warning" message={`${formatCount(unplayedCount, 'match has', 'matches have')} no result yet.`} />
+      )}
+    </Stack>
+  );
 
   async function confirmChange() {
-    const isConfirmed = await requestConfirmation({ title: `${label}?`, message: consequence, confirmLabel: label });
+    const isConfirmed = await requestConfirmation({ title: `${label}?`, message, confirmLabel: label });
     if (isConfirmed) setStatus.mutate({ params: { path: { eventId } }, body: { status } });
   }
 

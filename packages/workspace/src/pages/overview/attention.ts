@@ -1,6 +1,7 @@
-import { type AttentionItem, formatCount } from '@featherline/shared';
-
+import type { AttentionItem } from '@featherline/shared';
+import { formatMatchCount } from '@/components/matches/matchLabels';
 import { formatEntryCount } from '@/components/entries/entryLabels';
+import { MIN_DRAW_ENTRY_COUNT } from '@/components/draws/slots';
 
 interface AttentionLink {
   title: string;
@@ -34,7 +35,7 @@ export function describeAttentionItem(
       return { title: `${entries} unpaid`, detail: 'Mark fees as they arrive', path: 'entries?paid=no' };
     case 'unscheduled_matches':
       return {
-        title: `${formatCount(count, 'match', 'matches')} without a time`,
+        title: `${formatMatchCount(count)} without a time`,
         detail: 'Open the schedule',
         path: 'schedule',
       };
@@ -47,7 +48,7 @@ export function describeAttentionItem(
     case 'too_few_entries':
       return {
         title: `${categoryName} has too few entries`,
-        detail: `${count} approved, and a draw needs 2`,
+        detail: `${count} approved, and a draw needs ${MIN_DRAW_ENTRY_COUNT}`,
         path: `entries?category=${categoryId}`,
       };
   }

@@ -1,12 +1,21 @@
-import type { NextStep } from '@featherline/shared';
-
+import type { CategoryOverview, NextStep } from '@featherline/shared';
 import { CLOSE_ENTRIES, FINISH_EVENT, OPEN_ENTRIES, START_EVENT, type StatusChange } from './statusChanges';
+import { MIN_DRAW_ENTRY_COUNT } from '@/components/draws/slots';
 
 interface NextStepContent {
   title: string;
   message: string;
   /** `path` is relative to the event. */
   action: StatusChange | { label: string; path: string } | 'export';
+}
+
+/** The Draws page opens on the first category whose draw is still to be made, or else to be published. */
+export function buildStepPath(path: string, categories: CategoryOverview[]): string {
+  const dueCategories = categories.filter(
+    ({ hasPublishedDraw, approvedCount }) => !hasPublishedDraw && approvedCount >= MIN_DRAW_ENTRY_COUNT,
+  );
+  const category = dueCategories.find(({ hasDraw }) => !hasDraw) ?? dueCategories[0];
+  return path === 'draws' && category ? `../draws?category=${category.id}` : `../${path}`;
 }
 
 export const NEXT_STEPS: Record<NextStep, NextStepContent> = {

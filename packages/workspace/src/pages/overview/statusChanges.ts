@@ -3,31 +3,31 @@ import type { EventStatus } from '@featherline/shared';
 export interface StatusChange {
   status: EventStatus;
   label: string;
-  consequence: string;
+  confirmationMessage: string;
 }
 
 export const OPEN_ENTRIES: StatusChange = {
   status: 'registration_open',
   label: 'Publish and open entries',
-  consequence: 'Players will be able to see the tournament and enter it in the app.',
+  confirmationMessage: 'Players will be able to see the tournament and enter it in the app.',
 };
 
 export const CLOSE_ENTRIES: StatusChange = {
   status: 'registration_closed',
   label: 'Close entries',
-  consequence: 'Players will no longer be able to enter. You can still add entries yourself.',
+  confirmationMessage: 'Players will no longer be able to enter. You can still add entries yourself.',
 };
 
 export const START_EVENT: StatusChange = {
   status: 'in_progress',
   label: 'Start tournament',
-  consequence: 'The app will show the tournament as on now.',
+  confirmationMessage: 'The app will show the tournament as on now.',
 };
 
 export const FINISH_EVENT: StatusChange = {
   status: 'finished',
   label: 'Finish tournament',
-  consequence: 'The app will show the tournament as finished. Its draws and results stay visible.',
+  confirmationMessage: 'The app will show the tournament as finished. Its draws and results stay visible.',
 };
 
 export const STATUS_CHANGES: Record<EventStatus, { forward?: StatusChange; backward?: StatusChange }> = {
@@ -37,7 +37,7 @@ export const STATUS_CHANGES: Record<EventStatus, { forward?: StatusChange; backw
     backward: {
       status: 'draft',
       label: 'Back to draft',
-      consequence: 'Only staff will see the tournament. Its entries are kept.',
+      confirmationMessage: 'Only staff will see the tournament. Its entries are kept.',
     },
   },
   registration_closed: {
@@ -45,7 +45,7 @@ export const STATUS_CHANGES: Record<EventStatus, { forward?: StatusChange; backw
     backward: {
       status: 'registration_open',
       label: 'Reopen entries',
-      consequence: 'Players will be able to enter again. A closing time that has passed is removed.',
+      confirmationMessage: 'Players will be able to enter again. A closing time that has passed is removed.',
     },
   },
   in_progress: {
@@ -53,7 +53,7 @@ export const STATUS_CHANGES: Record<EventStatus, { forward?: StatusChange; backw
     backward: {
       status: 'registration_closed',
       label: 'Undo start',
-      consequence: 'The app will show the tournament as not started. Its results are kept.',
+      confirmationMessage: 'The app will show the tournament as not started. Its results are kept.',
     },
   },
   finished: { backward: { ...START_EVENT, label: 'Resume tournament' } },

@@ -5,7 +5,7 @@ import { mdiPrinterOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 
 import { EmptyState, Icon } from '@/components/ui';
-import { isInsideApp, showBrowserOnlyNotice } from '@/utils/embedding';
+import { isInWebView, showBrowserOnlyNotice } from '@/utils/embedding';
 
 import classes from './PrintPreview.module.css';
 
@@ -22,7 +22,7 @@ interface PrintPreviewProps {
 }
 
 function openPrintDialog() {
-  if (isInsideApp()) showBrowserOnlyNotice('Printing');
+  if (isInWebView()) showBrowserOnlyNotice('Printing');
   else window.print();
 }
 

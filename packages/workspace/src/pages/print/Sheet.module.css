@@ -51,7 +51,3 @@
 .header strong {
   font-weight: 600;
 }
-
-.unbroken {
-  break-inside: avoid;
-}

@@ -1,13 +1,8 @@
 import { formatDateRange, joinDetails } from '@featherline/shared';
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
-
+import type { ReactNode } from 'react';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 
 import classes from './Sheet.module.css';
-
-// The space under a sheet's heading on US Letter, which is shorter than A4, relative to its width.
-const MAX_HEIGHT_TO_WIDTH_RATIO = 228 / 186;
-const ZOOM_STEPS = [0.8, 0.7, 0.6, 0.5, 0.4, 0.3];
 
 /** Starts a new page, and continues on further pages if it must. */
 export function Sheet({ title, detail, children }: { title?: string; detail?: string; children: ReactNode }) {
@@ -24,26 +19,5 @@ export function Sheet({ title, detail, children }: { title?: string; detail?: st
       )}
       {children}
     </section>
-  );
-}
-
-/** Shrinks its content until it fits on one page, since its height depends on how the names wrap. */
-export function FitToPage({ maxZoom = 1, children }: { maxZoom?: number; children: ReactNode }) {
-  const ref = useRef<HTMLDivElement>(null);
-
-  useLayoutEffect(() => {
-    const element = ref.current;
-    if (!element) return;
-    for (const zoom of ZOOM_STEPS.filter((step) => step <= maxZoom)) {
-      element.style.zoom = String(zoom);
-      const { width, height } = element.getBoundingClientRect();
-      if (height <= width * MAX_HEIGHT_TO_WIDTH_RATIO) return;
-    }
-  }, [maxZoom, children]);
-
-  return (
-    <div ref={ref} className={classes.unbroken}>
-      {children}
-    </div>
   );
 }

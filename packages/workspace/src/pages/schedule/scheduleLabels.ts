@@ -5,10 +5,8 @@ import {
   MATCH_STATUSES,
   type MatchSide,
 } from '@featherline/shared';
-
-import { formatRound } from '@/utils/rounds';
-
 import type { BoardCell } from './board/boardLayout';
+import { formatRound } from '@/components/matches/matchLabels';
 
 const SHORT_ROUND_NAMES = { 'Quarter-final': 'QF', 'Semi-final': 'SF', 'Third place': '3rd', 'Last ': 'R' };
 const SINGLE_MATCH_ROUNDS = ['Final', 'Third place'];

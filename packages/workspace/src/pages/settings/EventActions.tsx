@@ -1,15 +1,12 @@
-import { Button, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useNavigate } from 'react-router';
-
 import { RowList, RowText, Section } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
-import { useProfileQuery } from '@/queries/account';
 import { useDeleteEventMutation } from '@/queries/events';
-import { useRemoveStaffMutation } from '@/queries/staff';
 import { requestConfirmation } from '@/utils/feedback';
-
 import { DuplicateEventDialog } from './DuplicateEventDialog';
+import { useLeaveStaff } from '@/hooks/useLeaveStaff';
+import { Button, Stack } from '@mantine/core';
 
 export function EventActions() {
   const { role } = useManagedEvent();
@@ -27,7 +24,7 @@ export function EventActions() {
             Duplicate tournament
           </Button>
         </Stack>
-        {role === 'owner' ? <DeleteEventRow /> : <LeaveEventRow />}
+        {role === 'owner' ? <DeleteEventRow /> : <LeaveStaffRow />}
       </RowList>
       {isDialogOpen && <DuplicateEventDialog onClose={dialog.close} />}
     </Section>
@@ -65,28 +62,12 @@ function DeleteEventRow() {
   );
 }
 
-function LeaveEventRow() {
-  const eventId = useManagedEvent().id;
-  const userId = useProfileQuery().data?.id;
-  const navigate = useNavigate();
-  const removeStaff = useRemoveStaffMutation();
-  const consequence = 'You lose access until the owner adds you again.';
-
-  async function confirmLeaving() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Leave the staff?',
-      message: consequence,
-      confirmLabel: 'Leave',
-      isDestructive: true,
-    });
-    if (isConfirmed && userId)
-      removeStaff.mutate({ params: { path: { eventId, userId } } }, { onSuccess: () => navigate('/') });
-  }
-
+function LeaveStaffRow() {
+  const { leaveStaff, isPending } = useLeaveStaff();
   return (
     <Stack gap="xs">
-      <RowText title="Step down" detail={consequence} />
-      <Button variant="danger" loading={removeStaff.isPending} onClick={confirmLeaving}>
+      <RowText title="Step down" detail="You lose access until the owner adds you again." />
+      <Button variant="danger" loading={isPending} onClick={leaveStaff}>
         Leave the staff
       </Button>
     </Stack>

@@ -1,16 +1,16 @@
 import type { ManagedEventResponse } from '@featherline/shared';
-import { Button, Card, Checkbox, Stack, Textarea, TextInput } from '@mantine/core';
+import { Card, Checkbox, Textarea, TextInput, Button, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-
 import { EventFields } from '@/components/events/EventFields';
 import { buildEventFormValues, buildEventRequest, type EventFormValues } from '@/components/events/eventForm';
-import { ActionBar, Banner, Section } from '@/components/ui';
+import { ActionBar, Section } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useUpdateEventMutation } from '@/queries/events';
 import { showToast } from '@/utils/feedback';
 import { bindField, buildSubmitCallbacks, pickChangedFields } from '@/utils/forms';
+import { formatTimeZoneName } from '@/utils/dates';
 
 // Without a maximum, the browser accepts a six-digit year.
 const MAX_DATE_TIME = '9999-12-31T23:59';
@@ -59,7 +59,7 @@ export function EventDetailsForm() {
               type="datetime-local"
               max={MAX_DATE_TIME}
               label="Entries close (optional)"
-              description={`In the tournament’s time zone, ${timeZone.replaceAll('_', ' ')}. Leave it empty to close entries yourself.`}
+              description={`In the tournament’s time zone, ${formatTimeZoneName(timeZone)}. Leave it empty to close entries yourself.`}
             />
             <Textarea
               {...bindField(form, 'eligibilityText')}
@@ -71,9 +71,8 @@ export function EventDetailsForm() {
           </Stack>
         </Card>
       </Section>
-      <Banner tone="danger" message={errors.root?.message} />
       {isDirty && (
-        <ActionBar label="Unsaved changes">
+        <ActionBar label="Unsaved changes" error={errors.root?.message}>
           <Button type="submit" loading={updateEvent.isPending}>
             Save changes
           </Button>

@@ -1,7 +1,5 @@
-import { MATCH_STATUSES, type UmpirePadResponse } from '@featherline/shared';
-import { Button } from '@mantine/core';
+import { type UmpirePadResponse, getMatchStatusLabel } from '@featherline/shared';
 import { mdiAlertOutline, mdiCellphoneLink, mdiFlagCheckered } from '@mdi/js';
-
 import {
   adoptSnapshot,
   getScoredMatch,
@@ -11,9 +9,9 @@ import {
   takeOverScoring,
 } from '@/rules/padState';
 import { dispatchPadAction } from '@/store/padSync';
-
 import { DeskLinkButton, ScoreCard, SummaryLayout } from './SummaryLayout';
-import { confirmRallyDiscard } from './SyncStatus';
+import { confirmRallyDiscard } from './unsentChanges';
+import { Button } from '@mantine/core';
 
 interface ConflictViewProps {
   pad: PadState;
@@ -32,7 +30,7 @@ export function ConflictView({ pad, snapshot }: ConflictViewProps) {
         title="This match has a result"
         message="If it’s wrong, ask the match desk to correct it."
       >
-        <ScoreCard label={MATCH_STATUSES[match.status].label} match={match} />
+        <ScoreCard label={getMatchStatusLabel(match).label} match={match} />
         <DeskLinkButton match={match} />
       </SummaryLayout>
     );
@@ -73,7 +71,7 @@ function ScoreChoice({ pad, snapshot }: ConflictViewProps) {
     );
   }
 
-  function handleKeep() {
+  function handleTakeover() {
     dispatchPadAction(matchId, (storedPad) => takeOverScoring(storedPad, snapshot, storedPad.games));
   }
 
@@ -90,7 +88,7 @@ function ScoreChoice({ pad, snapshot }: ConflictViewProps) {
         </Button>
       </ScoreCard>
       <ScoreCard label="This pad" match={getScoredMatch(pad)}>
-        <Button variant="light" size="md" disabled={hasEnteredResult(snapshot)} onClick={handleKeep}>
+        <Button variant="light" size="md" disabled={hasEnteredResult(snapshot)} onClick={handleTakeover}>
           Use this pad’s score
         </Button>
       </ScoreCard>

@@ -104,18 +104,11 @@
 }
 
 .names {
+  --fitted-text-min-size: 0.8em;
+
   display: flex;
   flex-direction: column;
   font-size: clamp(0.9375rem, 4vmin, 1.5rem);
   font-weight: 600;
   line-height: 1.3;
-}
-
-.names > span {
-  overflow: hidden;
-  text-overflow: ellipsis;
-}
-
-.names > span:not(:only-child) {
-  white-space: nowrap;
 }

@@ -1,17 +1,16 @@
 import { formatGames, formatSideName, getMatchSide, getOpponent, getPoints, type Side } from '@featherline/shared';
-import { Button, Group, Stack, Text, Title, UnstyledButton, VisuallyHidden } from '@mantine/core';
-
-import { Tag } from '@/components/ui';
+import { Group, Text, Title, UnstyledButton, VisuallyHidden, Button, Stack } from '@mantine/core';
+import { Tag, FittedText } from '@/components/ui';
 import { getLeftSide } from '@/rules/intervals';
 import { endInterval, type PadState, scoreRally } from '@/rules/padState';
 import { getDecidingPoint, getGameScore, getLastGame } from '@/rules/rallyLog';
 import type { Service } from '@/rules/serviceOrder';
 import { dispatchPadAction } from '@/store/padSync';
-
 import { CourtDiagram } from './CourtDiagram';
 import { IntervalCard } from './IntervalCard';
-import classes from './ScoringView.module.css';
 import { UndoButton } from './UndoButton';
+
+import classes from './ScoringView.module.css';
 
 const DECIDING_POINT_LABELS = { game: 'Game point', match: 'Match point' };
 
@@ -73,7 +72,7 @@ function ScoreButton({ pad, side, isServing }: { pad: PadState; side: Side; isSe
       <span className={classes.points}>{getPoints(getGameScore(getLastGame(games)), side)}</span>
       <span className={classes.names}>
         {matchSide.players.map((player) => (
-          <span key={player.id}>{player.name}</span>
+          <FittedText key={player.id} text={player.name} />
         ))}
       </span>
     </UnstyledButton>

@@ -1,29 +1,12 @@
-import { formatCount, getErrorMessage, type Tone, tones } from '@featherline/shared';
-import { Box, Button, Group } from '@mantine/core';
+import { type Tone, tones } from '@featherline/shared';
 import { useNetwork, useWindowEvent } from '@mantine/hooks';
 import { mdiCloudAlertOutline, mdiCloudCheckOutline, mdiCloudOffOutline, mdiCloudUploadOutline } from '@mdi/js';
-
-import { Banner, Icon } from '@/components/ui';
-import { clearSaveError, countUnsentRallies, hasUnsentChanges, type PadState } from '@/rules/padState';
-import { discardUnsentChanges, dispatchPadAction } from '@/store/padSync';
+import { Icon } from '@/components/ui';
+import { hasUnsentChanges, type PadState } from '@/rules/padState';
 import { getColor } from '@/theme/theme';
-import { requestConfirmation, showToast } from '@/utils/feedback';
+import { formatUnsentChanges } from './unsentChanges';
 
 import classes from './UmpirePad.module.css';
-
-function formatUnsentChanges(pad: PadState): string {
-  const rallyCount = countUnsentRallies(pad);
-  return rallyCount > 0 ? formatCount(rallyCount, 'unsent rally', 'unsent rallies') : '1 unsent change';
-}
-
-export function confirmRallyDiscard(pad: PadState): Promise<boolean> {
-  return requestConfirmation({
-    title: `Discard ${formatUnsentChanges(pad)}?`,
-    message: 'This pad’s score will be replaced by the saved one. You can’t undo this.',
-    confirmLabel: 'Discard',
-    isDestructive: true,
-  });
-}
 
 function describeSyncStatus(pad: PadState, isOnline: boolean): { label: string; icon: string; tone: Tone } {
   if (!hasUnsentChanges(pad)) {
@@ -53,30 +36,5 @@ export function SyncStatus({ pad }: { pad: PadState }) {
       <Icon path={icon} size={16} />
       <span role={tone === 'warning' ? 'alert' : undefined}>{label}</span>
     </div>
-  );
-}
-
-export function SaveRefusalBanner({ pad }: { pad: PadState }) {
-  if (!pad.saveError || pad.saveError.isRetryable) return null;
-
-  async function handleDiscard() {
-    if (!(await confirmRallyDiscard(pad))) return;
-    await discardUnsentChanges(pad.match.id).catch((error: unknown) => showToast(getErrorMessage(error), 'danger'));
-  }
-
-  const actions = (
-    <Group gap="xs">
-      <Button variant="default" onClick={() => dispatchPadAction(pad.match.id, clearSaveError)}>
-        Try again
-      </Button>
-      <Button variant="default" onClick={handleDiscard}>
-        Use the saved score
-      </Button>
-    </Group>
-  );
-  return (
-    <Box px="sm" pt="sm">
-      <Banner tone="danger" message={`Not saved. ${pad.saveError.message}`} action={actions} />
-    </Box>
   );
 }

@@ -35,6 +35,10 @@
   justify-self: center;
 }
 
+.header > button {
+  grid-area: 1 / -2;
+}
+
 .syncStatus {
   display: flex;
   grid-area: 2 / 1 / auto / -1;

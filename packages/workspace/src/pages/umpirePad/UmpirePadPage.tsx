@@ -1,21 +1,21 @@
-import { Skeleton, Stack } from '@mantine/core';
+import { Skeleton, Button, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiAccountClockOutline } from '@mdi/js';
-
+import { Link } from 'react-router';
 import { EmptyState, QueryState } from '@/components/ui';
 import { useRouteParameter } from '@/hooks/useRouteParameter';
 import { useWakeLock } from '@/hooks/useWakeLock';
 import { getCurrentService, getScoredMatch, type PadState } from '@/rules/padState';
-
 import { ConflictView } from './ConflictView';
 import { FinishedView } from './FinishedView';
 import { PadHeader } from './PadHeader';
 import { PadMenu } from './PadMenu';
 import { ScoringView } from './ScoringView';
 import { ServiceView } from './ServiceView';
-import { SaveRefusalBanner } from './SyncStatus';
-import classes from './UmpirePad.module.css';
 import { usePadQuery } from './usePadQuery';
+import { SaveErrorBanner } from './SaveErrorBanner';
+
+import classes from './UmpirePad.module.css';
 
 export function UmpirePadPage() {
   const padQuery = usePadQuery(useRouteParameter('matchId'));
@@ -35,6 +35,11 @@ export function UmpirePadPage() {
       <QueryState query={padQuery} skeleton={skeleton} errorTitle="Couldn’t open the umpire pad">
         {(pad) => <UmpirePad key={pad.match.id} pad={pad} />}
       </QueryState>
+      {padQuery.error && !padQuery.data && (
+        <Button component={Link} to="/" variant="subtle" mx="auto">
+          Go to your tournaments
+        </Button>
+      )}
     </main>
   );
 }
@@ -66,7 +71,7 @@ function UmpirePad({ pad }: { pad: PadState }) {
       <PadHeader pad={pad}>
         {!pad.conflict && hasPlayers && !winner && <PadMenu pad={pad} onCorrectService={serviceCorrection.open} />}
       </PadHeader>
-      <SaveRefusalBanner pad={pad} />
+      <SaveErrorBanner pad={pad} />
       {renderView()}
     </>
   );

@@ -30,6 +30,6 @@ export function usePadQuery(matchId: string) {
     if (unseenVersion !== null) void refetch();
   }, [unseenVersion, refetch]);
 
-  const isRefused = hasErrorStatus(error, 403) || hasErrorStatus(error, 404);
-  return { data: pad && isRefused && !hasUnsentChanges(pad) ? undefined : pad, error, isPaused, refetch };
+  const isAccessDenied = hasErrorStatus(error, 403) || hasErrorStatus(error, 404);
+  return { data: pad && isAccessDenied && !hasUnsentChanges(pad) ? undefined : pad, error, isPaused, refetch };
 }

@@ -92,13 +92,10 @@
   font-weight: 700;
 }
 
-.players[data-count='1'] p {
-  display: -webkit-box;
+.players[data-count='1'] {
+  --fitted-text-min-size: 0.7em;
+
   font-size: 1.1em;
-  overflow-wrap: anywhere;
-  white-space: normal;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
 }
 
 .players[data-count='3'] {

@@ -17,8 +17,7 @@ import {
   type VenueCourtResponse,
 } from '@featherline/shared';
 import { Box } from '@mantine/core';
-
-import { LiveTag, Tag } from '@/components/ui';
+import { LiveTag, Tag, FittedText } from '@/components/ui';
 
 import classes from './CourtPanel.module.css';
 
@@ -70,7 +69,7 @@ function SideLine({ match, side }: { match: MatchResponse; side: Side }) {
     <div className={classes.side}>
       <div className={classes.players} data-count={players.length}>
         {players.map((player) => (
-          <p key={player.id}>{player.name}</p>
+          <FittedText key={player.id} text={player.name} />
         ))}
       </div>
       {match.games.map((game, gameIndex) => (
@@ -101,16 +100,17 @@ function formatExpectedStart({ match: { scheduledAt, timeZone }, estimate }: Upc
 
 function NextMatch({ nextMatch }: { nextMatch: UpcomingMatch }) {
   const { match } = nextMatch;
+  const opponentName = formatSideName(getMatchSide(match, 'B'));
 
   return (
     <div className={classes.nextMatch}>
       <p className={classes.nextHeading}>
         <strong>{formatExpectedStart(nextMatch)}</strong> {joinDetails(match.categoryName, match.round)}
       </p>
-      <p>{formatSideName(getMatchSide(match, 'A'))}</p>
-      <p>
-        <span className={classes.versus}>v</span> {formatSideName(getMatchSide(match, 'B'))}
-      </p>
+      <FittedText text={formatSideName(getMatchSide(match, 'A'))} />
+      <FittedText text={`v ${opponentName}`}>
+        <span className={classes.versus}>v</span> {opponentName}
+      </FittedText>
     </div>
   );
 }

@@ -1,31 +1,18 @@
-import {
-  type Active,
-  type Announcements,
-  DndContext,
-  DragOverlay,
-  MouseSensor,
-  pointerWithin,
-  TouchSensor,
-  useDndContext,
-  useSensor,
-  useSensors,
-} from '@dnd-kit/core';
+import { type Active, type Announcements, DndContext, DragOverlay, pointerWithin, useDndContext } from '@dnd-kit/core';
 import { type CategoryResponse, getErrorMessage } from '@featherline/shared';
-import { Button } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
-
 import { formatSlotName, getSlotKey, getSlotReference, getSlotSide, type LocatedSlot } from '@/components/draws/slots';
 import { SideLabel } from '@/components/matches/SideLabel';
 import { useSwapSlotsMutation } from '@/queries/draws';
 import { showToast } from '@/utils/feedback';
-
-import { listSlotActions, type SlotChange, SlotChangeDialog } from './SlotChangeDialog';
-import classes from './SlotEditor.module.css';
+import { listSlotActions, type SlotChange } from './slotChanges';
+import { SlotChangeDialog } from './SlotChangeDialog';
 import { SlotEditorContext } from './SlotEditorContext';
+import { useDragSensors } from '@/hooks/useDragSensors';
+import { Button } from '@mantine/core';
 
-const MOUSE_OPTIONS = { activationConstraint: { distance: 6 } };
-const TOUCH_OPTIONS = { activationConstraint: { delay: 250, tolerance: 8 } };
+import classes from './SlotEditor.module.css';
 
 // The default announcements would read out the slots' ids.
 const ANNOUNCEMENTS: Announcements = {
@@ -46,7 +33,7 @@ export function SlotEditor({ category, isPublished, children }: SlotEditorProps)
   const [selectedSlot, setSelectedSlot] = useState<LocatedSlot>();
   const [change, setChange] = useState<SlotChange>();
   const swapMutation = useSwapSlotsMutation(category);
-  const sensors = useSensors(useSensor(MouseSensor, MOUSE_OPTIONS), useSensor(TouchSensor, TOUCH_OPTIONS));
+  const sensors = useDragSensors();
   const clearSelection = () => setSelectedSlot(undefined);
   useHotkeys([['Escape', clearSelection, { preventDefault: false }]]);
 

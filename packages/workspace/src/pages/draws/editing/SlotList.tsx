@@ -1,12 +1,12 @@
 import { useDraggable, useDroppable } from '@dnd-kit/core';
 import { joinDetails } from '@featherline/shared';
 import { UnstyledButton } from '@mantine/core';
-
 import { formatSlotName, getSlotKey, getSlotSide, type LocatedSlot } from '@/components/draws/slots';
 import { SideLabel } from '@/components/matches/SideLabel';
 import { ActionMenu } from '@/components/ui';
-
 import { useSlotEditor } from './SlotEditorContext';
+import { formatClubNames } from '@/components/entries/entryLabels';
+
 import classes from './SlotList.module.css';
 
 export function SlotList({ slots }: { slots: LocatedSlot[] }) {
@@ -28,7 +28,7 @@ function SlotRow({ slot }: { slot: LocatedSlot }) {
   const isSelected = selectedSlot !== undefined && getSlotKey(selectedSlot) === id;
   const name = formatSlotName(slot);
   const actions = listActions(slot);
-  const clubNames = [...new Set(slot.players.flatMap((player) => player.clubName ?? []))].join(' / ');
+  const clubNames = formatClubNames(slot.players.map((player) => player.clubName));
 
   return (
     <div ref={setDroppableRef} className={classes.row} data-active={isSelected || isOver} data-dragging={isDragging}>

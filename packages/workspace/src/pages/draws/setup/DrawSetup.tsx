@@ -1,14 +1,13 @@
-import { formatCount } from '@featherline/shared';
-import { Button } from '@mantine/core';
 import { mdiAccountMultipleOutline } from '@mdi/js';
 import { Link } from 'react-router';
-
 import { isEntryActive } from '@/components/entries/entryLabels';
-import { Banner, EmptyState, QueryState, RowListSkeleton, SplitLayout } from '@/components/ui';
+import { EmptyState, QueryState, RowListSkeleton, SplitLayout, Banner } from '@/components/ui';
 import { useCategoryEntriesQuery } from '@/queries/draws';
-
 import { DrawOptionsForm, type DrawOptionsFormProps } from './DrawOptionsForm';
 import { Seeding } from './Seeding';
+import { MIN_DRAW_ENTRY_COUNT } from '@/components/draws/slots';
+import { formatCount } from '@featherline/shared';
+import { Button } from '@mantine/core';
 
 export function DrawSetup({ category, drawPage, onClose }: DrawOptionsFormProps) {
   const entriesQuery = useCategoryEntriesQuery(category);
@@ -20,12 +19,12 @@ export function DrawSetup({ category, drawPage, onClose }: DrawOptionsFormProps)
     </Button>
   );
 
-  if (drawPage.approvedEntryCount < 2) {
+  if (drawPage.approvedEntryCount < MIN_DRAW_ENTRY_COUNT) {
     return (
       <EmptyState
         icon={mdiAccountMultipleOutline}
         title="Not enough entries yet"
-        message={`A draw needs at least 2 approved entries. ${category.name} has ${drawPage.approvedEntryCount || 'none'}.`}
+        message={`A draw needs at least ${MIN_DRAW_ENTRY_COUNT} approved entries. ${category.name} has ${drawPage.approvedEntryCount || 'none'}.`}
         action={entriesLink}
       />
     );

@@ -1,11 +1,10 @@
-import { type CategoryResponse, type ManagedEntryResponse } from '@featherline/shared';
-import { Button, Group, Pagination, Text, TextInput } from '@mantine/core';
-import { mdiArrowDown, mdiArrowUp, mdiClose, mdiMagnify } from '@mdi/js';
+import type { CategoryResponse, ManagedEntryResponse } from '@featherline/shared';
+import { Group, Pagination, Text, Button } from '@mantine/core';
+import { mdiArrowDown, mdiArrowUp, mdiClose } from '@mdi/js';
 import { useState } from 'react';
-
 import { formatEntryClubs, formatEntryName } from '@/components/entries/entryLabels';
 import { SideLabel } from '@/components/matches/SideLabel';
-import { Icon, IconButton, RowList, Section, Tag } from '@/components/ui';
+import { IconButton, RowList, Section, Tag, SearchInput } from '@/components/ui';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { useSetSeedsMutation } from '@/queries/draws';
 import { matchesSearchQuery } from '@/utils/search';
@@ -97,12 +96,11 @@ function UnseededEntries({ entries, onSeed }: { entries: ManagedEntryResponse[];
   if (entries.length === 0) return null;
 
   const searchField = (
-    <TextInput
-      type="search"
+    <SearchInput
       aria-label="Search entries"
       placeholder="Name or club"
       w={180}
-      leftSection={<Icon path={mdiMagnify} />}
+
       value={query}
       onChange={(event) => setQuery(event.currentTarget.value)}
     />

@@ -1,4 +1,5 @@
-import { type CategoryFormat, formatCount, type ManagedDrawPage } from '@featherline/shared';
+import { type CategoryFormat, type ManagedDrawPage, formatCount } from '@featherline/shared';
+import { formatMatchCount } from '@/components/matches/matchLabels';
 
 export interface DrawOptions {
   groupCount: number;
@@ -33,12 +34,12 @@ function describeGroups(entryCount: number, groupCount: number): string {
   const largerGroupCount = entryCount % groupCount;
   const matchCount = (groupCount * minSize * (minSize - 1)) / 2 + largerGroupCount * minSize;
   const sizes = largerGroupCount > 0 ? `${minSize} or ${minSize + 1}` : minSize;
-  return `${formatCount(groupCount, 'group')} of ${sizes}: ${formatCount(matchCount, 'match', 'matches')}`;
+  return `${formatCount(groupCount, 'group')} of ${sizes}: ${formatMatchCount(matchCount)}`;
 }
 
 function describeKnockout(entryCount: number, hasThirdPlaceMatch: boolean): string {
   const slotCount = 2 ** Math.ceil(Math.log2(entryCount));
   const byes = slotCount > entryCount ? ` with ${formatCount(slotCount - entryCount, 'bye')}` : '';
   const matchCount = entryCount - 1 + Number(hasThirdPlaceMatch && entryCount >= 4);
-  return `Knockout of ${slotCount}${byes}: ${formatCount(matchCount, 'match', 'matches')}`;
+  return `Knockout of ${slotCount}${byes}: ${formatMatchCount(matchCount)}`;
 }

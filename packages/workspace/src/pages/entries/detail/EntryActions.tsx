@@ -13,7 +13,8 @@ import { EditEntryDialog } from './EditEntryDialog';
 import { MoveEntryDialog } from './MoveEntryDialog';
 
 export function EntryActions({ entry }: { entry: ManagedEntryResponse }) {
-  const category = useManagedEvent().categories.find(({ id }) => id === entry.categoryId);
+  const { categories } = useManagedEvent();
+  const category = categories.find(({ id }) => id === entry.categoryId);
   const [openLabel, setOpenLabel] = useState<string | null>(null);
   const closeDialog = () => setOpenLabel(null);
   const { id: entryId, isInPublishedDraw } = entry;
@@ -25,7 +26,11 @@ export function EntryActions({ entry }: { entry: ManagedEntryResponse }) {
       isAvailable: !isInPublishedDraw || entry.teamName !== null,
       dialog: <EditEntryDialog entry={entry} onClose={closeDialog} />,
     },
-    { label: 'Move', isAvailable: !isInPublishedDraw, dialog: <MoveEntryDialog entry={entry} onClose={closeDialog} /> },
+    {
+      label: 'Move',
+      isAvailable: !isInPublishedDraw && categories.length > 1,
+      dialog: <MoveEntryDialog entry={entry} onClose={closeDialog} />,
+    },
     {
       label: 'Replace a player',
       isAvailable: isInPublishedDraw && players.length > 1,

@@ -1,13 +1,11 @@
 import type { ManagedEntryResponse } from '@featherline/shared';
-import { Drawer, Group, Stack, Text } from '@mantine/core';
-
+import { Drawer, Group, Text, Stack } from '@mantine/core';
 import { AuditList } from '@/components/auditLog/AuditList';
 import { formatEntryName } from '@/components/entries/entryLabels';
-import { Banner, CategoryTag, QueryState, Section, Tag } from '@/components/ui';
+import { QueryState, Section, Banner } from '@/components/ui';
 import { useDialogProps } from '@/hooks/useDialogProps';
 import { useEntryQuery } from '@/queries/entries';
-
-import { EntryStatusTags, PaidCheckbox } from '../table/EntryCells';
+import { EntryTags, PaidCheckbox } from '../table/EntryCells';
 import { EntryActions } from './EntryActions';
 import { InviteList } from './InviteList';
 import { MemberCard } from './MemberCard';
@@ -29,11 +27,7 @@ function EntryDetails({ entry }: { entry: ManagedEntryResponse }) {
   return (
     <Stack>
       <Group justify="space-between" wrap="nowrap" mt={-12} mb={-8}>
-        <Group gap={4}>
-          <CategoryTag name={entry.categoryName} discipline={entry.discipline} />
-          {entry.seed && <Tag label={`Seed ${entry.seed}`} />}
-          <EntryStatusTags entry={entry} />
-        </Group>
+        <EntryTags entry={entry} />
         <PaidCheckbox entry={entry} label="Paid" />
       </Group>
       {entry.statusReason && <Banner message={`Reason given: ${entry.statusReason}`} />}

@@ -1,9 +1,8 @@
 import { ENTRY_STATUSES, type ManagedEntryResponse } from '@featherline/shared';
 import { type ComponentProps, useState } from 'react';
 import { Link, useSearchParams } from 'react-router';
-
 import { formatEntryName, isEntryActive } from '@/components/entries/entryLabels';
-import { Tag } from '@/components/ui';
+import { Tag, CategoryTag } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useSetPaidMarkMutation } from '@/queries/entries';
 
@@ -44,6 +43,16 @@ export function EntryStatusTags({ entry }: EntryProps) {
       <Tag {...ENTRY_STATUSES[entry.status]} />
       {isReserve && <Tag label="Reserve" />}
       {entry.hasGenderMismatch && isEntryActive(entry) && <Tag label="Gender mismatch" tone="warning" />}
+    </span>
+  );
+}
+
+export function EntryTags({ entry }: EntryProps) {
+  return (
+    <span className={classes.tags}>
+      <CategoryTag name={entry.categoryName} discipline={entry.discipline} />
+      {entry.seed && <Tag label={`Seed ${entry.seed}`} />}
+      <EntryStatusTags entry={entry} />
     </span>
   );
 }

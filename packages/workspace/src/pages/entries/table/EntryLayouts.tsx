@@ -1,12 +1,10 @@
-import { Group, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { FlexRender } from '@tanstack/react-table';
 import { memo } from 'react';
-
 import { formatEntryClubs, formatEntryName } from '@/components/entries/entryLabels';
-import { CategoryTag, Tag } from '@/components/ui';
-
-import { EntryLink, EntryStatusTags, PaidCheckbox, RowCheckbox } from './EntryCells';
+import { EntryLink, EntryTags, PaidCheckbox, RowCheckbox } from './EntryCells';
 import { areRowPropsEqual, type EntryRowProps, type EntryTableInstance } from './entryColumns';
+
 import classes from './EntryList.module.css';
 
 interface TableProps {
@@ -71,14 +69,10 @@ const EntryCard = memo(function EntryCard({ row, isSelected }: EntryRowProps) {
       <SelectRowCheckbox row={row} isSelected={isSelected} />
       <div>
         <EntryLink entry={entry} />
-        <Text fz={13} c="dimmed">
+        <Text fz={13} c="dimmed" mb={4}>
           {formatEntryClubs(entry)}
         </Text>
-        <Group gap={4} mt={4}>
-          <CategoryTag name={entry.categoryName} discipline={entry.discipline} />
-          {entry.seed && <Tag label={`Seed ${entry.seed}`} />}
-          <EntryStatusTags entry={entry} />
-        </Group>
+        <EntryTags entry={entry} />
       </div>
       <PaidCheckbox entry={entry} label="Paid" />
     </div>

@@ -1,5 +1,4 @@
 import {
-  formatCount,
   formatGames,
   formatSideName,
   formatTime,
@@ -10,15 +9,14 @@ import {
   type MatchResponse,
   SIDES,
 } from '@featherline/shared';
-
 import { QueryState } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useEventMatchesQuery } from '@/queries/matches';
-import { formatRound } from '@/utils/rounds';
-
 import { PrintPreview } from '../PrintPreview';
 import { Sheet } from '../Sheet';
 import { listDistinctValues, useMatchFilters } from '../useFilters';
+import { formatMatchCount, formatRound } from '@/components/matches/matchLabels';
+
 import classes from './OrderOfPlayDocument.module.css';
 
 export function OrderOfPlayDocument() {
@@ -38,11 +36,7 @@ function OrderOfPlay({ matches }: { matches: MatchResponse[] }) {
 
   const sheets = listDistinctValues(filteredMatches.map((match) => match.date)).map((date) => {
     const dayMatches = filteredMatches.filter((match) => match.date === date);
-    const detail = joinDetails(
-      formatWeekdayDate(date),
-      description,
-      formatCount(dayMatches.length, 'match', 'matches'),
-    );
+    const detail = joinDetails(formatWeekdayDate(date), description, formatMatchCount(dayMatches.length));
     return (
       <Sheet key={date} title="Order of play" detail={detail}>
         <table className={classes.table}>

@@ -1,18 +1,18 @@
 import { formatDateRange, joinDetails } from '@featherline/shared';
 import { Text } from '@mantine/core';
 import { QRCodeSVG } from 'qrcode.react';
-import { useHref } from 'react-router';
-
-import { Banner, Logo } from '@/components/ui';
+import { Logo, Banner } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
-
 import { PrintPreview } from '../PrintPreview';
 import { Sheet } from '../Sheet';
+import { getVenueDisplayPath } from '@/utils/matchDayPaths';
+import { useAbsoluteUrl } from '@/hooks/useAbsoluteUrl';
+
 import classes from './PosterDocument.module.css';
 
 export function PosterDocument() {
   const event = useManagedEvent();
-  const displayUrl = location.origin + useHref(`/display/${event.id}`);
+  const displayUrl = useAbsoluteUrl(getVenueDisplayPath(event.id));
 
   const note = (
     <Text size="sm" c="dimmed" flex={1} my="auto">

@@ -8,11 +8,9 @@ import {
   SIDES,
 } from '@featherline/shared';
 import { QRCodeSVG } from 'qrcode.react';
-import { useHref } from 'react-router';
-
-import { formatTimeAndCourt } from '@/components/matches/MatchCard';
 import { getUmpirePadPath } from '@/utils/matchDayPaths';
-import { formatRound } from '@/utils/rounds';
+import { formatRound, formatTimeAndCourt } from '@/components/matches/matchLabels';
+import { useAbsoluteUrl } from '@/hooks/useAbsoluteUrl';
 
 import classes from './ScoreSheet.module.css';
 
@@ -24,7 +22,7 @@ function listNumbers(count: number): number[] {
 }
 
 export function ScoreSheet({ match }: { match: MatchResponse }) {
-  const padUrl = location.origin + useHref(getUmpirePadPath(match));
+  const padUrl = useAbsoluteUrl(getUmpirePadPath(match));
   const title = joinDetails(match.categoryName, formatRound(match));
   const gameNumbers = listNumbers(match.scoring.bestOf);
   // Doubles records who serves each rally. In singles and 3v3, only the serving side is recorded.

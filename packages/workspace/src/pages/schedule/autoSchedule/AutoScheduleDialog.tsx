@@ -1,17 +1,17 @@
-import { formatCount, joinDetails, type ScheduleBoardResponse } from '@featherline/shared';
-import { Button, Card, Group, Radio, Stack, Text } from '@mantine/core';
+import { joinDetails, type ScheduleBoardResponse, formatCount } from '@featherline/shared';
+import { Card, Group, Radio, Text, Button, Stack } from '@mantine/core';
 import { isPast } from 'date-fns/isPast';
 import { useState } from 'react';
 import { Link } from 'react-router';
-
-import { Dialog, RowText } from '@/components/ui';
-
+import { Dialog, RowText, DialogFooter } from '@/components/ui';
 import { useAutoSchedule } from './useAutoSchedule';
 
 export function AutoScheduleDialog({ board, onClose }: { board: ScheduleBoardResponse; onClose: () => void }) {
   const { days, courtNames, restMinutes } = board.settings;
-  const [isUnderWay] = useState(() => days.some((day) => isPast(day.startAt)));
-  const [range, setRange] = useState(() => (isUnderWay && days.some((day) => !isPast(day.endAt)) ? 'now' : 'event'));
+  const [hasPlayStarted] = useState(() => days.some((day) => isPast(day.startAt)));
+  const [range, setRange] = useState(() =>
+    hasPlayStarted && days.some((day) => !isPast(day.endAt)) ? 'now' : 'event',
+  );
   const { startJob, isStarting } = useAutoSchedule();
   const earliestStartAt = range === 'event' ? days[0]?.startAt : null;
 
@@ -27,13 +27,13 @@ export function AutoScheduleDialog({ board, onClose }: { board: ScheduleBoardRes
             <Radio
               value="event"
               label="Whole event"
-              description={`From the start of the first day${isUnderWay ? ', including times that have passed' : ''}.`}
+              description={`From the start of the first day${hasPlayStarted ? ', including times that have passed' : ''}.`}
             />
             <Radio
               value="now"
               label="From now onward"
               description="Replans what is left, once play is under way."
-              disabled={!isUnderWay}
+              disabled={!hasPlayStarted}
             />
           </Stack>
         </Radio.Group>
@@ -52,14 +52,14 @@ export function AutoScheduleDialog({ board, onClose }: { board: ScheduleBoardRes
             </Button>
           </Group>
         </Card>
-        <Group justify="flex-end" gap={8}>
+        <DialogFooter>
           <Button variant="light" onClick={onClose}>
             Cancel
           </Button>
           <Button data-autofocus loading={isStarting} onClick={() => startJob({ earliestStartAt })}>
             Make a schedule
           </Button>
-        </Group>
+        </DialogFooter>
       </Stack>
     </Dialog>
   );

@@ -40,7 +40,7 @@ export function BoardView({ board, view, toolbar, asideLabel, aside, children }:
         value={view.pane}
         onChange={view.setPane}
       />
-      <SummaryFigures board={board} date={view.date} />
+      <SummaryStats board={board} date={view.date} />
       <Stack gap="sm" className={classes.board}>
         <Group gap={8} wrap="nowrap">
           <Box miw={0}>
@@ -58,7 +58,7 @@ export function BoardView({ board, view, toolbar, asideLabel, aside, children }:
   );
 }
 
-function SummaryFigures({ board: { summary, settings }, date }: { board: ScheduleBoardResponse; date: string }) {
+function SummaryStats({ board: { summary, settings }, date }: { board: ScheduleBoardResponse; date: string }) {
   const day = summary.days.find((daySummary) => daySummary.date === date);
 
   return (

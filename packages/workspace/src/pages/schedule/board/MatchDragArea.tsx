@@ -4,23 +4,18 @@ import {
   DndContext,
   type DragMoveEvent,
   DragOverlay,
-  MouseSensor,
-  TouchSensor,
   useDraggable,
-  useSensor,
-  useSensors,
 } from '@dnd-kit/core';
 import type { BoardMatch } from '@featherline/shared';
 import { type ReactNode, type SyntheticEvent, useRef, useState } from 'react';
-
 import { isMovable, isSameSlot, type Slot } from '../draft/draftChanges';
 import { findMatchElement, readSlot } from './boardElements';
 import { BOARD_DROPPABLE_ID, type BoardInteraction } from './BoardGrid';
 import { BoardMatchCard } from './BoardMatchCard';
+import { useDragSensors } from '@/hooks/useDragSensors';
+
 import classes from './MatchDragArea.module.css';
 
-const MOUSE_OPTIONS = { activationConstraint: { distance: 6 } };
-const TOUCH_OPTIONS = { activationConstraint: { delay: 250, tolerance: 8 } };
 const AUTO_SCROLL_OPTIONS = { threshold: { x: 0.05, y: 0.1 } };
 
 // The moved match receives focus, so a screen reader reads its new time and court from its label.
@@ -55,7 +50,7 @@ export function MatchDragArea({ matches, onDrop, children }: MatchDragAreaProps)
   const pressedMatchIdRef = useRef<string>(undefined);
   const [draggedMatchId, setDraggedMatchId] = useState<string>();
   const [dropSlot, setDropSlot] = useState<Slot | null>(null);
-  const sensors = useSensors(useSensor(MouseSensor, MOUSE_OPTIONS), useSensor(TouchSensor, TOUCH_OPTIONS));
+  const sensors = useDragSensors();
   const draggedMatch = matches.find((match) => match.id === draggedMatchId);
 
   function updateDropSlot(event: DragMoveEvent) {

@@ -1,12 +1,11 @@
-import { type DraftChange, formatCount, type ScheduleBoardResponse } from '@featherline/shared';
+import type { DraftChange, ScheduleBoardResponse } from '@featherline/shared';
 import { notifyManager } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-
 import { useChangeDraftMutation } from '@/queries/schedule';
 import { pushUndoStep, removeUndoStep, useScheduleHistoryStore } from '@/store/scheduleHistory';
 import { showToast } from '@/utils/feedback';
-
 import { applyDraftChanges, buildUndoStep, isMovable } from './draftChanges';
+import { formatMatchCount } from '@/components/matches/matchLabels';
 
 /** Returns `savedBoard` with the unanswered requests applied, so a refused edit rolls back without affecting others. */
 export function useDraftEditor(eventId: string, savedBoard: ScheduleBoardResponse) {
@@ -42,7 +41,7 @@ export function useDraftEditor(eventId: string, savedBoard: ScheduleBoardRespons
     if (changes.length === 0) return showToast('That match can no longer be moved', 'warning');
 
     sendChanges(changes, () => pushUndoStep(eventId, changes));
-    showToast(`Undid the last change to ${formatCount(changes.length, 'match', 'matches')}`);
+    showToast(`Undid the last change to ${formatMatchCount(changes.length)}`);
   }
 
   return { board, canUndo: lastUndoStep !== undefined, editDraft, undoLastEdit };

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { Banner, FormDialog } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
-import { buildScheduleRequest, buildScheduleValues } from '@/pages/matches/scheduleValues';
+import { buildScheduleRequest, buildScheduleValues } from '@/components/matches/scheduleValues';
 import { bindField } from '@/utils/forms';
 
 import { findSwapPartner, type Slot } from '../draft/draftChanges';

@@ -29,7 +29,7 @@ export function CapacityPanel({ settings }: { settings: ScheduleSettingsResponse
     }
     return (
       <>
-        <CapacityVerdict capacity={capacity} courtCount={settings.courtNames.length} />
+        <CapacitySummary capacity={capacity} courtCount={settings.courtNames.length} />
         {capacity.spareMinutes < 0 && (
           <OverflowAdvice settings={settings} overflowMinutes={-capacity.spareMinutes} basis={basis} />
         )}
@@ -56,7 +56,7 @@ export function CapacityPanel({ settings }: { settings: ScheduleSettingsResponse
   );
 }
 
-function CapacityVerdict({ capacity, courtCount }: { capacity: CapacityResponse; courtCount: number }) {
+function CapacitySummary({ capacity, courtCount }: { capacity: CapacityResponse; courtCount: number }) {
   const { matchCount, requiredMinutes, availableMinutes, spareMinutes } = capacity;
   const color = getColor(spareMinutes < 0 ? 'danger' : 'success');
 

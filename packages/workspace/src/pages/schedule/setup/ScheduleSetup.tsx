@@ -1,15 +1,12 @@
 import { applyServerErrors, type ScheduleSettingsResponse } from '@featherline/shared';
-import { Button, Card, Grid, Group, Stack, Text } from '@mantine/core';
+import { Grid, Button, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-
-import { Banner, QueryState } from '@/components/ui';
+import { QueryState , ActionBar } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
-import { useScheduleSettingsQuery } from '@/queries/matches';
-import { useSaveScheduleSetupMutation } from '@/queries/schedule';
+import { useSaveScheduleSetupMutation, useScheduleSettingsQuery } from '@/queries/schedule';
 import { showToast } from '@/utils/feedback';
-
 import { CapacityPanel } from './CapacityPanel';
 import { CourtFields, DurationFields, HoursFields } from './SetupFields';
 import { buildSetupRequest, buildSetupValues, remapDayErrors, type SetupValues } from './setupForm';
@@ -64,19 +61,11 @@ function SetupForm({ settings }: { settings: ScheduleSettingsResponse }) {
         <HoursFields form={form} timeZone={settings.timeZone} />
         <DurationFields form={form} />
         {isDirty && (
-          <Card pos="sticky" bottom={16} padding="sm" shadow="md" style={{ zIndex: 2 }}>
-            <Stack gap="sm">
-              <Banner tone="danger" message={errors.root?.message} />
-              <Group justify="space-between" wrap="nowrap">
-                <Text size="sm" c="dimmed">
-                  Save to see whether it fits.
-                </Text>
-                <Button type="submit" flex="none" loading={saveSetup.isPending}>
-                  Save changes
-                </Button>
-              </Group>
-            </Stack>
-          </Card>
+          <ActionBar label="Save to see whether it fits" error={errors.root?.message}>
+            <Button type="submit" loading={saveSetup.isPending}>
+              Save changes
+            </Button>
+          </ActionBar>
         )}
       </Stack>
     </form>

@@ -1,20 +1,12 @@
-import {
-  ApiError,
-  getCalendarDate,
-  type ManagedEventResponse,
-  type ScheduleSettingsResponse,
-} from '@featherline/shared';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { parseISO } from 'date-fns/parseISO';
-
+import { ApiError, type ManagedEventResponse, type ScheduleSettingsResponse } from '@featherline/shared';
 import type { ScheduleSetup } from '@/queries/schedule';
+import { listEventDates } from '@/utils/dates';
 
 export type SetupValues = ReturnType<typeof buildSetupValues>;
 
 /** Lists every date of the event. A date without play offers the first playing day's hours. */
 export function buildSetupValues(event: ManagedEventResponse, settings: ScheduleSettingsResponse) {
-  const days = eachDayOfInterval({ start: parseISO(event.startDate), end: parseISO(event.endDate) }).map((midnight) => {
-    const date = getCalendarDate(midnight);
+  const days = listEventDates(event).map((date) => {
     const playingDay = settings.days.find((day) => day.date === date);
     const hours = playingDay ?? settings.days[0];
     return {

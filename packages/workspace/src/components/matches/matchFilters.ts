@@ -1,7 +1,6 @@
 import { formatPlayerNames, isMatchComplete, type MatchResponse } from '@featherline/shared';
-
-import { hasBothSides } from '@/components/matches/MatchCard';
 import { matchesSearchQuery } from '@/utils/search';
+import { hasBothSides } from '@/rules/matchReadiness';
 
 export const MATCH_PHASES = [
   { value: 'ready', label: 'To play' },

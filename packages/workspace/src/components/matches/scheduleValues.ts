@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import {
   formatWeekdayDate,
   getCalendarDate,
@@ -7,9 +6,8 @@ import {
   type MatchScheduleRequest,
   toZonedDate,
 } from '@featherline/shared';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { convertToUtc, listEventDates } from '@/utils/dates';
 
 type EventDates = Pick<ManagedEventResponse, 'startDate' | 'endDate' | 'timeZone'>;
 
@@ -34,17 +32,14 @@ export function buildScheduleValues(
 }
 
 /** Lists the event's days, and `currentDate`, which lies outside them if the event has moved. */
-export function buildDateOptions({ startDate, endDate }: EventDates, currentDate: string) {
-  const eventDates = eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map((day) =>
-    getCalendarDate(day),
-  );
-  return [...new Set([...eventDates, currentDate])].map((value) => ({ value, label: formatWeekdayDate(value) }));
+export function buildDateOptions(event: EventDates, currentDate: string) {
+  const dates = new Set([...listEventDates(event), currentDate]);
+  return [...dates].map((value) => ({ value, label: formatWeekdayDate(value) }));
 }
 
 export function buildScheduleRequest(
   { date, time, court }: ScheduleValues,
   timeZone: string | null,
 ): MatchScheduleRequest {
-  const instant = time ? parseISO(`${date}T${time}`, { in: timeZone ? tz(timeZone) : undefined }) : null;
-  return { scheduledAt: instant && new Date(instant).toISOString(), court: court.trim() || null };
+  return { scheduledAt: time ? convertToUtc(`${date}T${time}`, timeZone) : null, court: court.trim() || null };
 }

@@ -1,7 +1,7 @@
 import { Outlet, useMatch } from 'react-router';
 
-import { NamePage } from '@/pages/signIn/NamePage';
-import { SignInPage } from '@/pages/signIn/SignInPage';
+import { NamePage } from './NamePage';
+import { SignInPage } from './SignInPage';
 import { useProfileQuery } from '@/queries/account';
 import { useAuthStore } from '@/store/auth';
 

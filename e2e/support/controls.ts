@@ -1,0 +1,14 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function clickButton(scope: Page | Locator, name: string | RegExp) {
+  return getButton(scope, name).click();
+}
+
+/** The app's screens beneath the top one stay mounted, so this skips their text. */
+export function getVisibleText(page: Page, text: string) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
