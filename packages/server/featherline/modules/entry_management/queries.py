@@ -12,7 +12,7 @@ from featherline.core.search import build_search_filter
 from featherline.modules.accounts.models import User
 from featherline.modules.entrants.name_only_players import list_event_players
 from featherline.modules.entrants.schemas import MAX_SEED
-from featherline.modules.entries.models import Entry, EntryMember, EntryStatus, Invite
+from featherline.modules.entries.models import ACTIVE_ENTRY_STATUSES, Entry, EntryMember, EntryStatus, Invite
 from featherline.modules.entry_management.responses import load_managed_entries
 from featherline.modules.entry_management.schemas import (
     EntrySort,
@@ -62,6 +62,9 @@ def build_entry_filters(event_id: UUID, query: EntryTableQuery) -> list[ColumnEl
         conditions.append(Entry.category_id == query.category_id)
     if query.is_paid is not None:
         conditions.append(Entry.is_paid == query.is_paid)
+    if query.is_paid is False:
+        # A rejected or withdrawn entry owes no fee.
+        conditions.append(Entry.status.in_(ACTIVE_ENTRY_STATUSES))
     if query.has_gender_mismatch is not None:
         is_mismatched = build_id_filter(list_gender_mismatch_ids(event_id))
         conditions.append(is_mismatched if query.has_gender_mismatch else ~is_mismatched)

@@ -36,6 +36,12 @@ def test_filter_selects_the_matching_entries(organiser, query, expected_names):
     assert get_first_names(organiser.list_entries(**query)) == expected_names
 
 
+def test_unpaid_filter_excludes_a_withdrawn_entry(organiser):
+    EntryFactory(category=organiser.event.categories[0], status=EntryStatus.WITHDRAWN)
+
+    assert get_first_names(organiser.list_entries(isPaid="false")) == ["Elif", "Ivo"]
+
+
 def test_category_filter_selects_its_entries(organiser):
     assert get_first_names(organiser.list_entries(categoryId=organiser.event.categories[1].id)) == ["Tomás"]
 
