@@ -1,9 +1,9 @@
+import { clickButton, getVisibleText } from '../support/controls';
+import { createEntrant, createEntry } from '../support/entries';
+import { addEntries, publishDraws, saveResult } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { PHOTO_PATH } from '../support/sampleData';
-import { storeSession, completeSignIn } from '../support/users';
-import { clickButton, getVisibleText } from '../support/controls';
-import { addEntries, publishDraws, saveResult } from '../support/events';
-import { createEntrant, createEntry } from '../support/entries';
+import { completeSignIn, storeSession } from '../support/users';
 
 /** Returns the event in whose final `user` has beaten Bea Marr 21–15, 21–15. */
 async function createWonEvent(user) {

@@ -1,11 +1,11 @@
-import { expect, test } from '../support/fixtures';
-import { PLAYER_NAMES, PAIR_NAMES } from '../support/sampleData';
-import { VIEWPORTS } from '../support/viewports';
-import { selectMenuItem, openEventPage } from '../support/workspace';
 import { clickButton } from '../support/controls';
-import { addEntries, publishDraws, createDrawnEvent } from '../support/events';
-import { createEntrant, createEntry } from '../support/entries';
 import { getSlot, readSlotName, selectSlotAction } from '../support/draws';
+import { createEntrant, createEntry } from '../support/entries';
+import { addEntries, createDrawnEvent, publishDraws } from '../support/events';
+import { expect, test } from '../support/fixtures';
+import { PAIR_NAMES, PLAYER_NAMES } from '../support/sampleData';
+import { VIEWPORTS } from '../support/viewports';
+import { openEventPage, selectMenuItem } from '../support/workspace';
 
 test.use({ viewport: VIEWPORTS.laptop });
 

@@ -1,7 +1,7 @@
+import { API_URL } from '../support/addresses';
+import { createDrawnEvent, findEvent, saveResult } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS } from '../support/viewports';
-import { findEvent, createDrawnEvent, saveResult } from '../support/events';
-import { API_URL } from '../support/addresses';
 
 test('check 11: a BWF event shows the coverage banner and no Register button', async ({ page }) => {
   await page.goto(`/events/${(await findEvent('Northern Lights Open')).id}`);

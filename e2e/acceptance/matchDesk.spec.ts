@@ -1,13 +1,13 @@
-import { expect, test } from '../support/fixtures';
-import { createEventWithLiveCourts } from '../support/venueDisplay';
-import { TEAM_ENTRY_NAMES, TEAM_CATEGORY } from '../support/sampleData';
-import { VIEWPORTS } from '../support/viewports';
-import { selectMenuItem, openWorkspace } from '../support/workspace';
-import { clickButton } from '../support/controls';
-import { addStaffMember, createDrawnEvent, saveResult } from '../support/events';
-import { updateScheduleSettings, openMatchDesk } from '../support/matchDay';
 import { WORKSPACE_URL } from '../support/addresses';
+import { clickButton } from '../support/controls';
 import { submitScores } from '../support/draws';
+import { addStaffMember, createDrawnEvent, saveResult } from '../support/events';
+import { expect, test } from '../support/fixtures';
+import { openMatchDesk, updateScheduleSettings } from '../support/matchDay';
+import { TEAM_CATEGORY, TEAM_ENTRY_NAMES } from '../support/sampleData';
+import { createEventWithLiveCourts } from '../support/venueDisplay';
+import { VIEWPORTS } from '../support/viewports';
+import { openWorkspace, selectMenuItem } from '../support/workspace';
 
 const ENTRY_NAMES = ['Ann Lowe', 'Bea Marr', 'Cleo Nash'];
 const WON_GAME = { a: 21, b: 15 };

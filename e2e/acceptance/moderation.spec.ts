@@ -1,19 +1,19 @@
+import { API_URL } from '../support/addresses';
+import { guestApi } from '../support/api';
+import { createOpenEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { createSession } from '../support/sessions';
 import {
+  completeSignIn,
+  createUser,
   generateEmail,
   generateName,
-  requestSession,
-  createUser,
   getSeedUser,
+  requestSession,
   storeSession,
-  completeSignIn,
 } from '../support/users';
 import { VIEWPORTS } from '../support/viewports';
-import { guestApi } from '../support/api';
 import { openWorkspace } from '../support/workspace';
-import { createOpenEvent } from '../support/events';
-import { API_URL } from '../support/addresses';
 
 async function openModeration(page) {
   await openWorkspace(page, getSeedUser('olivia'), 'moderation');

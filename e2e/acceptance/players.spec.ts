@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+
+import { API_URL } from '../support/addresses';
+import { addEntries, createOpenEvent, publishDraws, saveResult } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { createSession } from '../support/sessions';
-import { generateEmail, generateName, createUser, storeSession, completeSignIn } from '../support/users';
-import { createOpenEvent, addEntries, publishDraws, saveResult } from '../support/events';
-import { API_URL } from '../support/addresses';
+import { completeSignIn, createUser, generateEmail, generateName, storeSession } from '../support/users';
 
 const getButtonContaining = (page, name) => page.getByRole('button', { name });
 

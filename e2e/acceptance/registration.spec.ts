@@ -1,10 +1,10 @@
-import { expect, test } from '../support/fixtures';
-import { TEAM_CATEGORY, DOUBLES_CATEGORY } from '../support/sampleData';
-import { generateEmail, generateName, createUser, storeSession, completeSignIn } from '../support/users';
-import { clickButton, getVisibleText } from '../support/controls';
-import { createOpenEvent, addEntries } from '../support/events';
-import { createEntrant, createEntry, listOwnEntries, answerInvite } from '../support/entries';
 import { API_URL } from '../support/addresses';
+import { clickButton, getVisibleText } from '../support/controls';
+import { answerInvite, createEntrant, createEntry, listOwnEntries } from '../support/entries';
+import { addEntries, createOpenEvent } from '../support/events';
+import { expect, test } from '../support/fixtures';
+import { DOUBLES_CATEGORY, TEAM_CATEGORY } from '../support/sampleData';
+import { completeSignIn, createUser, generateEmail, generateName, storeSession } from '../support/users';
 
 /** Opens the entry form of a new event as a new user with a complete profile. */
 async function openEntryForm(page, category = {}) {

@@ -1,10 +1,10 @@
+import { clickButton, getButton } from '../support/controls';
+import { getUnplayedMatches, submitScores } from '../support/draws';
+import { addStaffMember, createDrawnEvent, saveResult } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { PLAYER_NAMES } from '../support/sampleData';
 import { VIEWPORTS } from '../support/viewports';
-import { submitDialog, openEventPage } from '../support/workspace';
-import { getButton, clickButton } from '../support/controls';
-import { addStaffMember, createDrawnEvent, saveResult } from '../support/events';
-import { getUnplayedMatches, submitScores } from '../support/draws';
+import { openEventPage, submitDialog } from '../support/workspace';
 
 test.use({ viewport: VIEWPORTS.laptop });
 

@@ -1,18 +1,18 @@
-import { expect, test } from '../support/fixtures';
-import { VIEWPORTS } from '../support/viewports';
-import {
-  createFutureEvent,
-  createDrawnFutureEvent,
-  createScheduledEvent,
-  savePlayEndTime,
-  getBoardCell,
-  dragOver,
-  startAutoSchedule,
-  publishSchedule,
-} from '../support/schedule';
-import { submitDialog, openEventPage } from '../support/workspace';
 import { clickButton } from '../support/controls';
 import { saveResult } from '../support/events';
+import { expect, test } from '../support/fixtures';
+import {
+  createDrawnFutureEvent,
+  createFutureEvent,
+  createScheduledEvent,
+  dragOver,
+  getBoardCell,
+  publishSchedule,
+  savePlayEndTime,
+  startAutoSchedule,
+} from '../support/schedule';
+import { VIEWPORTS } from '../support/viewports';
+import { openEventPage, submitDialog } from '../support/workspace';
 
 const FINAL = 'MS A Final';
 

@@ -1,9 +1,9 @@
-import { expect, test } from '../support/fixtures';
-import { GUEST_NAMES, createSession, attachPhoto, choosePlayers, enterGame } from '../support/sessions';
-import { generateEmail, createUser, storeSession, completeSignIn } from '../support/users';
-import { guestApi } from '../support/api';
-import { getButton, clickButton } from '../support/controls';
 import { API_URL } from '../support/addresses';
+import { guestApi } from '../support/api';
+import { clickButton, getButton } from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import { attachPhoto, choosePlayers, createSession, enterGame, GUEST_NAMES } from '../support/sessions';
+import { completeSignIn, createUser, generateEmail, storeSession } from '../support/users';
 
 let host;
 

@@ -1,36 +1,37 @@
 import type { Page } from '@playwright/test';
+
+import { PREVIEW_URL } from '../support/addresses';
+import { clickButton } from '../support/controls';
+import {
+  closeEntriesAndPublish,
+  completeNextMatch,
+  getSlot,
+  playMatches,
+  readSlotName,
+  selectLineups,
+  submitScores,
+} from '../support/draws';
+import { createOpenEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import {
-  PLAYER_NAMES,
-  PAIR_NAMES,
-  TEAM_NAMES,
-  TEAM_ENTRY_NAMES,
-  TEAM_CATEGORY,
   GROUPS_CATEGORY,
+  PAIR_NAMES,
+  PLAYER_NAMES,
+  TEAM_CATEGORY,
+  TEAM_ENTRY_NAMES,
+  TEAM_NAMES,
 } from '../support/sampleData';
 import { generateEmail } from '../support/users';
 import { VIEWPORTS } from '../support/viewports';
 import {
-  submitDialog,
+  addCategoryInWorkspace,
+  addEntriesInWorkspace,
+  createEventInWorkspace,
   openEventPage,
   openSidebarPage,
   signInToWorkspace,
-  createEventInWorkspace,
-  addCategoryInWorkspace,
-  addEntriesInWorkspace,
+  submitDialog,
 } from '../support/workspace';
-import { clickButton } from '../support/controls';
-import { createOpenEvent } from '../support/events';
-import { PREVIEW_URL } from '../support/addresses';
-import {
-  submitScores,
-  completeNextMatch,
-  playMatches,
-  selectLineups,
-  getSlot,
-  readSlotName,
-  closeEntriesAndPublish,
-} from '../support/draws';
 
 test.use({ viewport: VIEWPORTS.laptop });
 

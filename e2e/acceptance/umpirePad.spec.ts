@@ -1,7 +1,7 @@
-import { expect, test } from '../support/fixtures';
 import { guestApi } from '../support/api';
 import { createDrawnEvent, saveResult } from '../support/events';
-import { openUmpirePad, startUmpiring, blockOrganiserApi } from '../support/matchDay';
+import { expect, test } from '../support/fixtures';
+import { blockOrganiserApi, openUmpirePad, startUmpiring } from '../support/matchDay';
 
 const SINGLES_ENTRIES = ['Ann Lowe', 'Bea Marr'];
 const SHORT_SCORING = { gameTarget: 3, pointCap: 5, bestOf: 3 };

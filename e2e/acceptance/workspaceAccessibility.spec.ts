@@ -1,16 +1,17 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+
+import { API_URL, WORKSPACE_URL } from '../support/addresses';
+import { clickButton, getButton } from '../support/controls';
+import { closeEntriesAndPublish, getUnplayedMatches, selectSlotAction, submitScores } from '../support/draws';
+import { createDrawnEvent, createEventWithEntries, createOpenEvent, findSeedTournament } from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { PLAYER_NAMES, PAIR_NAMES, TEAM_ENTRY_NAMES, TEAM_CATEGORY, DOUBLES_CATEGORY } from '../support/sampleData';
+import { openUmpirePad } from '../support/matchDay';
+import { DOUBLES_CATEGORY, PAIR_NAMES, PLAYER_NAMES, TEAM_CATEGORY, TEAM_ENTRY_NAMES } from '../support/sampleData';
+import { createScheduledEvent, getBoardCell, startAutoSchedule } from '../support/schedule';
 import { getSeedUser } from '../support/users';
 import { VIEWPORTS } from '../support/viewports';
-import { createScheduledEvent, getBoardCell, startAutoSchedule } from '../support/schedule';
-import { submitDialog, openWorkspace, openEventPage, openSidebarPage, uploadEntryList } from '../support/workspace';
-import { getButton, clickButton } from '../support/controls';
-import { findSeedTournament, createOpenEvent, createEventWithEntries, createDrawnEvent } from '../support/events';
-import { openUmpirePad } from '../support/matchDay';
-import { API_URL, WORKSPACE_URL } from '../support/addresses';
-import { getUnplayedMatches, submitScores, selectSlotAction, closeEntriesAndPublish } from '../support/draws';
+import { openEventPage, openSidebarPage, openWorkspace, submitDialog, uploadEntryList } from '../support/workspace';
 
 const VARIANTS = [
   { colorScheme: 'dark', viewport: VIEWPORTS.smallPhone },

@@ -1,28 +1,29 @@
 import { readFileSync } from 'node:fs';
+
+import { clickButton } from '../support/controls';
+import { answerInvite, createEntrant, listOwnEntries, submitEntry } from '../support/entries';
+import {
+  addCategory,
+  addEntries,
+  createDrawnEvent,
+  createEventWithEntries,
+  createOpenEvent,
+  listEventEntries,
+  publishDraws,
+} from '../support/events';
 import { expect, test } from '../support/fixtures';
-import { PAIR_NAMES, DOUBLES_CATEGORY } from '../support/sampleData';
+import { DOUBLES_CATEGORY, PAIR_NAMES } from '../support/sampleData';
 import { generateName } from '../support/users';
 import { VIEWPORTS } from '../support/viewports';
 import {
-  submitDialog,
-  selectMenuItem,
-  openEventPage,
   addEntriesInWorkspace,
-  getEntryLinks,
   downloadExport,
+  getEntryLinks,
+  openEventPage,
+  selectMenuItem,
+  submitDialog,
   uploadEntryList,
 } from '../support/workspace';
-import { clickButton } from '../support/controls';
-import {
-  createOpenEvent,
-  addCategory,
-  addEntries,
-  listEventEntries,
-  publishDraws,
-  createEventWithEntries,
-  createDrawnEvent,
-} from '../support/events';
-import { createEntrant, submitEntry, listOwnEntries, answerInvite } from '../support/entries';
 
 test.use({ viewport: VIEWPORTS.laptop });
 

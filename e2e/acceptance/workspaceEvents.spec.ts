@@ -1,20 +1,20 @@
-import { expect, test } from '../support/fixtures';
-import { generateEmail, createUser, getSeedUser, storeSession } from '../support/users';
-import { VIEWPORTS } from '../support/viewports';
 import { guestApi } from '../support/api';
+import { clickButton } from '../support/controls';
+import { addStaffMember, createOpenEvent } from '../support/events';
+import { expect, test } from '../support/fixtures';
+import { createUser, generateEmail, getSeedUser, storeSession } from '../support/users';
+import { VIEWPORTS } from '../support/viewports';
 import {
-  submitDialog,
-  selectMenuItem,
-  openWorkspace,
+  addCategoryInWorkspace,
+  createEventInWorkspace,
   openEventPage,
   openSidebarPage,
+  openWorkspace,
+  selectMenuItem,
   signInToWorkspace,
-  createEventInWorkspace,
-  addCategoryInWorkspace,
+  submitDialog,
   uploadBwfFiles,
 } from '../support/workspace';
-import { clickButton } from '../support/controls';
-import { createOpenEvent, addStaffMember } from '../support/events';
 
 test.use({ viewport: VIEWPORTS.laptop });
 

@@ -1,31 +1,33 @@
 import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
-import { expect, test } from '../support/fixtures';
-import { PLAYER_NAMES, TEAM_ENTRY_NAMES, DOUBLES_CATEGORY } from '../support/sampleData';
-import { generateEmail } from '../support/users';
-import { VIEWPORTS } from '../support/viewports';
-import { createFutureEvent, startAutoSchedule, publishSchedule } from '../support/schedule';
-import {
-  submitDialog,
-  selectMenuItem,
-  openEventPage,
-  openSidebarPage,
-  addEntriesInWorkspace,
-  getEntryLinks,
-  downloadExport,
-} from '../support/workspace';
+
 import { clickButton } from '../support/controls';
+import { submitScores } from '../support/draws';
+import { createEntrant, submitEntry } from '../support/entries';
 import {
-  findSeedTournament,
-  createOpenEvent,
   addCategory,
   addEntries,
-  listEventEntries,
-  createEventWithEntries,
   createDrawnEvent,
+  createEventWithEntries,
+  createOpenEvent,
+  findSeedTournament,
+  listEventEntries,
 } from '../support/events';
-import { createEntrant, submitEntry } from '../support/entries';
-import { submitScores } from '../support/draws';
+import { expect, test } from '../support/fixtures';
+import { DOUBLES_CATEGORY, PLAYER_NAMES, TEAM_ENTRY_NAMES } from '../support/sampleData';
+import { createFutureEvent, publishSchedule, startAutoSchedule } from '../support/schedule';
+import { generateEmail } from '../support/users';
+import { VIEWPORTS } from '../support/viewports';
+import {
+  addEntriesInWorkspace,
+  downloadExport,
+  getEntryLinks,
+  openEventPage,
+  openSidebarPage,
+  selectMenuItem,
+  submitDialog,
+} from '../support/workspace';
 
 test.use({ viewport: VIEWPORTS.laptop });
 

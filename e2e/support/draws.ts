@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { selectMenuItem } from './workspace';
+
 import { clickButton } from './controls';
+import { selectMenuItem } from './workspace';
 
 export function getUnplayedMatches(scope: Page | Locator) {
   return scope.getByRole('button', { name: / against (?!.*, (live|not played))/ });

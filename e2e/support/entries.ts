@@ -1,5 +1,5 @@
-import { type TestUser, createUser } from './users';
 import { createOpenEvent } from './events';
+import { createUser, type TestUser } from './users';
 
 /** Creates a user whose profile fills in the whole entry form. */
 export function createEntrant(name: string, gender = 'f') {

@@ -1,5 +1,5 @@
 import { guestApi } from './api';
-import { createUser } from './users';
+import { createUser, getSeedUser } from './users';
 
 const TIME_ZONE = 'Europe/London';
 

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { selectMenuItem, openWorkspace, openEventPage } from './workspace';
+
 import { clickButton } from './controls';
+import { openEventPage, openWorkspace, selectMenuItem } from './workspace';
 
 export async function updateScheduleSettings({ organiser, event }, changes: object) {
   const path = `/organiser/events/${event.id}/schedule/settings`;

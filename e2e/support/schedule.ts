@@ -1,7 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { submitDialog } from './workspace';
+
 import { clickButton } from './controls';
-import { createOpenEvent, addEntries, publishDraws } from './events';
+import { addEntries, createOpenEvent, publishDraws } from './events';
+import { submitDialog } from './workspace';
 
 // London is on UTC in January, and no playing hour of next year has passed.
 const EVENT_DATE = `${new Date().getFullYear() + 1}-01-15`;

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import type { TestUser } from './users';
+
 import { PHOTO_PATH } from './sampleData';
+import type { TestUser } from './users';
 
 const HOUR_MS = 60 * 60 * 1000;
 

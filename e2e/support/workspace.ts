@@ -1,8 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { type TestUser, storeSession, completeSignIn } from './users';
+
+import { WORKSPACE_URL } from './addresses';
 import { clickButton } from './controls';
 import { getCurrentDate, parseEntryName } from './events';
-import { WORKSPACE_URL } from './addresses';
+import { completeSignIn, storeSession, type TestUser } from './users';
 
 /** Clicks the button `name` in the open dialog, and waits for that dialog to close. */
 export async function submitDialog(page: Page, name: string) {

@@ -1,9 +1,9 @@
-import { test } from '../../support/fixtures';
-import { TEAM_CATEGORY, DOUBLES_CATEGORY } from '../../support/sampleData';
-import { generateEmail, requestSession, getSeedUser, storeSession } from '../../support/users';
-import { clickButton } from '../../support/controls';
-import { createEntrant, createEntry, answerInvite } from '../../support/entries';
 import { API_URL } from '../../support/addresses';
+import { clickButton } from '../../support/controls';
+import { answerInvite, createEntrant, createEntry } from '../../support/entries';
+import { test } from '../../support/fixtures';
+import { DOUBLES_CATEGORY, TEAM_CATEGORY } from '../../support/sampleData';
+import { generateEmail, getSeedUser, requestSession, storeSession } from '../../support/users';
 
 async function openMe(page, user) {
   await storeSession(page, user);

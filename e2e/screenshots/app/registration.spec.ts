@@ -1,10 +1,10 @@
+import { API_URL } from '../../support/addresses';
+import { clickButton } from '../../support/controls';
+import { createEntrant } from '../../support/entries';
+import { createOpenEvent, findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
 import { TEAM_CATEGORY } from '../../support/sampleData';
 import { getSeedUser, storeSession } from '../../support/users';
-import { clickButton } from '../../support/controls';
-import { findEvent, createOpenEvent } from '../../support/events';
-import { createEntrant } from '../../support/entries';
-import { API_URL } from '../../support/addresses';
 
 async function openRegistration(page, user, event) {
   await storeSession(page, user);

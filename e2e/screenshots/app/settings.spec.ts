@@ -1,7 +1,7 @@
+import { API_URL } from '../../support/addresses';
+import { clickButton } from '../../support/controls';
 import { test } from '../../support/fixtures';
 import { getSeedUser, storeSession } from '../../support/users';
-import { clickButton } from '../../support/controls';
-import { API_URL } from '../../support/addresses';
 
 test('settings', async ({ page, captureScreen }) => {
   await storeSession(page, getSeedUser('mina'));

@@ -1,7 +1,7 @@
+import { API_URL } from '../../support/addresses';
 import { test } from '../../support/fixtures';
 import { getSeedUser } from '../../support/users';
 import { openWorkspace } from '../../support/workspace';
-import { API_URL } from '../../support/addresses';
 
 test('the account page and its two confirmations', async ({ page, captureScreen }) => {
   await openWorkspace(page, getSeedUser('mina'), 'account');

@@ -1,16 +1,16 @@
-import { test } from '../../support/fixtures';
-import { PLAYER_NAMES, PAIR_NAMES, TEAM_ENTRY_NAMES, TEAM_CATEGORY, GROUPS_CATEGORY } from '../../support/sampleData';
-import { openEventPage } from '../../support/workspace';
 import { clickButton } from '../../support/controls';
+import { getSlot, getUnplayedMatches, selectLineups, selectSlotAction, submitScores } from '../../support/draws';
 import {
-  findSeedTournament,
   addEntries,
-  publishDraws,
-  createEventWithEntries,
   createDrawnEvent,
+  createEventWithEntries,
+  findSeedTournament,
+  publishDraws,
   saveResult,
 } from '../../support/events';
-import { getUnplayedMatches, submitScores, selectLineups, getSlot, selectSlotAction } from '../../support/draws';
+import { test } from '../../support/fixtures';
+import { GROUPS_CATEGORY, PAIR_NAMES, PLAYER_NAMES, TEAM_CATEGORY, TEAM_ENTRY_NAMES } from '../../support/sampleData';
+import { openEventPage } from '../../support/workspace';
 
 test('published draws', async ({ page, captureScreen }) => {
   await openEventPage(page, await findSeedTournament(), 'draws');

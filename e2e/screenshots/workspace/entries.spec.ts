@@ -1,7 +1,7 @@
-import { test } from '../../support/fixtures';
-import { submitDialog, openEventPage, addEntriesInWorkspace, uploadEntryList } from '../../support/workspace';
 import { clickButton } from '../../support/controls';
-import { findSeedTournament, createOpenEvent } from '../../support/events';
+import { createOpenEvent, findSeedTournament } from '../../support/events';
+import { test } from '../../support/fixtures';
+import { addEntriesInWorkspace, openEventPage, submitDialog, uploadEntryList } from '../../support/workspace';
 
 test('entries', async ({ page, captureScreen }) => {
   await openEventPage(page, await findSeedTournament('Northern Doubles Cup'), 'overview');

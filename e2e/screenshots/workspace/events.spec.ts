@@ -1,16 +1,16 @@
-import { test } from '../../support/fixtures';
-import { generateEmail, createUser, getSeedUser, storeSession } from '../../support/users';
-import { consumeSignInCode } from '../../support/mailbox';
-import {
-  submitDialog,
-  openWorkspace,
-  openEventPage,
-  createEventInWorkspace,
-  uploadBwfFiles,
-} from '../../support/workspace';
+import { API_URL, WORKSPACE_URL } from '../../support/addresses';
 import { clickButton } from '../../support/controls';
 import { findSeedTournament } from '../../support/events';
-import { API_URL, WORKSPACE_URL } from '../../support/addresses';
+import { test } from '../../support/fixtures';
+import { consumeSignInCode } from '../../support/mailbox';
+import { createUser, generateEmail, getSeedUser, storeSession } from '../../support/users';
+import {
+  createEventInWorkspace,
+  openEventPage,
+  openWorkspace,
+  submitDialog,
+  uploadBwfFiles,
+} from '../../support/workspace';
 
 test('sign-in', async ({ page, captureScreen }) => {
   const email = generateEmail();

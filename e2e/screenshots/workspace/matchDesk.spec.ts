@@ -1,5 +1,5 @@
+import { createDrawnEvent, createOpenEvent, findSeedTournament } from '../../support/events';
 import { test } from '../../support/fixtures';
-import { findSeedTournament, createOpenEvent, createDrawnEvent } from '../../support/events';
 import { openMatchDesk } from '../../support/matchDay';
 
 test('match desk', async ({ page, captureScreen }) => {

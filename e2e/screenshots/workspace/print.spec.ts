@@ -1,6 +1,6 @@
+import { createOpenEvent, findSeedTournament } from '../../support/events';
 import { test } from '../../support/fixtures';
 import { openEventPage } from '../../support/workspace';
-import { findSeedTournament, createOpenEvent } from '../../support/events';
 
 for (const documentName of ['draws', 'order-of-play', 'score-sheets', 'poster']) {
   test(`print ${documentName}`, async ({ page, captureScreen }) => {

@@ -1,16 +1,17 @@
 import type { Page } from '@playwright/test';
+
+import { clickButton } from '../../support/controls';
+import { findSeedTournament } from '../../support/events';
 import { test } from '../../support/fixtures';
 import {
-  createFutureEvent,
   createDrawnFutureEvent,
+  createFutureEvent,
   createScheduledEvent,
-  savePlayEndTime,
   getBoardCell,
+  savePlayEndTime,
   startAutoSchedule,
 } from '../../support/schedule';
 import { openEventPage } from '../../support/workspace';
-import { clickButton } from '../../support/controls';
-import { findSeedTournament } from '../../support/events';
 
 /** A laptop shows both panes, and has no switch. */
 async function showPane(page: Page, name: string | RegExp) {

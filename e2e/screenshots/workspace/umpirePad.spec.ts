@@ -1,8 +1,8 @@
+import { createDrawnEvent, saveResult } from '../../support/events';
 import { test } from '../../support/fixtures';
+import { blockOrganiserApi, openUmpirePad, startUmpiring } from '../../support/matchDay';
 import { DOUBLES_CATEGORY } from '../../support/sampleData';
 import { VIEWPORTS } from '../../support/viewports';
-import { createDrawnEvent, saveResult } from '../../support/events';
-import { openUmpirePad, startUmpiring, blockOrganiserApi } from '../../support/matchDay';
 
 const SINGLES_ENTRIES = ['Ann Lowe', 'Bea Marr', 'Cleo Nash'];
 const DOUBLES_ENTRIES = ['Ann Lowe / Omar Holt', 'Bea Marr / Luca Quinn'];

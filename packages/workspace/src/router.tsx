@@ -2,10 +2,10 @@ import { createBrowserRouter, type RouteObject } from 'react-router';
 
 import { EventLayout } from './components/shell/EventLayout';
 import { HomeLayout } from './components/shell/HomeLayout';
-import { RequireSignIn } from './pages/signIn/RequireSignIn';
 import { RouteError } from './components/shell/RouteError';
 import { LoadingState, PageSkeleton } from './components/ui';
 import { EVENT_PAGES, FULL_SCREEN_PAGES, HOME_PAGES, type PageDefinition, PUBLIC_PAGES } from './pageDefinitions';
+import { RequireSignIn } from './pages/signIn/RequireSignIn';
 
 function buildRoutes({ path, load, subpages = [] }: PageDefinition): RouteObject[] {
   return [{ path, lazy: { Component: load } }, ...subpages.flatMap(buildRoutes)];

@@ -1,6 +1,7 @@
 import { api, POLL_INTERVAL_MS } from '@featherline/shared';
 import { keepPreviousData } from '@tanstack/react-query';
-import { AWAIT_REFETCH_ON_SETTLED, addInlineError } from './mutationOptions';
+
+import { addInlineError, AWAIT_REFETCH_ON_SETTLED } from './mutationOptions';
 
 /** Polled as well as refetched on `event:update`, because no socket event marks the end of a player's rest. */
 export function useMatchDeskQuery(eventId: string, categoryId: string | undefined) {

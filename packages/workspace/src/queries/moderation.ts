@@ -1,5 +1,6 @@
 import { api, CURSOR_PAGINATION } from '@featherline/shared';
-import { INLINE_ERROR, AWAIT_REFETCH_ON_SETTLED } from './mutationOptions';
+
+import { AWAIT_REFETCH_ON_SETTLED, INLINE_ERROR } from './mutationOptions';
 
 export function useFlaggedSubjectsQuery() {
   return api.useInfiniteQuery('get', '/admin/flagged-subjects', {}, CURSOR_PAGINATION);

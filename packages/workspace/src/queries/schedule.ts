@@ -7,7 +7,8 @@ import {
   useSocketEvent,
 } from '@featherline/shared';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { AWAIT_REFETCH, addInlineError } from './mutationOptions';
+
+import { addInlineError, AWAIT_REFETCH } from './mutationOptions';
 
 const JOB_POLL_INTERVAL_MS = 500;
 

@@ -1,12 +1,13 @@
 import {
   type AuditAction,
   type AuditRecordResponse,
+  formatCount,
   formatGames,
   type MatchResponse,
-  formatCount,
 } from '@featherline/shared';
-import { formatMatchCount, formatPairing } from '@/components/matches/matchLabels';
+
 import { formatEntryCount } from '@/components/entries/entryLabels';
+import { formatMatchCount, formatPairing } from '@/components/matches/matchLabels';
 
 export const AUDIT_ACTION_LABELS: Record<AuditAction, string> = {
   entry_added: 'Entry added',

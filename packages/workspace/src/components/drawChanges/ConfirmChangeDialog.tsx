@@ -1,7 +1,9 @@
 import { type DrawChangePreview, getErrorMessage } from '@featherline/shared';
-import { Skeleton, Text, Button, Stack } from '@mantine/core';
+import { Button, Skeleton, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Dialog, DialogFooter, LoadingState, Banner } from '@/components/ui';
+
+import { Banner, Dialog, DialogFooter, LoadingState } from '@/components/ui';
+
 import { ChangePreview } from './ChangePreview';
 
 interface ConfirmChangeDialogProps {

@@ -16,7 +16,8 @@ export function GroupTable({ draw }: { draw: DrawResponse }) {
   const hasRubbers = draw.matches.some((match) => match.discipline === 'team');
 
   // The frame scrolls sideways on a small phone, so a keyboard must be able to focus it.
-return (<div tabIndex={0} className={classes.frame}>
+  return (
+    <div tabIndex={0} className={classes.frame}>
       <table aria-label={`${draw.name} table`} className={classes.table}>
         <thead>
           <tr>

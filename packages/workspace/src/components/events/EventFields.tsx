@@ -1,8 +1,10 @@
 import { Select, SimpleGrid, TextInput } from '@mantine/core';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { bindField } from '@/utils/forms';
-import type { EventFormValues } from './eventForm';
+
 import { formatTimeZoneName } from '@/utils/dates';
+import { bindField } from '@/utils/forms';
+
+import type { EventFormValues } from './eventForm';
 
 export function EventFields({ form }: { form: UseFormReturn<EventFormValues> }) {
   const { field: timeZoneField, fieldState } = useController({ control: form.control, name: 'timeZone' });

@@ -1,5 +1,6 @@
 import { type CreateEventRequest, type EventSummary, toZonedDate } from '@featherline/shared';
 import { format } from 'date-fns/format';
+
 import { convertToUtc } from '@/utils/dates';
 
 export type EventFormValues = ReturnType<typeof buildEventFormValues>;

@@ -1,10 +1,11 @@
 import { describeMatch, isMatchComplete, type MatchResponse } from '@featherline/shared';
 import { UnstyledButton } from '@mantine/core';
-import { MatchSides, MatchStatusTag } from './MatchSummary';
-import { formatTimeAndCourt } from './matchLabels';
+
 import { hasBothSides } from '@/rules/matchReadiness';
 
 import classes from './MatchCard.module.css';
+import { formatTimeAndCourt } from './matchLabels';
+import { MatchSides, MatchStatusTag } from './MatchSummary';
 
 interface MatchCardProps {
   match: MatchResponse;

@@ -1,5 +1,6 @@
 import {
   getMatchSide,
+  getMatchStatusLabel,
   getOpponent,
   getPoints,
   hasWonGame,
@@ -7,13 +8,13 @@ import {
   type MatchResponse,
   type Side,
   SIDES,
-  getMatchStatusLabel,
 } from '@featherline/shared';
 import { mdiCheck } from '@mdi/js';
-import { Icon, LiveTag, Tag, CategoryTag } from '@/components/ui';
-import { SideLabel } from './SideLabel';
+
+import { CategoryTag, Icon, LiveTag, Tag } from '@/components/ui';
 
 import classes from './MatchSummary.module.css';
+import { SideLabel } from './SideLabel';
 
 interface MatchProps {
   match: MatchResponse;

@@ -1,6 +1,7 @@
 import { formatPlayerNames, isMatchComplete, type MatchResponse } from '@featherline/shared';
-import { matchesSearchQuery } from '@/utils/search';
+
 import { hasBothSides } from '@/rules/matchReadiness';
+import { matchesSearchQuery } from '@/utils/search';
 
 export const MATCH_PHASES = [
   { value: 'ready', label: 'To play' },

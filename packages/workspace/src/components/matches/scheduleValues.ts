@@ -7,6 +7,7 @@ import {
   toZonedDate,
 } from '@featherline/shared';
 import { format } from 'date-fns/format';
+
 import { convertToUtc, listEventDates } from '@/utils/dates';
 
 type EventDates = Pick<ManagedEventResponse, 'startDate' | 'endDate' | 'timeZone'>;

@@ -1,7 +1,9 @@
 import type { MatchResponse } from '@featherline/shared';
+
 import { TieDialog } from '@/components/ties/TieDialog';
-import { ResultDialog } from './ResultDialog';
 import { acceptsScores } from '@/rules/matchReadiness';
+
+import { ResultDialog } from './ResultDialog';
 
 /** Opens the tie for a team tie or a rubber that lacks a line-up, and the result for any other match. */
 export function MatchDialog({ match, onClose }: { match: MatchResponse; onClose: () => void }) {

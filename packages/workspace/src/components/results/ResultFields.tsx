@@ -1,11 +1,13 @@
 import { formatSideName, getMatchSide, type MatchResponse, SIDES } from '@featherline/shared';
-import { Card, Radio, SegmentedControl, SimpleGrid, Text, Stack } from '@mantine/core';
+import { Card, Radio, SegmentedControl, SimpleGrid, Stack, Text } from '@mantine/core';
 import type { FieldErrors } from 'react-hook-form';
+
 import { SideLabel } from '@/components/matches/SideLabel';
+import { acceptsScores } from '@/rules/matchReadiness';
 import { getColor } from '@/theme/theme';
+
 import { getResultWinner, type ResultStatus, type ResultValues } from './resultValues';
 import { ScoreInputs } from './ScoreInputs';
-import { acceptsScores } from '@/rules/matchReadiness';
 
 const STATUS_OPTIONS: { value: ResultStatus; label: string }[] = [
   { value: 'finished', label: 'Finished' },

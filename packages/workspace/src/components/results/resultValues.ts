@@ -8,6 +8,7 @@ import {
   type ScoringResponse,
   type Side,
 } from '@featherline/shared';
+
 import { acceptsScores } from '@/rules/matchReadiness';
 
 export type ResultStatus = Exclude<MatchStatus, 'scheduled'>;

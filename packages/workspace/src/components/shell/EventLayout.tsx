@@ -1,10 +1,12 @@
 import { useRoom } from '@featherline/shared';
 import { mdiArrowLeft } from '@mdi/js';
 import { Navigate, Outlet, useMatch } from 'react-router';
+
 import { PageSkeleton, QueryState } from '@/components/ui';
 import { useRouteParameter } from '@/hooks/useRouteParameter';
 import { EVENT_PAGES } from '@/pageDefinitions';
 import { useManagedEventQuery } from '@/queries/events';
+
 import { Shell } from './Shell';
 
 const HOME_LINK = { path: '/', label: 'Tournaments', icon: mdiArrowLeft };

@@ -1,17 +1,19 @@
 import type { MatchResponse } from '@featherline/shared';
-import { Card, Group, Button, Stack } from '@mantine/core';
+import { Button, Card, Group, Stack } from '@mantine/core';
 import { useState } from 'react';
+
 import { MatchCard } from '@/components/matches/MatchCard';
 import { MatchSummary } from '@/components/matches/MatchSummary';
 import { ResultDialog } from '@/components/results/ResultDialog';
-import { Dialog, QueryState, Section, Banner } from '@/components/ui';
+import { Banner, Dialog, QueryState, Section } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useManagedDrawsQuery } from '@/queries/draws';
 import { useRubbersQuery } from '@/queries/matches';
+import { acceptsScores } from '@/rules/matchReadiness';
 import { getColor } from '@/theme/theme';
+
 import { LineupsDialog } from './LineupsDialog';
 import { formatRubberName } from './lineupValues';
-import { acceptsScores } from '@/rules/matchReadiness';
 
 interface TieDialogProps {
   categoryId: string;

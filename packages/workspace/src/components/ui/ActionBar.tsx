@@ -1,6 +1,8 @@
 import { Card, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+
 import { getColor } from '@/theme/theme';
+
 import { Banner } from './Banner';
 
 interface ActionBarProps {

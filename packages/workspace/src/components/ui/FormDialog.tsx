@@ -1,7 +1,9 @@
-import { type ModalProps, Button, Stack } from '@mantine/core';
+import { Button, type ModalProps, Stack } from '@mantine/core';
 import type { ReactNode, SyntheticEvent } from 'react';
 import { type FieldValues, type SubmitHandler, type UseFormReturn, useFormState } from 'react-hook-form';
+
 import { confirmDiscard, useUnloadWarning } from '@/hooks/useDiscardWarning';
+
 import { Dialog } from './Dialog';
 import { DialogFooter } from './DialogFooter';
 

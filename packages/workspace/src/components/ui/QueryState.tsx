@@ -1,10 +1,11 @@
 import { getErrorMessage } from '@featherline/shared';
+import { Button } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiCloudOffOutline, mdiRefresh } from '@mdi/js';
 import type { ReactNode } from 'react';
+
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { LoadingState } from './LoadingState';
-import { Button } from '@mantine/core';
 
 interface QueryStateProps<Data> {
   query: { data: Data | undefined; error: unknown; isPaused: boolean; refetch: () => unknown };

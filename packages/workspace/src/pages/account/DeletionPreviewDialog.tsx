@@ -1,6 +1,7 @@
 import { type DeletionEffect, formatDateTime, joinDetails } from '@featherline/shared';
-import { Text, Button, Stack } from '@mantine/core';
-import { Dialog, QueryState, RowList, RowListSkeleton, RowText, Section, DialogFooter } from '@/components/ui';
+import { Button, Stack, Text } from '@mantine/core';
+
+import { Dialog, DialogFooter, QueryState, RowList, RowListSkeleton, RowText, Section } from '@/components/ui';
 import { useDeletionPreviewQuery } from '@/queries/accountDeletion';
 
 export function DeletionPreviewDialog({ onContinue, onClose }: { onContinue: () => void; onClose: () => void }) {

@@ -1,5 +1,6 @@
-import { Checkbox, Text, Button, Stack } from '@mantine/core';
+import { Button, Checkbox, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
+
 import { Dialog, DialogFooter } from '@/components/ui';
 import { useDeleteAccountMutation } from '@/queries/accountDeletion';
 

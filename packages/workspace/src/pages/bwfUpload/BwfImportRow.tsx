@@ -3,16 +3,17 @@ import {
   type BwfImportResponse,
   type BwfImportStatus,
   type ColorName,
+  formatCount,
   formatDateTime,
   joinDetails,
   type TonedLabel,
-  formatCount,
 } from '@featherline/shared';
-import { Group, Progress, Text, Stack } from '@mantine/core';
+import { Group, Progress, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
-import { RowText, Tag, Banner } from '@/components/ui';
-import { getColor } from '@/theme/theme';
+
 import { formatMatchCount } from '@/components/matches/matchLabels';
+import { Banner, RowText, Tag } from '@/components/ui';
+import { getColor } from '@/theme/theme';
 
 const IMPORT_STATUSES: Record<BwfImportStatus, TonedLabel> = {
   queued: { label: 'Waiting', tone: 'neutral' },

@@ -2,12 +2,13 @@ import {
   type DrawResponse,
   type DrawSlotResponse,
   findChampion,
+  formatCount,
   getEntrySide,
   isMatchComplete,
   joinDetails,
   type MatchSide,
-  formatCount,
 } from '@featherline/shared';
+
 import { formatEntryCount } from '@/components/entries/entryLabels';
 
 /** Returns each drawn entry's id and slot once, although a qualifier has a slot in two draws. */

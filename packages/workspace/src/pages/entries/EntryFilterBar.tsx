@@ -1,12 +1,14 @@
 import type { EntryTotals } from '@featherline/shared';
-import { Group, NativeSelect, type NativeSelectProps, Button, Stack } from '@mantine/core';
+import { Button, Group, NativeSelect, type NativeSelectProps, Stack } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { useState } from 'react';
-import { ChipSelect, SearchInput, Banner } from '@/components/ui';
+
+import { Banner, ChipSelect, SearchInput } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useSearchParameter, useUpdateSearchParameters } from '@/hooks/useSearchParameter';
 import type { EntryQuery } from '@/queries/entries';
-import { buildOptions, buildCategoryOptions } from '@/utils/forms';
+import { buildCategoryOptions, buildOptions } from '@/utils/forms';
+
 import { SORT_OPTIONS, STATUS_OPTIONS } from './entryFilters';
 
 const SEARCH_DELAY_MS = 200;

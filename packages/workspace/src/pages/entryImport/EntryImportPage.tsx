@@ -1,19 +1,21 @@
 import { ApiError, type EntryImportReport, getErrorMessage } from '@featherline/shared';
+import { Button } from '@mantine/core';
 import { useState } from 'react';
 import { Link, Navigate } from 'react-router';
-import { Page, RowListSkeleton, SplitLayout, LoadingState, Banner } from '@/components/ui';
+
+import { formatEntryCount } from '@/components/entries/entryLabels';
+import { Banner, LoadingState, Page, RowListSkeleton, SplitLayout } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { type EntryListUpload, useImportEntriesMutation, usePreviewImportMutation } from '@/queries/entryLists';
 import { showToast } from '@/utils/feedback';
+
 import { CategoryMapping } from './CategoryMapping';
 import { ColumnMapping } from './ColumnMapping';
 import { FileCard } from './FileCard';
 import { FileChoice } from './FileChoice';
 import type { ImportOptionsProps } from './importOptions';
 import { RowPreviews } from './RowPreviews';
-import { formatEntryCount } from '@/components/entries/entryLabels';
-import { Button } from '@mantine/core';
 
 export function EntryImportPage() {
   const event = useManagedEvent();

@@ -6,12 +6,14 @@ import {
   type TonedLabel,
   tones,
 } from '@featherline/shared';
-import { Group, Radio, Text, Stack } from '@mantine/core';
-import { RowText, Tag, CategoryTag } from '@/components/ui';
+import { Group, Radio, Stack, Text } from '@mantine/core';
+
+import { formatClubNames } from '@/components/entries/entryLabels';
+import { CategoryTag, RowText, Tag } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { getColor } from '@/theme/theme';
+
 import type { ImportOptionsProps } from './importOptions';
-import { formatClubNames } from '@/components/entries/entryLabels';
 
 export const ROW_OUTCOMES: Record<RowOutcome, TonedLabel> = {
   question: { label: 'Question', tone: 'warning' },

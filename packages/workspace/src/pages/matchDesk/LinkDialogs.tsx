@@ -1,12 +1,13 @@
 import type { MatchResponse } from '@featherline/shared';
-import { Center, Text, Button, Stack } from '@mantine/core';
+import { Button, Center, Stack, Text } from '@mantine/core';
 import { QRCodeSVG } from 'qrcode.react';
 import { Link } from 'react-router';
+
+import { formatPairing } from '@/components/matches/matchLabels';
 import { CopyField, Dialog } from '@/components/ui';
+import { useAbsoluteUrl } from '@/hooks/useAbsoluteUrl';
 import { isInWebView } from '@/utils/embedding';
 import { getUmpirePadPath, getVenueDisplayPath } from '@/utils/matchDayPaths';
-import { formatPairing } from '@/components/matches/matchLabels';
-import { useAbsoluteUrl } from '@/hooks/useAbsoluteUrl';
 
 // The quiet zone that the QR code standard requires, in modules.
 const QR_MARGIN_SIZE = 4;

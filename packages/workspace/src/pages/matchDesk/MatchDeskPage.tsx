@@ -1,23 +1,24 @@
 import type { MatchDeskResponse, MatchResponse } from '@featherline/shared';
-import { Skeleton, Button } from '@mantine/core';
-import { mdiScoreboardOutline, mdiTelevision, mdiAccountRemoveOutline } from '@mdi/js';
+import { Button, Skeleton } from '@mantine/core';
+import { mdiAccountRemoveOutline, mdiScoreboardOutline, mdiTelevision } from '@mdi/js';
 import { useState } from 'react';
+
+import { OpenDrawsButton } from '@/components/draws/OpenDrawsButton';
 import { ResultDialog } from '@/components/results/ResultDialog';
 import { TieDialog } from '@/components/ties/TieDialog';
-import { EmptyState, Icon, Page, QueryState, Banner , ActionMenu } from '@/components/ui';
+import { ActionMenu, Banner, EmptyState, Icon, Page, QueryState } from '@/components/ui';
+import { useLeaveStaff } from '@/hooks/useLeaveStaff';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useSearchParameter } from '@/hooks/useSearchParameter';
 import { useMatchDeskQuery } from '@/queries/matchDesk';
 import { getFreeCourtNames } from '@/rules/courtSuggestions';
+
 import { CourtGrid } from './CourtGrid';
 import type { DeskControls, DeskDialogKind } from './deskControls';
 import { DisplayLinkDialog, PadLinkDialog } from './LinkDialogs';
+import classes from './MatchDesk.module.css';
 import { MatchQueue } from './MatchQueue';
 import { UnsentPadBanners } from './UnsentPadBanners';
-import { OpenDrawsButton } from '@/components/draws/OpenDrawsButton';
-import { useLeaveStaff } from '@/hooks/useLeaveStaff';
-
-import classes from './MatchDesk.module.css';
 
 const SKELETON_COURT_COUNT = 6;
 

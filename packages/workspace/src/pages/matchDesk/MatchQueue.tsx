@@ -1,14 +1,15 @@
 import type { MatchDeskResponse, WaitingMatch } from '@featherline/shared';
 import { NativeSelect, Text } from '@mantine/core';
 import { useState } from 'react';
+
 import { ChipSelect, RowList, Section } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useSearchParameter } from '@/hooks/useSearchParameter';
-import type { DeskControls } from './deskControls';
-import { QueueRow } from './QueueRow';
 import { buildCategoryOptions } from '@/utils/forms';
 
+import type { DeskControls } from './deskControls';
 import classes from './MatchDesk.module.css';
+import { QueueRow } from './QueueRow';
 
 type QueueName = 'ready' | 'waiting';
 

@@ -1,13 +1,15 @@
 import { joinDetails, type WaitingMatch } from '@featherline/shared';
-import { Group, Text, Button, Stack } from '@mantine/core';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import { mdiAccountGroupOutline, mdiBadminton, mdiBullhornOutline, mdiChevronDown, mdiTimerSand } from '@mdi/js';
+
+import { formatPairing } from '@/components/matches/matchLabels';
 import { MatchSummary } from '@/components/matches/MatchSummary';
 import { ActionMenu, Icon } from '@/components/ui';
 import { getColor } from '@/theme/theme';
+
 import type { DeskMatchProps } from './deskControls';
 import { describeUnavailability, formatPlannedStart } from './deskLabels';
 import { useMatchActions } from './useMatchActions';
-import { formatPairing } from '@/components/matches/matchLabels';
 
 const REASON_ICONS = { on_court: mdiBadminton, called: mdiBullhornOutline, resting: mdiTimerSand };
 

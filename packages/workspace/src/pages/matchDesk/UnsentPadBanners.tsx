@@ -1,12 +1,13 @@
+import { Button } from '@mantine/core';
 import { useEffect } from 'react';
 import { Link } from 'react-router';
+
+import { formatPairing } from '@/components/matches/matchLabels';
+import { Banner } from '@/components/ui';
 import { hasUnsentChanges } from '@/rules/padState';
 import { startPadSync } from '@/store/padSync';
 import { useUmpirePadStore } from '@/store/umpirePads';
 import { getUmpirePadPath } from '@/utils/matchDayPaths';
-import { formatPairing } from '@/components/matches/matchLabels';
-import { Banner } from '@/components/ui';
-import { Button } from '@mantine/core';
 
 /** Resends the rallies of pads that were closed on this device, and links to those that could not be sent. */
 export function UnsentPadBanners() {

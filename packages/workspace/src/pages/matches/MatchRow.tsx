@@ -1,10 +1,11 @@
 import { describeMatch, formatDateTime, isMatchComplete, type MatchResponse } from '@featherline/shared';
-import { Group, Text, Button } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { mdiCalendarClockOutline } from '@mdi/js';
 import { memo } from 'react';
+
 import { MatchSides, MatchStatusTag } from '@/components/matches/MatchSummary';
-import { IconButton, CategoryTag } from '@/components/ui';
-import { hasBothSides, acceptsScores } from '@/rules/matchReadiness';
+import { CategoryTag, IconButton } from '@/components/ui';
+import { acceptsScores, hasBothSides } from '@/rules/matchReadiness';
 
 import classes from './MatchRow.module.css';
 

@@ -1,20 +1,21 @@
 import type { MatchResponse } from '@featherline/shared';
 import { Autocomplete, Card, NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { Controller, useForm } from 'react-hook-form';
+
 import { MatchSummary } from '@/components/matches/MatchSummary';
-import { FormDialog } from '@/components/ui';
-import { useManagedEvent } from '@/hooks/useManagedEvent';
-import { useScheduleMatchMutation } from '@/queries/matches';
-import { getColor } from '@/theme/theme';
-import { buildSubmitCallbacks } from '@/utils/forms';
 import {
   buildDateOptions,
   buildScheduleRequest,
   buildScheduleValues,
   type ScheduleValues,
 } from '@/components/matches/scheduleValues';
-import { formatTimeZoneName } from '@/utils/dates';
+import { FormDialog } from '@/components/ui';
+import { useManagedEvent } from '@/hooks/useManagedEvent';
+import { useScheduleMatchMutation } from '@/queries/matches';
 import { useScheduleSettingsQuery } from '@/queries/schedule';
+import { getColor } from '@/theme/theme';
+import { formatTimeZoneName } from '@/utils/dates';
+import { buildSubmitCallbacks } from '@/utils/forms';
 
 export function MatchScheduleDialog({ match, onClose }: { match: MatchResponse; onClose: () => void }) {
   const event = useManagedEvent();

@@ -1,18 +1,20 @@
 import type { MatchResponse } from '@featherline/shared';
-import { Group, NativeSelect, Pagination, Button } from '@mantine/core';
+import { Button, Group, NativeSelect, Pagination } from '@mantine/core';
 import { mdiBadminton, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
+
+import { OpenDrawsButton } from '@/components/draws/OpenDrawsButton';
+import { filterMatches, getMatchPhase, MATCH_PHASES } from '@/components/matches/matchFilters';
 import { MatchDialog } from '@/components/results/MatchDialog';
 import { ChipSelect, EmptyState, Page, QueryState, RowList, RowListSkeleton, SearchInput } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { useSearchParameter, useUpdateSearchParameters } from '@/hooks/useSearchParameter';
 import { useEventMatchesQuery } from '@/queries/matches';
-import { filterMatches, getMatchPhase, MATCH_PHASES } from '@/components/matches/matchFilters';
+import { buildCategoryOptions } from '@/utils/forms';
+
 import { MatchRow } from './MatchRow';
 import { MatchScheduleDialog } from './MatchScheduleDialog';
-import { buildCategoryOptions } from '@/utils/forms';
-import { OpenDrawsButton } from '@/components/draws/OpenDrawsButton';
 
 const MATCHES_PER_PAGE = 50;
 

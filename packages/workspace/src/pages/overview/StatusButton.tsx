@@ -1,10 +1,12 @@
-import { type ButtonProps, Button, Stack } from '@mantine/core';
-import { useManagedEvent } from '@/hooks/useManagedEvent';
-import { useSetEventStatusMutation, useEventOverviewQuery } from '@/queries/events';
-import { requestConfirmation } from '@/utils/feedback';
-import type { StatusChange } from './statusChanges';
-import { Banner } from '@/components/ui';
 import { formatCount } from '@featherline/shared';
+import { Button, type ButtonProps, Stack } from '@mantine/core';
+
+import { Banner } from '@/components/ui';
+import { useManagedEvent } from '@/hooks/useManagedEvent';
+import { useEventOverviewQuery, useSetEventStatusMutation } from '@/queries/events';
+import { requestConfirmation } from '@/utils/feedback';
+
+import type { StatusChange } from './statusChanges';
 
 export function StatusButton({ change, variant }: { change: StatusChange; variant: ButtonProps['variant'] }) {
   const eventId = useManagedEvent().id;

@@ -1,7 +1,8 @@
 import type { AttentionItem } from '@featherline/shared';
-import { formatMatchCount } from '@/components/matches/matchLabels';
-import { formatEntryCount } from '@/components/entries/entryLabels';
+
 import { MIN_DRAW_ENTRY_COUNT } from '@/components/draws/slots';
+import { formatEntryCount } from '@/components/entries/entryLabels';
+import { formatMatchCount } from '@/components/matches/matchLabels';
 
 interface AttentionLink {
   title: string;

@@ -1,6 +1,8 @@
 import type { CategoryOverview, NextStep } from '@featherline/shared';
-import { CLOSE_ENTRIES, FINISH_EVENT, OPEN_ENTRIES, START_EVENT, type StatusChange } from './statusChanges';
+
 import { MIN_DRAW_ENTRY_COUNT } from '@/components/draws/slots';
+
+import { CLOSE_ENTRIES, FINISH_EVENT, OPEN_ENTRIES, START_EVENT, type StatusChange } from './statusChanges';
 
 interface NextStepContent {
   title: string;

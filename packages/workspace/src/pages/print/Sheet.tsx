@@ -1,5 +1,6 @@
 import { formatDateRange, joinDetails } from '@featherline/shared';
 import type { ReactNode } from 'react';
+
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 
 import classes from './Sheet.module.css';

@@ -5,8 +5,10 @@ import {
   MATCH_STATUSES,
   type MatchSide,
 } from '@featherline/shared';
-import type { BoardCell } from './board/boardLayout';
+
 import { formatRound } from '@/components/matches/matchLabels';
+
+import type { BoardCell } from './board/boardLayout';
 
 const SHORT_ROUND_NAMES = { 'Quarter-final': 'QF', 'Semi-final': 'SF', 'Third place': '3rd', 'Last ': 'R' };
 const SINGLE_MATCH_ROUNDS = ['Final', 'Third place'];

@@ -1,12 +1,14 @@
+import { Button, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useNavigate } from 'react-router';
+
 import { RowList, RowText, Section } from '@/components/ui';
+import { useLeaveStaff } from '@/hooks/useLeaveStaff';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useDeleteEventMutation } from '@/queries/events';
 import { requestConfirmation } from '@/utils/feedback';
+
 import { DuplicateEventDialog } from './DuplicateEventDialog';
-import { useLeaveStaff } from '@/hooks/useLeaveStaff';
-import { Button, Stack } from '@mantine/core';
 
 export function EventActions() {
   const { role } = useManagedEvent();

@@ -1,16 +1,17 @@
 import type { ManagedEventResponse } from '@featherline/shared';
-import { Card, Checkbox, Textarea, TextInput, Button, Stack } from '@mantine/core';
+import { Button, Card, Checkbox, Stack, Textarea, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+
 import { EventFields } from '@/components/events/EventFields';
 import { buildEventFormValues, buildEventRequest, type EventFormValues } from '@/components/events/eventForm';
 import { ActionBar, Section } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useUpdateEventMutation } from '@/queries/events';
+import { formatTimeZoneName } from '@/utils/dates';
 import { showToast } from '@/utils/feedback';
 import { bindField, buildSubmitCallbacks, pickChangedFields } from '@/utils/forms';
-import { formatTimeZoneName } from '@/utils/dates';
 
 // Without a maximum, the browser accepts a six-digit year.
 const MAX_DATE_TIME = '9999-12-31T23:59';

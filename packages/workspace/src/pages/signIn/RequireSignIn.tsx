@@ -1,9 +1,10 @@
 import { Outlet, useMatch } from 'react-router';
 
-import { NamePage } from './NamePage';
-import { SignInPage } from './SignInPage';
 import { useProfileQuery } from '@/queries/account';
 import { useAuthStore } from '@/store/auth';
+
+import { NamePage } from './NamePage';
+import { SignInPage } from './SignInPage';
 
 /** Shows sign-in in place of the page, so that the user arrives where their link pointed. */
 export function RequireSignIn() {

@@ -1,5 +1,7 @@
-import { type UmpirePadResponse, getMatchStatusLabel } from '@featherline/shared';
+import { getMatchStatusLabel, type UmpirePadResponse } from '@featherline/shared';
+import { Button } from '@mantine/core';
 import { mdiAlertOutline, mdiCellphoneLink, mdiFlagCheckered } from '@mdi/js';
+
 import {
   adoptSnapshot,
   getScoredMatch,
@@ -9,9 +11,9 @@ import {
   takeOverScoring,
 } from '@/rules/padState';
 import { dispatchPadAction } from '@/store/padSync';
+
 import { DeskLinkButton, ScoreCard, SummaryLayout } from './SummaryLayout';
 import { confirmRallyDiscard } from './unsentChanges';
-import { Button } from '@mantine/core';
 
 interface ConflictViewProps {
   pad: PadState;

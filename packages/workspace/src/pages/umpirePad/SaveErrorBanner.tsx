@@ -1,10 +1,12 @@
 import { getErrorMessage } from '@featherline/shared';
-import { Box, Group, Button } from '@mantine/core';
+import { Box, Button, Group } from '@mantine/core';
+
+import { Banner } from '@/components/ui';
 import { clearSaveError, type PadState } from '@/rules/padState';
 import { discardUnsentChanges, dispatchPadAction } from '@/store/padSync';
 import { showToast } from '@/utils/feedback';
+
 import { confirmRallyDiscard } from './unsentChanges';
-import { Banner } from '@/components/ui';
 
 export function SaveErrorBanner({ pad }: { pad: PadState }) {
   if (!pad.saveError || pad.saveError.isRetryable) return null;

@@ -1,16 +1,17 @@
 import { formatGames, formatSideName, getMatchSide, getOpponent, getPoints, type Side } from '@featherline/shared';
-import { Group, Text, Title, UnstyledButton, VisuallyHidden, Button, Stack } from '@mantine/core';
-import { Tag, FittedText } from '@/components/ui';
+import { Button, Group, Stack, Text, Title, UnstyledButton, VisuallyHidden } from '@mantine/core';
+
+import { FittedText, Tag } from '@/components/ui';
 import { getLeftSide } from '@/rules/intervals';
 import { endInterval, type PadState, scoreRally } from '@/rules/padState';
 import { getDecidingPoint, getGameScore, getLastGame } from '@/rules/rallyLog';
 import type { Service } from '@/rules/serviceOrder';
 import { dispatchPadAction } from '@/store/padSync';
+
 import { CourtDiagram } from './CourtDiagram';
 import { IntervalCard } from './IntervalCard';
-import { UndoButton } from './UndoButton';
-
 import classes from './ScoringView.module.css';
+import { UndoButton } from './UndoButton';
 
 const DECIDING_POINT_LABELS = { game: 'Game point', match: 'Match point' };
 

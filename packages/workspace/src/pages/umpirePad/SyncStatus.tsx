@@ -1,12 +1,13 @@
 import { type Tone, tones } from '@featherline/shared';
 import { useNetwork, useWindowEvent } from '@mantine/hooks';
 import { mdiCloudAlertOutline, mdiCloudCheckOutline, mdiCloudOffOutline, mdiCloudUploadOutline } from '@mdi/js';
+
 import { Icon } from '@/components/ui';
 import { hasUnsentChanges, type PadState } from '@/rules/padState';
 import { getColor } from '@/theme/theme';
-import { formatUnsentChanges } from './unsentChanges';
 
 import classes from './UmpirePad.module.css';
+import { formatUnsentChanges } from './unsentChanges';
 
 function describeSyncStatus(pad: PadState, isOnline: boolean): { label: string; icon: string; tone: Tone } {
   if (!hasUnsentChanges(pad)) {

@@ -1,21 +1,22 @@
-import { Skeleton, Button, Stack } from '@mantine/core';
+import { Button, Skeleton, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiAccountClockOutline } from '@mdi/js';
 import { Link } from 'react-router';
+
 import { EmptyState, QueryState } from '@/components/ui';
 import { useRouteParameter } from '@/hooks/useRouteParameter';
 import { useWakeLock } from '@/hooks/useWakeLock';
 import { getCurrentService, getScoredMatch, type PadState } from '@/rules/padState';
+
 import { ConflictView } from './ConflictView';
 import { FinishedView } from './FinishedView';
 import { PadHeader } from './PadHeader';
 import { PadMenu } from './PadMenu';
+import { SaveErrorBanner } from './SaveErrorBanner';
 import { ScoringView } from './ScoringView';
 import { ServiceView } from './ServiceView';
-import { usePadQuery } from './usePadQuery';
-import { SaveErrorBanner } from './SaveErrorBanner';
-
 import classes from './UmpirePad.module.css';
+import { usePadQuery } from './usePadQuery';
 
 export function UmpirePadPage() {
   const padQuery = usePadQuery(useRouteParameter('matchId'));

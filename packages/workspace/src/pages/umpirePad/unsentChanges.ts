@@ -1,6 +1,7 @@
+import { formatCount } from '@featherline/shared';
+
 import { countUnsentRallies, type PadState } from '@/rules/padState';
 import { requestConfirmation } from '@/utils/feedback';
-import { formatCount } from '@featherline/shared';
 
 export function formatUnsentChanges(pad: PadState): string {
   const rallyCount = countUnsentRallies(pad);

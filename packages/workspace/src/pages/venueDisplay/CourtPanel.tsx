@@ -17,7 +17,8 @@ import {
   type VenueCourtResponse,
 } from '@featherline/shared';
 import { Box } from '@mantine/core';
-import { LiveTag, Tag, FittedText } from '@/components/ui';
+
+import { FittedText, LiveTag, Tag } from '@/components/ui';
 
 import classes from './CourtPanel.module.css';
 

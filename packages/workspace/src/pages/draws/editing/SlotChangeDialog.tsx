@@ -1,9 +1,11 @@
 import type { CategoryResponse } from '@featherline/shared';
+
 import { PromoteReserveDialog } from '@/components/drawChanges/PromoteReserveDialog';
 import { ReplacePlayerDialog } from '@/components/drawChanges/ReplacePlayerDialog';
 import { SwapSlotsDialog } from '@/components/drawChanges/SwapSlotsDialog';
 import { WithdrawEntryDialog } from '@/components/drawChanges/WithdrawEntryDialog';
 import { formatSlotName } from '@/components/draws/slots';
+
 import type { SlotChange } from './slotChanges';
 
 interface SlotChangeDialogProps {

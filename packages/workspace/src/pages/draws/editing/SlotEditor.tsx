@@ -1,18 +1,19 @@
 import { type Active, type Announcements, DndContext, DragOverlay, pointerWithin, useDndContext } from '@dnd-kit/core';
 import { type CategoryResponse, getErrorMessage } from '@featherline/shared';
+import { Button } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { type ReactNode, useState } from 'react';
+
 import { formatSlotName, getSlotKey, getSlotReference, getSlotSide, type LocatedSlot } from '@/components/draws/slots';
 import { SideLabel } from '@/components/matches/SideLabel';
+import { useDragSensors } from '@/hooks/useDragSensors';
 import { useSwapSlotsMutation } from '@/queries/draws';
 import { showToast } from '@/utils/feedback';
-import { listSlotActions, type SlotChange } from './slotChanges';
-import { SlotChangeDialog } from './SlotChangeDialog';
-import { SlotEditorContext } from './SlotEditorContext';
-import { useDragSensors } from '@/hooks/useDragSensors';
-import { Button } from '@mantine/core';
 
+import { SlotChangeDialog } from './SlotChangeDialog';
+import { listSlotActions, type SlotChange } from './slotChanges';
 import classes from './SlotEditor.module.css';
+import { SlotEditorContext } from './SlotEditorContext';
 
 // The default announcements would read out the slots' ids.
 const ANNOUNCEMENTS: Announcements = {

@@ -1,12 +1,13 @@
 import { useDraggable, useDroppable } from '@dnd-kit/core';
 import { joinDetails } from '@featherline/shared';
 import { UnstyledButton } from '@mantine/core';
+
 import { formatSlotName, getSlotKey, getSlotSide, type LocatedSlot } from '@/components/draws/slots';
+import { formatClubNames } from '@/components/entries/entryLabels';
 import { SideLabel } from '@/components/matches/SideLabel';
 import { ActionMenu } from '@/components/ui';
-import { useSlotEditor } from './SlotEditorContext';
-import { formatClubNames } from '@/components/entries/entryLabels';
 
+import { useSlotEditor } from './SlotEditorContext';
 import classes from './SlotList.module.css';
 
 export function SlotList({ slots }: { slots: LocatedSlot[] }) {

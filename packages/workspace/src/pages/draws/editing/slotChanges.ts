@@ -1,4 +1,5 @@
-import { mdiAccountArrowLeftOutline, mdiAccountSwitchOutline, mdiAccountRemoveOutline } from '@mdi/js';
+import { mdiAccountArrowLeftOutline, mdiAccountRemoveOutline, mdiAccountSwitchOutline } from '@mdi/js';
+
 import type { LocatedSlot } from '@/components/draws/slots';
 import type { MenuAction } from '@/components/ui';
 

@@ -1,13 +1,15 @@
-import { mdiAccountMultipleOutline } from '@mdi/js';
-import { Link } from 'react-router';
-import { isEntryActive } from '@/components/entries/entryLabels';
-import { EmptyState, QueryState, RowListSkeleton, SplitLayout, Banner } from '@/components/ui';
-import { useCategoryEntriesQuery } from '@/queries/draws';
-import { DrawOptionsForm, type DrawOptionsFormProps } from './DrawOptionsForm';
-import { Seeding } from './Seeding';
-import { MIN_DRAW_ENTRY_COUNT } from '@/components/draws/slots';
 import { formatCount } from '@featherline/shared';
 import { Button } from '@mantine/core';
+import { mdiAccountMultipleOutline } from '@mdi/js';
+import { Link } from 'react-router';
+
+import { MIN_DRAW_ENTRY_COUNT } from '@/components/draws/slots';
+import { isEntryActive } from '@/components/entries/entryLabels';
+import { Banner, EmptyState, QueryState, RowListSkeleton, SplitLayout } from '@/components/ui';
+import { useCategoryEntriesQuery } from '@/queries/draws';
+
+import { DrawOptionsForm, type DrawOptionsFormProps } from './DrawOptionsForm';
+import { Seeding } from './Seeding';
 
 export function DrawSetup({ category, drawPage, onClose }: DrawOptionsFormProps) {
   const entriesQuery = useCategoryEntriesQuery(category);

@@ -1,10 +1,11 @@
 import type { CategoryResponse, ManagedEntryResponse } from '@featherline/shared';
-import { Group, Pagination, Text, Button } from '@mantine/core';
+import { Button, Group, Pagination, Text } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp, mdiClose } from '@mdi/js';
 import { useState } from 'react';
+
 import { formatEntryClubs, formatEntryName } from '@/components/entries/entryLabels';
 import { SideLabel } from '@/components/matches/SideLabel';
-import { IconButton, RowList, Section, Tag, SearchInput } from '@/components/ui';
+import { IconButton, RowList, SearchInput, Section, Tag } from '@/components/ui';
 import { usePagedItems } from '@/hooks/usePagedItems';
 import { useSetSeedsMutation } from '@/queries/draws';
 import { matchesSearchQuery } from '@/utils/search';

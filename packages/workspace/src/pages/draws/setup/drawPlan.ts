@@ -1,4 +1,5 @@
-import { type CategoryFormat, type ManagedDrawPage, formatCount } from '@featherline/shared';
+import { type CategoryFormat, formatCount, type ManagedDrawPage } from '@featherline/shared';
+
 import { formatMatchCount } from '@/components/matches/matchLabels';
 
 export interface DrawOptions {

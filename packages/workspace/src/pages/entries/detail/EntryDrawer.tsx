@@ -1,10 +1,12 @@
 import type { ManagedEntryResponse } from '@featherline/shared';
-import { Drawer, Group, Text, Stack } from '@mantine/core';
+import { Drawer, Group, Stack, Text } from '@mantine/core';
+
 import { AuditList } from '@/components/auditLog/AuditList';
 import { formatEntryName } from '@/components/entries/entryLabels';
-import { QueryState, Section, Banner } from '@/components/ui';
+import { Banner, QueryState, Section } from '@/components/ui';
 import { useDialogProps } from '@/hooks/useDialogProps';
 import { useEntryQuery } from '@/queries/entries';
+
 import { EntryTags, PaidCheckbox } from '../table/EntryCells';
 import { EntryActions } from './EntryActions';
 import { InviteList } from './InviteList';

@@ -1,8 +1,9 @@
 import { ENTRY_STATUSES, type ManagedEntryResponse } from '@featherline/shared';
 import { type ComponentProps, useState } from 'react';
 import { Link, useSearchParams } from 'react-router';
+
 import { formatEntryName, isEntryActive } from '@/components/entries/entryLabels';
-import { Tag, CategoryTag } from '@/components/ui';
+import { CategoryTag, Tag } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useSetPaidMarkMutation } from '@/queries/entries';
 

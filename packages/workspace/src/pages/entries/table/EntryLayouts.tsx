@@ -1,10 +1,11 @@
 import { Text } from '@mantine/core';
 import { FlexRender } from '@tanstack/react-table';
 import { memo } from 'react';
+
 import { formatEntryClubs, formatEntryName } from '@/components/entries/entryLabels';
+
 import { EntryLink, EntryTags, PaidCheckbox, RowCheckbox } from './EntryCells';
 import { areRowPropsEqual, type EntryRowProps, type EntryTableInstance } from './entryColumns';
-
 import classes from './EntryList.module.css';
 
 interface TableProps {

@@ -1,5 +1,6 @@
 import { type CategoryResponse, type DrawResponse, joinDetails, type ManagedDrawPage } from '@featherline/shared';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+
 import { Bracket } from '@/components/draws/Bracket';
 import { buildBracketSections } from '@/components/draws/bracketSections';
 import { GroupTable } from '@/components/draws/GroupTable';
@@ -7,11 +8,11 @@ import { MatchCard } from '@/components/matches/MatchCard';
 import { QueryState } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { buildManagedDrawsOptions } from '@/queries/draws';
+
+import { FitToPage } from '../FitToPage';
 import { PrintPreview } from '../PrintPreview';
 import { Sheet } from '../Sheet';
 import { useCategoryFilter } from '../useFilters';
-import { FitToPage } from '../FitToPage';
-
 import classes from './DrawsDocument.module.css';
 
 const SLOTS_PER_SHEET = 16;

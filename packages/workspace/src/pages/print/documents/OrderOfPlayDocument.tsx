@@ -9,14 +9,15 @@ import {
   type MatchResponse,
   SIDES,
 } from '@featherline/shared';
+
+import { formatMatchCount, formatRound } from '@/components/matches/matchLabels';
 import { QueryState } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useEventMatchesQuery } from '@/queries/matches';
+
 import { PrintPreview } from '../PrintPreview';
 import { Sheet } from '../Sheet';
 import { listDistinctValues, useMatchFilters } from '../useFilters';
-import { formatMatchCount, formatRound } from '@/components/matches/matchLabels';
-
 import classes from './OrderOfPlayDocument.module.css';
 
 export function OrderOfPlayDocument() {

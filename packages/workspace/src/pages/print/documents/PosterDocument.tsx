@@ -1,13 +1,14 @@
 import { formatDateRange, joinDetails } from '@featherline/shared';
 import { Text } from '@mantine/core';
 import { QRCodeSVG } from 'qrcode.react';
-import { Logo, Banner } from '@/components/ui';
+
+import { Banner, Logo } from '@/components/ui';
+import { useAbsoluteUrl } from '@/hooks/useAbsoluteUrl';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
+import { getVenueDisplayPath } from '@/utils/matchDayPaths';
+
 import { PrintPreview } from '../PrintPreview';
 import { Sheet } from '../Sheet';
-import { getVenueDisplayPath } from '@/utils/matchDayPaths';
-import { useAbsoluteUrl } from '@/hooks/useAbsoluteUrl';
-
 import classes from './PosterDocument.module.css';
 
 export function PosterDocument() {

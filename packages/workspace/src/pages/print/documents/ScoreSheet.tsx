@@ -8,9 +8,10 @@ import {
   SIDES,
 } from '@featherline/shared';
 import { QRCodeSVG } from 'qrcode.react';
-import { getUmpirePadPath } from '@/utils/matchDayPaths';
+
 import { formatRound, formatTimeAndCourt } from '@/components/matches/matchLabels';
 import { useAbsoluteUrl } from '@/hooks/useAbsoluteUrl';
+import { getUmpirePadPath } from '@/utils/matchDayPaths';
 
 import classes from './ScoreSheet.module.css';
 

@@ -1,15 +1,17 @@
 import { isMatchComplete, type MatchResponse } from '@featherline/shared';
 import { TextInput } from '@mantine/core';
 import { useState } from 'react';
+
+import { filterMatches } from '@/components/matches/matchFilters';
 import { QueryState } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
-import { filterMatches } from '@/components/matches/matchFilters';
 import { useEventMatchesQuery } from '@/queries/matches';
+import { hasBothSides } from '@/rules/matchReadiness';
+
 import { PrintPreview } from '../PrintPreview';
 import { Sheet } from '../Sheet';
 import { useMatchFilters, useSelectFilter } from '../useFilters';
 import { ScoreSheet } from './ScoreSheet';
-import { hasBothSides } from '@/rules/matchReadiness';
 
 const MATCHES_PER_SHEET = 2;
 // A larger document makes the preview and the browser's print dialog slow.

@@ -1,9 +1,11 @@
-import { joinDetails, type ScheduleBoardResponse, formatCount } from '@featherline/shared';
-import { Card, Group, Radio, Text, Button, Stack } from '@mantine/core';
+import { formatCount, joinDetails, type ScheduleBoardResponse } from '@featherline/shared';
+import { Button, Card, Group, Radio, Stack, Text } from '@mantine/core';
 import { isPast } from 'date-fns/isPast';
 import { useState } from 'react';
 import { Link } from 'react-router';
-import { Dialog, RowText, DialogFooter } from '@/components/ui';
+
+import { Dialog, DialogFooter, RowText } from '@/components/ui';
+
 import { useAutoSchedule } from './useAutoSchedule';
 
 export function AutoScheduleDialog({ board, onClose }: { board: ScheduleBoardResponse; onClose: () => void }) {

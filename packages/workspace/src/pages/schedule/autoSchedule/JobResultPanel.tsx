@@ -1,10 +1,12 @@
-import { type ScheduleBoardResponse, type ScheduleJobResult, formatCount } from '@featherline/shared';
-import { Card, Button, Stack } from '@mantine/core';
+import { formatCount, type ScheduleBoardResponse, type ScheduleJobResult } from '@featherline/shared';
+import { Button, Card, Stack } from '@mantine/core';
 import { Link } from 'react-router';
-import { RowList, RowText, Section, Banner } from '@/components/ui';
+
+import { formatRound } from '@/components/matches/matchLabels';
+import { Banner, RowList, RowText, Section } from '@/components/ui';
+
 import { formatDuration } from '../scheduleLabels';
 import { OverflowAdvice } from '../setup/OverflowAdvice';
-import { formatRound } from '@/components/matches/matchLabels';
 
 export function JobResultPanel({ board, result }: { board: ScheduleBoardResponse; result: ScheduleJobResult }) {
   const { movedCount, unscheduledCount, overflowMinutes, expectedConflictCount, infeasiblePinMatchIds } = result;

@@ -8,12 +8,13 @@ import {
 } from '@dnd-kit/core';
 import type { BoardMatch } from '@featherline/shared';
 import { type ReactNode, type SyntheticEvent, useRef, useState } from 'react';
+
+import { useDragSensors } from '@/hooks/useDragSensors';
+
 import { isMovable, isSameSlot, type Slot } from '../draft/draftChanges';
 import { findMatchElement, readSlot } from './boardElements';
 import { BOARD_DROPPABLE_ID, type BoardInteraction } from './BoardGrid';
 import { BoardMatchCard } from './BoardMatchCard';
-import { useDragSensors } from '@/hooks/useDragSensors';
-
 import classes from './MatchDragArea.module.css';
 
 const AUTO_SCROLL_OPTIONS = { threshold: { x: 0.05, y: 0.1 } };

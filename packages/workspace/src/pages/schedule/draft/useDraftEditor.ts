@@ -1,11 +1,13 @@
 import type { DraftChange, ScheduleBoardResponse } from '@featherline/shared';
 import { notifyManager } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+
+import { formatMatchCount } from '@/components/matches/matchLabels';
 import { useChangeDraftMutation } from '@/queries/schedule';
 import { pushUndoStep, removeUndoStep, useScheduleHistoryStore } from '@/store/scheduleHistory';
 import { showToast } from '@/utils/feedback';
+
 import { applyDraftChanges, buildUndoStep, isMovable } from './draftChanges';
-import { formatMatchCount } from '@/components/matches/matchLabels';
 
 /** Returns `savedBoard` with the unanswered requests applied, so a refused edit rolls back without affecting others. */
 export function useDraftEditor(eventId: string, savedBoard: ScheduleBoardResponse) {

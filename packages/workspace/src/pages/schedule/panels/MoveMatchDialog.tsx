@@ -2,9 +2,9 @@ import { type BoardMatch, formatWeekdayDate, type ScheduleBoardResponse } from '
 import { NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { buildScheduleRequest, buildScheduleValues } from '@/components/matches/scheduleValues';
 import { Banner, FormDialog } from '@/components/ui';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
-import { buildScheduleRequest, buildScheduleValues } from '@/components/matches/scheduleValues';
 import { bindField } from '@/utils/forms';
 
 import { findSwapPartner, type Slot } from '../draft/draftChanges';

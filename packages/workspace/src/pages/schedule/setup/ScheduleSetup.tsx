@@ -1,12 +1,14 @@
 import { applyServerErrors, type ScheduleSettingsResponse } from '@featherline/shared';
-import { Grid, Button, Stack } from '@mantine/core';
+import { Button, Grid, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { QueryState , ActionBar } from '@/components/ui';
+
+import { ActionBar, QueryState } from '@/components/ui';
 import { useDiscardWarning } from '@/hooks/useDiscardWarning';
 import { useManagedEvent } from '@/hooks/useManagedEvent';
 import { useSaveScheduleSetupMutation, useScheduleSettingsQuery } from '@/queries/schedule';
 import { showToast } from '@/utils/feedback';
+
 import { CapacityPanel } from './CapacityPanel';
 import { CourtFields, DurationFields, HoursFields } from './SetupFields';
 import { buildSetupRequest, buildSetupValues, remapDayErrors, type SetupValues } from './setupForm';

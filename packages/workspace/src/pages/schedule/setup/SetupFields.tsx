@@ -1,10 +1,12 @@
 import { formatWeekdayDate } from '@featherline/shared';
-import { Card, Checkbox, Group, Input, NativeSelect, SimpleGrid, Text, TextInput, Stack } from '@mantine/core';
+import { Card, Checkbox, Group, Input, NativeSelect, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
+
 import { RowList, Section } from '@/components/ui';
-import { bindField, bindNumberField } from '@/utils/forms';
-import type { SetupValues } from './setupForm';
 import { formatTimeZoneName } from '@/utils/dates';
+import { bindField, bindNumberField } from '@/utils/forms';
+
+import type { SetupValues } from './setupForm';
 
 const COURT_COUNT_OPTIONS = Array.from({ length: 64 }, (_, index) => String(index + 1));
 const MAX_COURT_NAME_LENGTH = 40;

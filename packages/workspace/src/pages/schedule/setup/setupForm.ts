@@ -1,4 +1,5 @@
 import { ApiError, type ManagedEventResponse, type ScheduleSettingsResponse } from '@featherline/shared';
+
 import type { ScheduleSetup } from '@/queries/schedule';
 import { listEventDates } from '@/utils/dates';
 
