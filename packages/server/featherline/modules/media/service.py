@@ -6,6 +6,7 @@ from featherline.core.database import db
 from featherline.core.errors import TooLargeError
 from featherline.core.http import MEGABYTE
 from featherline.core.jobs import enqueue_after_commit
+from featherline.core.threads import run_in_native_thread
 from featherline.modules.accounts.models import User
 from featherline.modules.media.images import reencode_image
 from featherline.modules.media.models import Upload
@@ -19,7 +20,7 @@ UNUSED_UPLOAD_LIFETIME = timedelta(days=1)
 def create_upload(content: bytes, user: User) -> Upload:
     if len(content) > MAX_PHOTO_BYTES:
         raise TooLargeError(f"That photo is too large. The limit is {MAX_PHOTO_BYTES // MEGABYTE} MB.")
-    jpeg_content = reencode_image(content, MAX_PHOTO_SIDE_PIXELS)
+    jpeg_content = run_in_native_thread(lambda: reencode_image(content, MAX_PHOTO_SIDE_PIXELS))
 
     upload_id = uuid4()
     upload = Upload(
