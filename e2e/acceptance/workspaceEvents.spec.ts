@@ -122,12 +122,12 @@ test('the owner changes a staff member’s role, and then removes them', async (
   await openEventPage(page, tournament, 'settings?tab=staff');
   const staffList = page.getByRole('region', { name: 'Who has access' });
 
-  await selectMenuItem(page, 'Actions for Sam Reed', 'Make co-organiser');
+  await selectMenuItem(page, `Actions for ${member.email}`, 'Make co-organiser');
   await expect(staffList).toContainText('Co-organiser');
-  await selectMenuItem(page, 'Actions for Sam Reed', 'Remove');
+  await selectMenuItem(page, `Actions for ${member.email}`, 'Remove');
   await submitDialog(page, 'Remove');
 
-  await expect(staffList).not.toContainText('Sam Reed');
+  await expect(staffList).not.toContainText(member.email);
   expect((await member.api.get('/organiser/events')).items).toEqual([]);
 });
 

@@ -2,7 +2,7 @@ import { type BracketRound, buildBracketRounds, type DrawResponse } from '@feath
 
 const MIN_FINAL_ROUND_COUNT = 3;
 
-export interface BracketSection {
+interface BracketSection {
   name: string;
   rounds: BracketRound[];
 }

@@ -1,6 +1,7 @@
 import { Select, SimpleGrid, TextInput } from '@mantine/core';
 import { useController, type UseFormReturn } from 'react-hook-form';
 
+import { FieldGrid } from '@/components/ui';
 import { formatTimeZoneName } from '@/utils/dates';
 import { bindField } from '@/utils/forms';
 
@@ -23,14 +24,14 @@ export function EventFields({ form }: { form: UseFormReturn<EventFormValues> }) 
         <TextInput {...bindField(form, 'venue', { required: 'Enter the venue' })} label="Venue" />
         <TextInput {...bindField(form, 'city')} label="Town or city (optional)" />
       </SimpleGrid>
-      <SimpleGrid cols={2}>
+      <FieldGrid>
         <TextInput
           {...bindField(form, 'startDate', { required: 'Choose a date', onBlur: advanceEndDate })}
           type="date"
           label="First day"
         />
         <TextInput {...bindField(form, 'endDate', { required: 'Choose a date' })} type="date" label="Last day" />
-      </SimpleGrid>
+      </FieldGrid>
       <Select
         {...timeZoneField}
         label="Time zone"

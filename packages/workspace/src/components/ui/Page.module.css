@@ -15,3 +15,9 @@
     padding-inline: 10px;
   }
 }
+
+@media (width < 23em) {
+  .header :global(.mantine-Button-section) {
+    display: none;
+  }
+}

@@ -6,6 +6,7 @@ export * from './CopyField';
 export * from './Dialog';
 export * from './DialogFooter';
 export * from './EmptyState';
+export * from './FieldGrid';
 export * from './FileDropZone';
 export * from './FittedText';
 export * from './FormDialog';

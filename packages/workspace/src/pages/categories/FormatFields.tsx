@@ -4,6 +4,7 @@ import { shallowEqual } from '@mantine/hooks';
 import { useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
+import { FieldGrid } from '@/components/ui';
 import { bindField, bindNumberField, buildOptions } from '@/utils/forms';
 
 import type { CategoryFormValues } from './categoryForm';
@@ -25,7 +26,7 @@ export function FormatFields({ form }: { form: UseFormReturn<CategoryFormValues>
 
   return (
     <>
-      <SimpleGrid cols={2}>
+      <FieldGrid>
         <NativeSelect {...bindField(form, 'format')} label="Format" data={buildOptions(CATEGORY_FORMAT_LABELS)} />
         <TextInput {...bindNumberField(form, 'maxEntries')} label="Entry limit" />
         <NativeSelect
@@ -39,7 +40,7 @@ export function FormatFields({ form }: { form: UseFormReturn<CategoryFormValues>
           label="Minutes a match"
           description="Used to plan the schedule."
         />
-      </SimpleGrid>
+      </FieldGrid>
       {(isCustom || discipline === '3v3') && (
         <SimpleGrid cols={{ base: 2, xs: 3 }}>
           <TextInput

@@ -1,5 +1,5 @@
 .toolbar > :global(.mantine-InputWrapper-root) {
-  flex: 1 1 9rem;
+  flex: 1 1 8.5rem;
   max-width: 13rem;
 }
 

@@ -9,7 +9,7 @@ const MIN_FONT_SIZE_PX = 11;
 // A second next match is shown only while the font stays above this fraction of the height: 24 px on a 1080p screen.
 const MIN_FONT_RATIO_FOR_SECOND_MATCH = 1 / 40;
 
-export interface DisplayLayout {
+interface DisplayLayout {
   columnCount: number;
   fontSizePx: number;
   nextMatchCount: number;
