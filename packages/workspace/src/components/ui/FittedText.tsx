@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import classes from './FittedText.module.css';
 
-// Mean advance widths in bold Inter.
-const CHARACTER_WIDTH_EM = 0.56;
-const CAPITAL_WIDTH_EM = 0.72;
+// Mean advance widths in bold Inter, plus 10% for wide letters and rounding to pixels.
+const CHARACTER_WIDTH_EM = 0.62;
+const CAPITAL_WIDTH_EM = 0.79;
 
 function estimateWidthEm(text: string): number {
   return [...text].reduce(
