@@ -1,5 +1,5 @@
 import { API_URL } from '../support/addresses';
-import { pressButton } from '../support/app';
+import { clickButton } from '../support/controls';
 import { createEntrant, createEntry } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { completeSignIn, createUser, generateEmail, storeSession } from '../support/users';
@@ -14,7 +14,7 @@ test.describe('after a 401 in the profile editor', () => {
       if (route.request().method() === 'PATCH') await user.api.post('/auth/sign-out');
       await route.continue();
     });
-    await pressButton(page, 'Save');
+    await clickButton(page, 'Save');
     await page.getByLabel('Email address').waitFor();
     await page.unrouteAll({ behavior: 'wait' });
   }
@@ -44,13 +44,13 @@ test('the next user of a tablet sees none of the entries of the one who signed o
   await page.setViewportSize(VIEWPORTS.tablet);
   await storeSession(page, user);
   await page.goto('/me');
-  await pressButton(page, /^Lakeside Open/);
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Sign out');
+  await clickButton(page, /^Lakeside Open/);
+  await clickButton(page, 'Settings');
+  await clickButton(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await page.getByText('Your badminton, in one place').filter({ visible: true }).waitFor();
 
-  await pressButton(page, 'Sign in');
+  await clickButton(page, 'Sign in');
   await completeSignIn(page, generateEmail(), 'Ugo Bellini');
 
   await expect(page.getByText('No entries yet')).toBeVisible();

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { guestApi } from '../support/api';
-import { pressButton, selectTab, waitForScreen } from '../support/app';
+import { clickButton, clickLastButton, selectTab } from '../support/controls';
 import { findEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { getSeedUser, storeSession } from '../support/users';
@@ -26,7 +26,7 @@ async function listViolations(page) {
 /** Waits for `expectedText`, then checks the screen in both colour schemes. */
 async function expectAccessibleScreen(page, expectedText) {
   await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
-  await waitForScreen(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
@@ -39,10 +39,10 @@ test('Discover, search and sign-in as a guest', async ({ page }) => {
   await page.goto('/');
   await expectAccessibleScreen(page, 'Recent results');
 
-  await pressButton(page, 'Search');
+  await clickButton(page, 'Search');
   await expectAccessibleScreen(page, 'Popular');
 
-  await pressButton(page, /^Follow /);
+  await clickLastButton(page, /^Follow /);
   await expectAccessibleScreen(page, 'Email address');
 });
 
@@ -52,7 +52,7 @@ test('a bracket beside the event list on a tablet', async ({ page }) => {
   await selectTab(page, 'Draws');
   await expectAccessibleScreen(page, 'QF');
 
-  await pressButton(page, 'Filters');
+  await clickButton(page, 'Filters');
   await expectAccessibleScreen(page, 'Show tournaments');
 });
 
@@ -63,7 +63,7 @@ test.describe('signed in', () => {
     await page.goto('/');
     await expectAccessibleScreen(page, 'Following');
 
-    await pressButton(page, /^Notifications/);
+    await clickButton(page, /^Notifications/);
     await expectAccessibleScreen(page, 'Notifications');
   });
 
@@ -87,10 +87,10 @@ test.describe('signed in', () => {
     await page.getByRole('radio', { name: 'WD A' }).click();
     await expectAccessibleScreen(page, 'Choose a category');
 
-    await pressButton(page, 'Continue');
+    await clickButton(page, 'Continue');
     await expectAccessibleScreen(page, 'Full name');
 
-    await pressButton(page, 'Continue');
+    await clickButton(page, 'Continue');
     await expectAccessibleScreen(page, 'Recent partners');
   });
 
@@ -98,7 +98,7 @@ test.describe('signed in', () => {
     await page.goto(`/players/${getSeedUser('theo').playerId}?tab=stats`);
     await expectAccessibleScreen(page, 'By discipline');
 
-    await pressButton(page, 'Head-to-head');
+    await clickButton(page, 'Head-to-head');
     await expectAccessibleScreen(page, 'Change');
   });
 
@@ -106,7 +106,7 @@ test.describe('signed in', () => {
     await page.goto('/sessions');
     await expectAccessibleScreen(page, 'Show closest first');
 
-    await pressButton(page, 'Create session');
+    await clickButton(page, 'Create session');
     await expectAccessibleScreen(page, 'New session');
   });
 
@@ -130,7 +130,7 @@ test.describe('signed in', () => {
     await page.goto('/me');
     await expectAccessibleScreen(page, 'invited you');
 
-    await pressButton(page, 'Settings');
+    await clickButton(page, 'Settings');
     await expectAccessibleScreen(page, 'Appearance');
   });
 });

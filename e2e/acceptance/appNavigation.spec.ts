@@ -1,4 +1,4 @@
-import { selectTab } from '../support/app';
+import { selectTab } from '../support/controls';
 import { findEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS } from '../support/viewports';

@@ -1,7 +1,6 @@
+import { clickLastButton } from '../../support/controls';
 import { test } from '../../support/fixtures';
 import { getSeedUser, storeSession } from '../../support/users';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test.beforeEach(async ({ page }) => {
   await storeSession(page, getSeedUser('mina'));
@@ -15,29 +14,29 @@ test('finding and joining a club', async ({ page, captureScreen }) => {
   await captureScreen('clubs-empty');
 
   await page.getByRole('searchbox').fill('Harbour');
-  await clickButton(page, /^Harbour Shuttlers/);
+  await clickLastButton(page, /^Harbour Shuttlers/);
   await captureScreen('club-ranking');
 
-  await clickButton(page, 'Apply to join');
+  await clickLastButton(page, 'Apply to join');
   await captureScreen('club-apply');
 });
 
 test('running a club', async ({ page, captureScreen }) => {
-  await clickButton(page, /^Riverside Smash/);
-  await clickButton(page, /^Applications/);
+  await clickLastButton(page, /^Riverside Smash/);
+  await clickLastButton(page, /^Applications/);
   await captureScreen('club-applications');
 
-  await clickButton(page, 'Go back');
-  await clickButton(page, 'Edit club');
+  await clickLastButton(page, 'Go back');
+  await clickLastButton(page, 'Edit club');
   await captureScreen('club-edit');
 
-  await clickButton(page, 'Close');
+  await clickLastButton(page, 'Close');
   await page.getByRole('tab', { name: 'Members' }).click();
   await captureScreen('club-members');
 
-  await clickButton(page, /^Theo Marsh/);
+  await clickLastButton(page, /^Theo Marsh/);
   await captureScreen('club-member-actions');
 
-  await clickButton(page, 'Remove from club');
+  await clickLastButton(page, 'Remove from club');
   await captureScreen('club-remove-member');
 });

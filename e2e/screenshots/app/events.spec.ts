@@ -1,5 +1,6 @@
 import { API_URL } from '../../support/addresses';
 import { guestApi } from '../../support/api';
+import { selectTab } from '../../support/controls';
 import { findEvent } from '../../support/events';
 import { test } from '../../support/fixtures';
 import { getSeedUser, storeSession } from '../../support/users';
@@ -9,7 +10,6 @@ async function openEvent(page, name) {
   await page.getByRole('button', { name }).click();
 }
 
-const selectTab = (page, name) => page.getByRole('tab', { name }).click();
 const selectChip = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
 
 test('event list', async ({ page, context, captureScreen }) => {

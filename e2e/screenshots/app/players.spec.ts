@@ -1,10 +1,9 @@
 import { API_URL } from '../../support/addresses';
 import { guestApi } from '../../support/api';
+import { selectTab } from '../../support/controls';
 import { test } from '../../support/fixtures';
 import { findPlayer } from '../../support/players';
 import { createUser, getSeedUser, storeSession } from '../../support/users';
-
-const selectTab = (page, name) => page.getByRole('tab', { name }).click();
 
 test('player', async ({ page, captureScreen }) => {
   await page.route(`${API_URL}/players/*/career-stats`, (route) => route.abort());

@@ -1,13 +1,12 @@
 import { API_URL } from '../../support/addresses';
 import { guestApi } from '../../support/api';
+import { clickLastButton, selectTab } from '../../support/controls';
 import { test } from '../../support/fixtures';
 import { attachPhoto, choosePlayers, createSession, enterGame, GUEST_NAMES } from '../../support/sessions';
 import { createUser, getSeedUser, storeSession } from '../../support/users';
 
 const LONG_NAME = 'Maximiliane Featherstonehaugh-Villanueva';
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
-const selectTab = (page, name) => page.getByRole('tab', { name }).click();
 const selectView = (page, name) => page.getByRole('radio', { name }).click();
 
 async function openSessionsTab(page) {
@@ -19,7 +18,7 @@ test('session lists', async ({ page, context, captureScreen }) => {
   await openSessionsTab(page);
   await captureScreen('sessions-by-date');
 
-  await clickButton(page, 'Show closest first');
+  await clickLastButton(page, 'Show closest first');
   await page.getByText('Closest first', { exact: true }).waitFor();
   await captureScreen('sessions-by-distance');
 
@@ -33,7 +32,7 @@ test('session lists', async ({ page, context, captureScreen }) => {
   await context.setOffline(true);
   await captureScreen('sessions-offline');
 
-  await clickButton(page, /After-work doubles/);
+  await clickLastButton(page, /After-work doubles/);
   await captureScreen('session-offline');
 
   await context.setOffline(false);
@@ -51,7 +50,7 @@ test('session list states', async ({ page, captureScreen }) => {
   await captureScreen('sessions-error');
 
   await page.route(`${API_URL}/sessions*`, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
-  await clickButton(page, 'Retry');
+  await clickLastButton(page, 'Retry');
   await captureScreen('sessions-empty');
 
   await selectView(page, 'Mine');
@@ -75,20 +74,20 @@ test('full session', async ({ page, captureScreen }) => {
 
 test('session form', async ({ page, captureScreen }) => {
   await openSessionsTab(page);
-  await clickButton(page, 'Create session');
+  await clickLastButton(page, 'Create session');
   await captureScreen('session-new');
 
   await page.getByRole('textbox', { name: 'Venue' }).fill('Mill Lane Hall');
-  await clickButton(page, /^Add a map pin/);
+  await clickLastButton(page, /^Add a map pin/);
   await page.getByRole('group', { name: 'Map' }).click();
   await captureScreen('session-new-pin');
 
-  await clickButton(page, 'Use this pin');
+  await clickLastButton(page, 'Use this pin');
   await page.getByRole('checkbox', { name: 'Custom' }).click();
   await page.getByText('Wins outright').scrollIntoViewIfNeeded();
   await captureScreen('session-new-scoring');
 
-  await clickButton(page, 'Create session');
+  await clickLastButton(page, 'Create session');
   await captureScreen('session-new-invalid');
 });
 
@@ -107,23 +106,23 @@ test('session in progress', async ({ page, captureScreen }) => {
     .getByRole('button', { name: /^Swap / })
     .first()
     .getAttribute('aria-label');
-  await clickButton(page, swapLabel);
+  await clickLastButton(page, swapLabel);
   await captureScreen('session-swap');
 
-  await clickButton(page, /^Sit out/);
+  await clickLastButton(page, /^Sit out/);
   await page.getByRole('button', { name: swapLabel, exact: true }).waitFor({ state: 'detached' });
-  await clickButton(page, 'Start match');
+  await clickLastButton(page, 'Start match');
   await page.getByRole('button', { name: 'Enter score' }).scrollIntoViewIfNeeded();
   await captureScreen('session-on-court');
 
-  await clickButton(page, 'Add match');
+  await clickLastButton(page, 'Add match');
   await choosePlayers(page, ['Ana Holt', 'Bea Lowe', 'Cal Reed']);
   await captureScreen('session-match-players');
 
   await choosePlayers(page, [LONG_NAME]);
   await page.getByRole('checkbox', { name: 'Best of 3 to 21' }).click();
   await enterGame(page, 1, 21, 20);
-  await clickButton(page, 'Save match');
+  await clickLastButton(page, 'Save match');
   await page.getByText('Invalid score').scrollIntoViewIfNeeded();
   await captureScreen('session-match-invalid');
 
@@ -136,15 +135,15 @@ test('session in progress', async ({ page, captureScreen }) => {
     ['Add a guest', 'session-add-guest'],
     [/^Bea Lowe/, 'session-player-actions'],
   ]) {
-    await clickButton(page, buttonName);
+    await clickLastButton(page, buttonName);
     await captureScreen(screenName);
-    await clickButton(page, /^Close /);
+    await clickLastButton(page, /^Close /);
   }
 
-  await clickButton(page, 'Manage session');
-  await clickButton(page, 'Edit session');
+  await clickLastButton(page, 'Manage session');
+  await clickLastButton(page, 'Edit session');
   await captureScreen('session-edit');
-  await clickButton(page, 'Close');
+  await clickLastButton(page, 'Close');
 
   // Cancelling also keeps this session out of the other screenshots' lists.
   await host.api.post(`/sessions/${session.id}/cancel`);
@@ -166,19 +165,19 @@ test('past session', async ({ page, captureScreen }) => {
     .click();
   await captureScreen('session-match-actions');
 
-  await clickButton(page, /^Close /);
-  await clickButton(page, 'Summary');
+  await clickLastButton(page, /^Close /);
+  await clickLastButton(page, 'Summary');
   await captureScreen('session-summary');
 
-  await clickButton(page, 'Go back');
+  await clickLastButton(page, 'Go back');
   await selectTab(page, 'Reports');
   await captureScreen('session-reports');
 
-  await clickButton(page, 'Open photo 2 of 3');
+  await clickLastButton(page, 'Open photo 2 of 3');
   await captureScreen('session-photo');
 
-  await clickButton(page, 'Close photos');
-  await clickButton(page, 'Write a report');
+  await clickLastButton(page, 'Close photos');
+  await clickLastButton(page, 'Write a report');
   await page.getByLabel('How did it go?').fill('Three courts busy all evening.');
   const uploadOutcomes = [
     ['Photo 1, uploaded', (route) => route.fulfill({ status: 201, json: { url: '/media/photo.jpg' } })],
