@@ -59,7 +59,7 @@ test('Me loading and error', async ({ page, captureScreen }) => {
 });
 
 test('declined invite and rejected entry', async ({ page, captureScreen }) => {
-  const [user, partner] = await Promise.all(['Tess Quinn', 'Ugo Bellini'].map(createEntrant));
+  const [user, partner] = await Promise.all(['Tess Quinn', 'Ugo Bellini'].map((name) => createEntrant(name)));
   const { organiser, entry } = await createEntry(user, [partner], DOUBLES_CATEGORY);
   await answerInvite(partner, 'decline');
   await openMe(page, user);
@@ -77,7 +77,7 @@ test('declined invite and rejected entry', async ({ page, captureScreen }) => {
 
 test('team entry', async ({ page, captureScreen }) => {
   const names = ['Tess Quinn', 'Ugo Bellini', 'Maximiliana Featherstonehaugh-Oyelaran II'];
-  const [user, ...teammates] = await Promise.all(names.map(createEntrant));
+  const [user, ...teammates] = await Promise.all(names.map((name) => createEntrant(name)));
   await createEntry(user, [...teammates, 'vera.holt@example.com'], TEAM_CATEGORY);
   for (const teammate of teammates) await answerInvite(teammate, 'accept');
 
