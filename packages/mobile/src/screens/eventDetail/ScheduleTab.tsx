@@ -13,7 +13,7 @@ import { useState } from 'react';
 
 import { MatchListSkeleton } from '@/components/matches/MatchListSkeleton';
 import { MatchRow } from '@/components/matches/MatchRow';
-import { Button, CardList, Chip, ChipRow, EmptyState, QueryState, Text } from '@/components/ui';
+import { Button, CardList, Chip, ChipRow, EmptyState, QueryState, RetryRow, Text } from '@/components/ui';
 import { useEventMatchesQuery } from '@/queries/events';
 import { useEstimatesQuery } from '@/queries/matchDay';
 
@@ -31,7 +31,8 @@ import {
 export function ScheduleTab({ event }: { event: EventResponse }) {
   const matchesQuery = useEventMatchesQuery(event.id);
   const hasEstimates = event.source === 'platform' && ['registration_closed', 'in_progress'].includes(event.status);
-  const estimates = useEstimatesQuery(hasEstimates ? event.id : null).data?.estimates;
+  const estimatesQuery = useEstimatesQuery(hasEstimates ? event.id : null);
+  const estimates = estimatesQuery.data?.estimates;
   const [filters, setFilters] = useState<MatchFilters>({});
   const [preferredDate, setPreferredDate] = useState(() => getCalendarDate(Date.now(), event.timeZone));
 
@@ -53,6 +54,9 @@ export function ScheduleTab({ event }: { event: EventResponse }) {
         ))}
         <MatchFilterChips event={event} filters={filters} onChange={setFilters} />
       </ChipRow>
+      {estimatesQuery.isLoadingError && (
+        <RetryRow title="Couldn’t load estimated times" onRetry={estimatesQuery.refetch} />
+      )}
       {timeZoneLabel && (
         <Text variant="caption" color="textMuted">
           Times are in {timeZoneLabel}

@@ -1,5 +1,5 @@
-import { buildMatch, emitSocketEvent, renderApp, serveRoute } from '@testing';
-import { screen } from '@testing-library/react-native';
+import { buildMatch, emitSocketEvent, failRoute, renderApp, serveRoute } from '@testing';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 function serveRallyLog(version, rallyWinners) {
   const games = [{ startScore: { a: 0, b: 0 }, rallyWinners: [...rallyWinners] }];
@@ -59,4 +59,16 @@ test('an upcoming match shows its estimated start', async () => {
   await renderApp('/matches/match-1');
 
   expect(await screen.findByText('About 10:20')).toBeOnTheScreen();
+});
+
+test('Retry loads the lead chart after a failure', async () => {
+  serveRoute('get', '/matches/{matchId}', buildMatch({ status: 'live', games: [{ a: 2, b: 3 }] }));
+  failRoute('get', '/matches/{matchId}/rally-log');
+  await renderApp('/matches/match-1');
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+  serveRallyLog(1, 'AABBB');
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Lead, rally by rally')).toBeOnTheScreen();
 });

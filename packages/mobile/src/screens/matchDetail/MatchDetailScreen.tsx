@@ -5,6 +5,7 @@ import {
   ListSkeleton,
   NavigationBar,
   QueryState,
+  RetryRow,
   Screen,
   ScrollContent,
   ShareButton,
@@ -21,7 +22,8 @@ import { Scoreboard } from './Scoreboard';
 
 export function MatchDetailScreen({ matchId }: { matchId: string }) {
   const matchQuery = useMatchQuery(matchId);
-  const rallyLog = useRallyLogQuery(matchId, matchQuery.data?.version).data;
+  const rallyLogQuery = useRallyLogQuery(matchId, matchQuery.data?.version);
+  const rallyLog = rallyLogQuery.data;
   const eventId = matchQuery.data?.eventId;
   useRoom(`match:${matchId}`);
   // Changes to the sides, time or court arrive as `event:update`.
@@ -34,6 +36,9 @@ export function MatchDetailScreen({ matchId }: { matchId: string }) {
           <ScrollContent onRefresh={matchQuery.refetch}>
             <Scoreboard match={match} rallyLog={rallyLog} />
             {rallyLog && <LeadChart match={match} rallyLog={rallyLog} />}
+            {rallyLogQuery.isLoadingError && (
+              <RetryRow title="Couldn’t load the rallies" onRetry={rallyLogQuery.refetch} />
+            )}
             {match.discipline === 'team' && <RubbersSection tieId={match.id} />}
             <MatchFacts match={match} />
           </ScrollContent>
