@@ -12,7 +12,7 @@ const DRAW = {
   matches: [
     { id: 'semi-final', roundNumber: 1, position: 2 },
     { id: 'third-place', roundNumber: 2, position: 2, winner: 'A', entryAId: 'entry-2' },
-    { id: 'final', roundNumber: 2, position: 1, winner: 'B', entryBId: 'entry-3' },
+    { id: 'final', roundNumber: 2, position: 1, winner: 'B', entryBId: 'entry-3', sideB: [] },
   ],
 };
 
