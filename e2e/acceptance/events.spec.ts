@@ -15,7 +15,9 @@ test.describe('on a tablet in dark mode', () => {
 
   test('check 12: the event list and detail are side by side in dark colours', async ({ page }) => {
     await page.goto('/events');
+    const searchResponse = page.waitForResponse(/\/events\?.*query=Riverside/);
     await page.getByRole('searchbox').fill('Riverside Winter');
+    await searchResponse;
     const listRow = page.getByRole('button', { name: /^Riverside Winter Open/ });
 
     await listRow.click();
